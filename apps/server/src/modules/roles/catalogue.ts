@@ -1,0 +1,16 @@
+import type { Qualification } from '@flexshift/rules/vocabulary';
+import roles from './catalogue.json';
+
+export interface CatalogueRole {
+  id: string;
+  name: string;
+  sector: string;
+  /** The unit group in the Standard Occupational Classification 2020. */
+  socCode: string;
+  qualifications: Qualification[];
+  everydayNames: string[];
+  compensatoryRest: boolean;
+}
+
+/** The roles that a new agency starts with. Model-written; coordinators edit their own copy. */
+export const roleCatalogue = roles as CatalogueRole[];
