@@ -1,0 +1,99 @@
+import { authRoutes } from '@flexshift/contract/auth';
+import { useIsRestoring } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Brand } from '@/components/Brand';
+import { Button, QueryView, Stack } from '@/components/ui';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { AccountContext } from '@/contexts/AccountContext';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { AppNavigator } from '@/navigation/AppNavigator';
+import { readLaunchLink } from '@/navigation/launch-link';
+import { tabsFor } from '@/navigation/tabs';
+import { watchConnection } from '@/services/api/connection';
+import { cacheFor, eraseOtherAccounts } from '@/services/api/query-cache';
+import { clockOffsetMs } from '@/services/clock';
+import { eraseSharedFiles } from '@/services/device/files';
+import { keepOfflineCopy } from '@/services/device/offline-copy';
+import { currentSession, restoreSession } from '@/services/session';
+import { signOut } from '@/services/sign-in';
+import { useStore } from '@/services/store';
+import { currentToast } from '@/services/toast';
+import { loadFonts, themeChoice, useTheme } from '@/theme';
+
+const ACCOUNT_REFRESH_MS = 60_000;
+
+export function App(): ReactNode {
+  const { colours, isDark } = useTheme();
+  const [isReady, setReady] = useState(false);
+  useEffect(watchConnection, []);
+  useEffect(() => {
+    // Whatever cannot be restored starts afresh, which is better than not starting.
+    void Promise.allSettled([
+      loadFonts(),
+      restoreSession(),
+      readLaunchLink(),
+      themeChoice.restore(),
+      clockOffsetMs.restore(),
+    ]).then(() => setReady(true));
+    keepOfflineCopy().catch(() => {});
+  }, []);
+
+  return (
+    <SafeAreaProvider style={{ backgroundColor: colours.page }}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      {isReady && <SessionRoot />}
+      <ToastHost />
+    </SafeAreaProvider>
+  );
+}
+
+function SessionRoot(): ReactNode {
+  const session = useStore(currentSession);
+  const cache = cacheFor(session);
+  useEffect(() => {
+    void eraseOtherAccounts();
+    if (!session) return;
+    return () => {
+      eraseSharedFiles();
+      currentToast.set(null);
+      cache.client.clear();
+    };
+  }, [session, cache]);
+
+  return (
+    <PersistQueryClientProvider
+      key={cache.id}
+      client={cache.client}
+      persistOptions={cache.persistOptions}
+    >
+      {session ? <SignedIn /> : <AppNavigator me={null} />}
+    </PersistQueryClientProvider>
+  );
+}
+
+function SignedIn(): ReactNode {
+  const isRestoring = useIsRestoring();
+  const account = useApiQuery(authRoutes.me, {}, { refetchInterval: ACCOUNT_REFRESH_MS });
+  const me = account.data;
+  if (isRestoring) return null;
+  if (!me) {
+    return (
+      <View style={{ flex: 1, justifyContent: 'center' }}>
+        <Stack align="center">
+          <Brand />
+          <QueryView query={account}>{() => null}</QueryView>
+          <Button label="Sign out" variant="link" onPress={signOut} />
+        </Stack>
+      </View>
+    );
+  }
+  return (
+    <AccountContext value={me}>
+      <AppNavigator key={JSON.stringify(tabsFor(me))} me={me} />
+    </AccountContext>
+  );
+}

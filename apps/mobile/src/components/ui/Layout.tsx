@@ -1,0 +1,75 @@
+import { Children, type ReactNode } from 'react';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { space, useIsDesktop, useTheme, type Space } from '@/theme';
+import { Text } from './Text';
+
+interface StackProps extends ViewProps {
+  gap?: Space;
+  align?: ViewStyle['alignItems'];
+  /** Takes the spare width of a `Row`. */
+  grow?: boolean;
+}
+
+export function Stack({ gap = 'md', align, grow, style, ...props }: StackProps): ReactNode {
+  const layout = { gap: space[gap], alignItems: align };
+  return <View {...props} style={[layout, grow && { flex: 1 }, style]} />;
+}
+
+interface RowProps extends StackProps {
+  /** Pushes the first and last children to the two ends. */
+  spread?: boolean;
+  wrap?: boolean;
+  /** Gives every child the same width. */
+  equal?: boolean;
+}
+
+export function Row({ spread, wrap, equal, style, children, ...props }: RowProps): ReactNode {
+  const layout: ViewStyle = {
+    flexDirection: 'row',
+    justifyContent: spread ? 'space-between' : undefined,
+    flexWrap: wrap ? 'wrap' : undefined,
+  };
+  return (
+    <Stack gap="sm" align={equal ? 'flex-start' : 'center'} {...props} style={[layout, style]}>
+      {equal ? Children.map(children, (child) => child && <Stack grow>{child}</Stack>) : children}
+    </Stack>
+  );
+}
+
+/** Two columns on a phone, and four on a desktop. */
+export function Grid({ children }: { children: ReactNode }): ReactNode {
+  const cell = { width: useIsDesktop() ? '25%' : '50%', padding: space.md / 2 } as const;
+  return (
+    <View style={{ flexDirection: 'row', flexWrap: 'wrap', margin: -cell.padding }}>
+      {Children.map(children, (child) => child && <View style={cell}>{child}</View>)}
+    </View>
+  );
+}
+
+export function Divider(): ReactNode {
+  return <View style={{ height: 1, backgroundColor: useTheme().colours.border }} />;
+}
+
+interface SectionProps {
+  title: string;
+  hint?: string;
+  action?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Section({ title, hint, action, children }: SectionProps): ReactNode {
+  return (
+    <Stack style={{ marginTop: space.sm }}>
+      <Row>
+        <Stack grow gap="xs">
+          <Text variant="section" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          {!!hint && <Text tone="secondary">{hint}</Text>}
+        </Stack>
+        {action}
+      </Row>
+      {children}
+    </Stack>
+  );
+}

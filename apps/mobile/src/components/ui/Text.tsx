@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { makeStyles, useTheme, weights, type Tone } from '@/theme';
+
+export type Ink = Tone | 'heading' | 'body' | 'secondary' | 'onFill';
+
+export function useInk(ink: Ink): string {
+  const { colours, tones } = useTheme();
+  return ink in tones ? tones[ink as Tone].text : colours[ink as Exclude<Ink, Tone>];
+}
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof ReturnType<typeof useStyles>;
+  tone?: Ink;
+  weight?: keyof typeof weights;
+  align?: 'left' | 'center' | 'right';
+  /** Takes the spare width of a `Row`, and wraps. */
+  grow?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  tone,
+  weight,
+  align,
+  grow,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const styles = useStyles();
+  const color = useInk(tone ?? 'body');
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[
+        styles[variant],
+        weight && weights[weight],
+        tone && { color },
+        align && { textAlign: align },
+        grow ? { flex: 1 } : { flexShrink: 1 },
+        style,
+      ]}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ colours: { heading, body, secondary } }) => ({
+  display: { ...weights.bold, fontSize: 36, lineHeight: 44, letterSpacing: -0.8, color: heading },
+  largeTitle: {
+    ...weights.bold,
+    fontSize: 28,
+    lineHeight: 34,
+    letterSpacing: -0.5,
+    color: heading,
+  },
+  figure: { ...weights.bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.4, color: heading },
+  header: {
+    ...weights.semibold,
+    fontSize: 20,
+    lineHeight: 26,
+    letterSpacing: -0.2,
+    color: heading,
+  },
+  section: { ...weights.semibold, fontSize: 18, lineHeight: 24, color: heading },
+  title: { ...weights.semibold, fontSize: 16, lineHeight: 22, color: heading },
+  label: { ...weights.medium, fontSize: 14, lineHeight: 20, color: heading },
+  body: { ...weights.regular, fontSize: 14, lineHeight: 20, color: body },
+  caption: { ...weights.regular, fontSize: 12, lineHeight: 17, color: secondary },
+  overline: {
+    ...weights.semibold,
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: 0.6,
+    textTransform: 'uppercase',
+    color: secondary,
+  },
+}));

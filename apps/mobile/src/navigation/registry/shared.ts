@@ -1,0 +1,20 @@
+import { accountRoles } from '@flexshift/contract/core/route';
+import { screen } from '../screen';
+
+export const sharedScreens = {
+  Welcome: screen({
+    path: 'welcome',
+    access: 'signedOut',
+    load: () => import('@/screens/shared/WelcomeScreen'),
+  }),
+  CreateAccount: screen({
+    path: 'create-account',
+    access: 'signedOut',
+    load: () => import('@/screens/shared/CreateAccountScreen'),
+  }),
+  More: screen({
+    path: 'more',
+    access: accountRoles,
+    load: () => import('@/screens/shared/MoreScreen'),
+  }),
+};

@@ -1,0 +1,30 @@
+import type { Tokens } from '@flexshift/contract/auth';
+import { secrets } from './device/secrets';
+import { createStore } from './store';
+
+const TOKENS_KEY = 'session';
+
+export interface Session {
+  readonly accountId: string;
+  tokens: Tokens;
+}
+
+/** One object lasts from sign-in to sign-out, so a late reply can tell that it is unwanted. */
+export const currentSession = createStore<Session | null>(null);
+
+export async function readSavedSession(): Promise<Session | null> {
+  return JSON.parse((await secrets.getItemAsync(TOKENS_KEY)) ?? 'null');
+}
+
+export async function restoreSession(): Promise<void> {
+  currentSession.set(await readSavedSession());
+}
+
+export function saveSession(session: Session): Promise<void> {
+  return secrets.setItemAsync(TOKENS_KEY, JSON.stringify(session));
+}
+
+export function endSession(): Promise<void> {
+  currentSession.set(null);
+  return secrets.deleteItemAsync(TOKENS_KEY);
+}
