@@ -23,14 +23,24 @@ interface ChipProps {
   selected?: boolean;
   icon?: IconName;
   role?: 'button' | 'radio' | 'checkbox';
+  /** Says what a press does, where the label does not: `Remove Weekends`. */
+  accessibilityLabel?: string;
 }
 
-export function Chip({ label, onPress, selected, icon, role = 'button' }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  onPress,
+  selected,
+  icon,
+  role = 'button',
+  accessibilityLabel,
+}: ChipProps): ReactNode {
   const styles = useStyles();
   const ink = selected ? 'onFill' : 'body';
   return (
     <Touchable
       role={role}
+      aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : !!selected}
       onPress={onPress}
       style={styles.target}

@@ -133,6 +133,6 @@ describe('matching role text', () => {
       topThree(title).some(({ socCode }) => socCode === soc2020),
     );
     context.annotate(JSON.stringify({ titles: titles.length, share }));
-    expect(share).toBeGreaterThanOrEqual(0.75);
+    expect(share).toBeGreaterThanOrEqual(0.85);
   });
 });
