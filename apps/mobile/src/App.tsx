@@ -56,13 +56,9 @@ function SessionRoot(): ReactNode {
   const cache = cacheFor(session);
   useEffect(() => {
     void eraseOtherAccounts();
-    if (!session) return;
-    return () => {
-      eraseSharedFiles();
-      currentToast.set(null);
-      cache.client.clear();
-    };
-  }, [session, cache]);
+    if (session) return () => currentToast.set(null);
+    eraseSharedFiles();
+  }, [session]);
 
   return (
     <PersistQueryClientProvider

@@ -49,7 +49,7 @@ export function CalendarInput({
   function open(): void {
     Keyboard.dismiss();
     const today = ukDateOf(businessNow());
-    const nearestAllowed = [min ?? today, today, max ?? today].sort()[1] ?? today;
+    const nearestAllowed = min && min > today ? min : max && max < today ? max : today;
     const start = isDate
       ? noonOn(value || nearestAllowed)
       : new Date(`${today}T${value || '09:00'}Z`);

@@ -46,7 +46,7 @@ export function cacheFor(session: Session | null): AccountCache {
 function createCache(session: Session | null): AccountCache {
   const client = new QueryClient({
     defaultOptions: {
-      queries: { retry: false, gcTime: KEEP_FOR_MS },
+      queries: { retry: false, gcTime: Infinity },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
