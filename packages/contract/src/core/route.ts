@@ -54,6 +54,7 @@ export interface RefusalBody {
 
 export const commonRefusals = [
   'invalid_input',
+  'conflict',
   'unauthenticated',
   'forbidden',
   'not_found',
