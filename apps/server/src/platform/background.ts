@@ -21,7 +21,11 @@ export class Background {
         });
       }
     }
-    if (faults.length > 0) throw new AggregateError(faults, faults.map((fault) => `${fault.message}: ${String(fault.cause)}`).join('\n'));
+    if (faults.length > 0)
+      throw new AggregateError(
+        faults,
+        faults.map((fault) => `${fault.message}: ${String(fault.cause)}`).join('\n'),
+      );
   }
 
   /** Runs the queued tasks here and now, for tests and the demo, which cannot wait for a worker. */
@@ -37,21 +41,27 @@ export class Background {
 
   async start(): Promise<void> {
     const { jobs } = this.services;
-    await jobs.work<QueuedTask>(TASK_QUEUE, { pollingIntervalSeconds: 0.5, batchSize: 20 }, async (batch) => {
-      for (const job of batch) {
-        await this.runTask(job.data).catch((error: Error) => {
-          this.report(error);
-          return jobs.fail(TASK_QUEUE, job.id);
-        });
-      }
-    });
+    await jobs.work<QueuedTask>(
+      TASK_QUEUE,
+      { pollingIntervalSeconds: 0.5, batchSize: 20 },
+      async (batch) => {
+        for (const job of batch) {
+          await this.runTask(job.data).catch((error: Error) => {
+            this.report(error);
+            return jobs.fail(TASK_QUEUE, job.id);
+          });
+        }
+      },
+    );
     await jobs.work(SWEEP_QUEUE, () => this.sweep().catch((error: Error) => this.report(error)));
     await jobs.schedule(SWEEP_QUEUE, '* * * * *');
     await jobs.send(SWEEP_QUEUE, {});
   }
 
   private async runTask({ name, tenantId, payload }: QueuedTask): Promise<void> {
-    const task = this.modules.flatMap((module) => module.tasks ?? []).find((known) => known.name === name);
+    const task = this.modules
+      .flatMap((module) => module.tasks ?? [])
+      .find((known) => known.name === name);
     if (!task) throw new Error(`No module has the task "${name}"`);
     await task.run(systemContext(this.services, tenantId), payload);
   }

@@ -28,7 +28,12 @@ export async function openJobs(db: Db, log: Logger, working: boolean): Promise<J
   const boss = new PgBoss({ db: connectionFor(db), supervise: working, schedule: working });
   boss.on('error', (error) => log.error({ err: error }, 'job queue fault'));
   await boss.start();
-  await boss.createQueue(TASK_QUEUE, { name: TASK_QUEUE, retryLimit: 5, retryDelay: 5, retryBackoff: true });
+  await boss.createQueue(TASK_QUEUE, {
+    name: TASK_QUEUE,
+    retryLimit: 5,
+    retryDelay: 5,
+    retryBackoff: true,
+  });
   await boss.createQueue(SWEEP_QUEUE, { name: SWEEP_QUEUE, policy: 'short', retryLimit: 0 });
   return boss;
 }

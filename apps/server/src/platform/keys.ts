@@ -30,6 +30,8 @@ async function agencyKey(db: Db, settings: Settings): Promise<string> {
 
 export async function loadSecrets(db: Db, settings: Settings, isDemo: boolean): Promise<Secrets> {
   const signingKey = await keepOnce(db, 'signingKey', newKey());
-  const encryptionKey = isDemo ? await keepOnce(db, 'demoKey', newKey()) : await agencyKey(db, settings);
+  const encryptionKey = isDemo
+    ? await keepOnce(db, 'demoKey', newKey())
+    : await agencyKey(db, settings);
   return createSecrets(Buffer.from(signingKey, 'hex'), Buffer.from(encryptionKey, 'hex'));
 }

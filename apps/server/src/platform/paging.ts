@@ -15,10 +15,17 @@ export function fetchSize({ limit = DEFAULT_PAGE_SIZE }: PageRequest): number {
 }
 
 /** Cuts rows fetched with `fetchSize` to a page, whose cursor is its last row's sort key. */
-export function pageOf<Row>(rows: Row[], request: PageRequest, keyOf: (row: Row) => unknown[]): Page<Row> {
+export function pageOf<Row>(
+  rows: Row[],
+  request: PageRequest,
+  keyOf: (row: Row) => unknown[],
+): Page<Row> {
   const items = rows.slice(0, fetchSize(request) - 1);
   const last = rows.length > items.length ? items.at(-1) : undefined;
-  return { items, nextCursor: last ? Buffer.from(JSON.stringify(keyOf(last))).toString('base64url') : null };
+  return {
+    items,
+    nextCursor: last ? Buffer.from(JSON.stringify(keyOf(last))).toString('base64url') : null,
+  };
 }
 
 export function wholeList<Row>(items: Row[]): Page<Row> {
@@ -32,7 +39,9 @@ export function readCursor<Key extends [unknown, ...unknown[]]>(
 ): Key | null {
   if (!cursor) return null;
   try {
-    return tuple<Key>(fields).required().validateSync(JSON.parse(Buffer.from(cursor, 'base64url').toString())) as Key;
+    return tuple<Key>(fields)
+      .required()
+      .validateSync(JSON.parse(Buffer.from(cursor, 'base64url').toString())) as Key;
   } catch {
     throw invalid('invalid_input', 'That cursor does not belong to this list', 'cursor');
   }

@@ -3,13 +3,31 @@ import * as yup from 'yup';
 import { SetupError } from './refusal';
 
 function urlOf(...schemes: string[]): yup.StringSchema {
-  return yup.string().test('url', `\${path} must be a URL that starts with ${schemes[0]}://`, (value) =>
-    value === undefined || (URL.canParse(value) && schemes.includes(new URL(value).protocol.slice(0, -1))));
+  return yup
+    .string()
+    .test(
+      'url',
+      `\${path} must be a URL that starts with ${schemes[0]}://`,
+      (value) =>
+        value === undefined ||
+        (URL.canParse(value) && schemes.includes(new URL(value).protocol.slice(0, -1))),
+    );
 }
 
-function wholeNumber(fallback: number, min: number, max: number): yup.NumberSchema<number, yup.AnyObject, number, 'd'> {
+function wholeNumber(
+  fallback: number,
+  min: number,
+  max: number,
+): yup.NumberSchema<number, yup.AnyObject, number, 'd'> {
   const message = `\${path} must be a whole number from ${min} to ${max}`;
-  return yup.number().typeError(message).integer(message).min(min, message).max(max, message).default(fallback);
+  return yup
+    .number()
+    .defined()
+    .typeError(message)
+    .integer(message)
+    .min(min, message)
+    .max(max, message)
+    .default(fallback);
 }
 
 const environment = yup.object({
@@ -26,20 +44,31 @@ const environment = yup.object({
   FLEXSHIFT_RATE_LIMIT: wholeNumber(6000, 60, 1_000_000_000),
   FLEXSHIFT_METRICS_TOKEN: yup.string().min(16),
   SMTP_URL: urlOf('smtps', 'smtp'),
-  SMTP_FROM: yup.string().when('SMTP_URL', { is: Boolean, then: (from) => from.required('${path} is needed with SMTP_URL') }),
-  PAYMENT_GATEWAY_URL: urlOf('https', 'http').test('secure', '${path} must use https', (value) =>
-    !value || /^(https:|http:\/\/(127\.0\.0\.1|localhost)[:/])/.test(value)),
-  PAYMENT_GATEWAY_SECRET: yup.string().min(32).when('PAYMENT_GATEWAY_URL', {
+  SMTP_FROM: yup.string().when('SMTP_URL', {
     is: Boolean,
-    then: (secret) => secret.required('${path} is needed with PAYMENT_GATEWAY_URL'),
+    then: (from) => from.required('${path} is needed with SMTP_URL'),
   }),
+  PAYMENT_GATEWAY_URL: urlOf('https', 'http').test(
+    'secure',
+    '${path} must use https',
+    (value) => !value || /^(https:|http:\/\/(127\.0\.0\.1|localhost)[:/])/.test(value),
+  ),
+  PAYMENT_GATEWAY_SECRET: yup
+    .string()
+    .min(32)
+    .when('PAYMENT_GATEWAY_URL', {
+      is: Boolean,
+      then: (secret) => secret.required('${path} is needed with PAYMENT_GATEWAY_URL'),
+    }),
   LOG_LEVEL: yup.string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
 export type Settings = yup.InferType<typeof environment> & { FLEXSHIFT_DATA: string };
 
 export function readSettings(env: NodeJS.ProcessEnv, defaultDataFolder: string): Settings {
-  const given = Object.entries(env).filter(([name, value]) => value && Object.hasOwn(environment.fields, name));
+  const given = Object.entries(env).filter(
+    ([name, value]) => value && Object.hasOwn(environment.fields, name),
+  );
   try {
     const settings = environment.validateSync(Object.fromEntries(given), { abortEarly: false });
     return { ...settings, FLEXSHIFT_DATA: resolve(settings.FLEXSHIFT_DATA ?? defaultDataFolder) };

@@ -15,7 +15,11 @@ export class Events {
   private readonly emitter = new EventEmitter().setMaxListeners(0);
 
   /** Every process hears it, this one included, once the transaction commits. */
-  async publish<Topic extends keyof Topics>(db: Db, topic: Topic, payload: Topics[Topic]): Promise<void> {
+  async publish<Topic extends keyof Topics>(
+    db: Db,
+    topic: Topic,
+    payload: Topics[Topic],
+  ): Promise<void> {
     await sql`select pg_notify(${EVENT_CHANNEL}, ${JSON.stringify([topic, payload])})`.execute(db);
   }
 
@@ -25,7 +29,10 @@ export class Events {
   }
 
   /** Returns the function that unsubscribes. */
-  subscribe<Topic extends keyof Topics>(topic: Topic, listener: (payload: Topics[Topic]) => void): () => void {
+  subscribe<Topic extends keyof Topics>(
+    topic: Topic,
+    listener: (payload: Topics[Topic]) => void,
+  ): () => void {
     this.emitter.on(topic, listener);
     return () => this.emitter.off(topic, listener);
   }

@@ -10,14 +10,18 @@ export function asWorkspace<Ctx extends { db: Db; tenantId: string }, Result>(
   work: (ctx: Ctx) => Promise<Result>,
 ): Promise<Result> {
   return inTransaction(ctx, async (inner) => {
-    await sql`select set_config('role', ${WORKSPACE_ROLE}, true), set_config('flexshift.tenant', ${ctx.tenantId}, true)`.execute(inner.db);
+    await sql`select set_config('role', ${WORKSPACE_ROLE}, true), set_config('flexshift.tenant', ${ctx.tenantId}, true)`.execute(
+      inner.db,
+    );
     return work(inner);
   });
 }
 
 /** Gives every table with a `tenant_id` its policy, so that a new table cannot be left out. */
 export async function applyIsolation(db: Db): Promise<void> {
-  await sql.raw(`
+  await sql
+    .raw(
+      `
     do $$
     declare owned record;
     begin
@@ -48,5 +52,7 @@ export async function applyIsolation(db: Db): Promise<void> {
           'create policy own_tenant on %I using (%I = current_setting(''flexshift.tenant'')::uuid)',
           owned.relname, owned.attname);
       end loop;
-    end $$`).execute(db);
+    end $$`,
+    )
+    .execute(db);
 }

@@ -9,7 +9,9 @@ export type Migrations = Record<string, string>;
 
 export async function appliedMigrations(db: Db): Promise<string[]> {
   await sql`create table if not exists migration (name text primary key)`.execute(db);
-  const { rows } = await sql<{ name: string }>`select name from migration order by name`.execute(db);
+  const { rows } = await sql<{ name: string }>`select name from migration order by name`.execute(
+    db,
+  );
   return rows.map((row) => row.name);
 }
 
@@ -18,7 +20,9 @@ export async function migrate({ db }: { db: Db }, migrations: Migrations): Promi
   await lockNamed({ db }, 'migrate');
   const applied = await appliedMigrations(db);
   if (applied.some((name) => !(name in migrations))) {
-    throw new SetupError('This database was written by a newer flexshift. Upgrade before starting it.');
+    throw new SetupError(
+      'This database was written by a newer flexshift. Upgrade before starting it.',
+    );
   }
   const pending = Object.entries(migrations).filter(([name]) => !applied.includes(name));
   for (const [name, statements] of pending) {

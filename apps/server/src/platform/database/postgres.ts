@@ -32,7 +32,11 @@ async function listen(connectionString: string, events: Events): Promise<() => P
   };
 }
 
-export async function openPostgres(url: string, settings: Settings, log: Logger): Promise<Database> {
+export async function openPostgres(
+  url: string,
+  settings: Settings,
+  log: Logger,
+): Promise<Database> {
   const events = new Events();
   const stopListening = await listen(url, events).catch((error: Error & { code?: string }) => {
     throw new SetupError(`Could not connect to DATABASE_URL: ${error.message || error.code}`);

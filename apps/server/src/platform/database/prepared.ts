@@ -7,7 +7,11 @@ const MAX_PREPARED = 300;
 const statementNames = new Map<string, string>();
 
 /** Runs SQL that is planned once on each connection. For hot paths. */
-export async function queryPrepared<Row>(db: Db, text: string, values: readonly unknown[]): Promise<Row[]> {
+export async function queryPrepared<Row>(
+  db: Db,
+  text: string,
+  values: readonly unknown[],
+): Promise<Row[]> {
   if (!statementNames.has(text) && statementNames.size < MAX_PREPARED) {
     statementNames.set(text, `s${statementNames.size}`);
   }

@@ -15,7 +15,11 @@ import { serveWebApp } from './web-app';
 const MAX_BODY_BYTES = 256 * 1024;
 
 /** Builds the HTTP server without listening. */
-export async function buildApp(services: Services, modules: Module[], authenticate: Authenticate): Promise<FastifyInstance> {
+export async function buildApp(
+  services: Services,
+  modules: Module[],
+  authenticate: Authenticate,
+): Promise<FastifyInstance> {
   const { settings } = services;
   const app = Fastify({
     loggerInstance: services.log as FastifyBaseLogger,
@@ -44,15 +48,25 @@ export async function buildApp(services: Services, modules: Module[], authentica
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null, undefined) : parseJson(request, body as string, done));
-  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body.length > 0 ? body : undefined));
+    body === '' ? done(null, undefined) : parseJson(request, body as string, done),
+  );
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) =>
+    done(null, body.length > 0 ? body : undefined),
+  );
 
   const handlers = modules.flatMap((module) => module.handlers ?? []);
   for (const module of modules) await module.plugin?.(app, services);
   for (const handler of handlers) mountHandler(app, services, handler);
 
   let description: object | undefined;
-  app.get('/openapi.json', () => (description ??= describeApi(handlers.map(({ route }) => route), VERSION)));
+  app.get(
+    '/openapi.json',
+    () =>
+      (description ??= describeApi(
+        handlers.map(({ route }) => route),
+        VERSION,
+      )),
+  );
   app.get('/health', async () => {
     await sql`select 1`.execute(services.pool);
     return { ok: true, version: VERSION };

@@ -7,9 +7,14 @@ const DATABASE_AWAY = /^(08...|57P0.|53300|ECONN\w+|EPIPE)$/;
 function refusalOf(error: FastifyError): Refusal | null {
   if (error instanceof Refusal) return error;
   if (error.statusCode === 413) return new Refusal(413, 'too_large', 'That is too large to send');
-  if (error.statusCode && error.statusCode < 500) return new Refusal(error.statusCode, 'invalid_input', error.message);
+  if (error.statusCode && error.statusCode < 500)
+    return new Refusal(error.statusCode, 'invalid_input', error.message);
   if (DATABASE_AWAY.test(error.code) || error.message.startsWith('Connection terminated')) {
-    return new Refusal(503, 'unavailable', "We can't reach our records just now. Try again in a moment.");
+    return new Refusal(
+      503,
+      'unavailable',
+      "We can't reach our records just now. Try again in a moment.",
+    );
   }
   // The database's own guards, reached only when two changes race past an operation's checks.
   if (error.code === '23505' || error.code === '23P01') {
@@ -19,9 +24,15 @@ function refusalOf(error: FastifyError): Refusal | null {
   return null;
 }
 
-export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+export function replyWithError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
   const refusal = refusalOf(error);
-  if (!refusal) request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
-  const { status, code, message, fields } = refusal ?? new Refusal(500, 'fault', 'Something went wrong on our side. Please try again.');
+  if (!refusal)
+    request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+  const { status, code, message, fields } =
+    refusal ?? new Refusal(500, 'fault', 'Something went wrong on our side. Please try again.');
   void reply.status(status).send({ code, message, fields });
 }

@@ -7,7 +7,8 @@ const MAX_NESTING = 8;
 
 function checkShape(value: unknown, depth: number): void {
   if (typeof value !== 'object' || value === null) return;
-  if (depth > MAX_NESTING) throw invalid('invalid_input', `The body is nested more than ${MAX_NESTING} deep`);
+  if (depth > MAX_NESTING)
+    throw invalid('invalid_input', `The body is nested more than ${MAX_NESTING} deep`);
   for (const [key, child] of Object.entries(value)) {
     // yup looks keys up on a plain object, and trips over the inherited ones.
     if (key in Object.prototype) throw invalid('invalid_input', `"${key}" is not a field`);
@@ -28,10 +29,11 @@ export function readInput(route: Route, request: FastifyRequest): object {
   }
   checkShape(given, 1);
   try {
-    const input: object = route.input?.validateSync(
-      { ...given, ...(request.params as object) },
-      { abortEarly: false, stripUnknown: true, disableStackTrace: true },
-    ) ?? {};
+    const input: object =
+      route.input?.validateSync(
+        { ...given, ...(request.params as object) },
+        { abortEarly: false, stripUnknown: true, disableStackTrace: true },
+      ) ?? {};
     return route.upload ? { ...input, file: request.body ?? new Uint8Array() } : input;
   } catch (error) {
     throw ValidationError.isError(error) ? refusalOf(error) : error;

@@ -1,4 +1,9 @@
-import { commonRefusals, hasJsonBody, pathFieldsOf, type Route } from '@flexshift/contract/core/route';
+import {
+  commonRefusals,
+  hasJsonBody,
+  pathFieldsOf,
+  type Route,
+} from '@flexshift/contract/core/route';
 import { convertSchema } from '@sodaru/yup-to-json-schema';
 
 const binary = { 'application/octet-stream': { schema: { type: 'string', format: 'binary' } } };
@@ -19,7 +24,9 @@ function describeRoute(route: Route): object {
       explode: false,
       schema,
     }));
-  const body = route.upload ? binary : hasJsonBody(route) && route.input && json(convertSchema(route.input.omit(inPath)));
+  const body = route.upload
+    ? binary
+    : hasJsonBody(route) && route.input && json(convertSchema(route.input.omit(inPath)));
   return {
     summary: route.summary,
     description: route.access === 'public' ? 'Open to anyone.' : `For: ${route.access.join(', ')}.`,
@@ -28,7 +35,10 @@ function describeRoute(route: Route): object {
     parameters,
     ...(body && { requestBody: { content: body } }),
     responses: {
-      200: { description: 'Done', content: route.reply === 'file' ? binary : json(convertSchema(route.reply)) },
+      200: {
+        description: 'Done',
+        content: route.reply === 'file' ? binary : json(convertSchema(route.reply)),
+      },
       default: {
         description: `A refusal: ${[...(route.refusals ?? []), ...commonRefusals].join(', ')}`,
         content: json({ $ref: '#/components/schemas/Refusal' }),
@@ -54,7 +64,11 @@ export function describeApi(routes: Route[], version: string): object {
         Refusal: {
           type: 'object',
           required: ['code', 'message'],
-          properties: { code: text, message: text, fields: { type: 'object', additionalProperties: text } },
+          properties: {
+            code: text,
+            message: text,
+            fields: { type: 'object', additionalProperties: text },
+          },
         },
       },
     },

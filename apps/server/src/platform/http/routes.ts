@@ -1,4 +1,8 @@
-import { BUSINESS_TIME_HEADER, IDEMPOTENCY_HEADER, type FileReply } from '@flexshift/contract/core/route';
+import {
+  BUSINESS_TIME_HEADER,
+  IDEMPOTENCY_HEADER,
+  type FileReply,
+} from '@flexshift/contract/core/route';
 import contentDisposition from 'content-disposition';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { AGENCY_ID, type Actor, type Context, type Services, type SignedIn } from '../context';
@@ -41,7 +45,9 @@ export function mountHandler(app: FastifyInstance, services: Services, handler: 
     ...(route.upload && { bodyLimit: MAX_UPLOAD_BYTES }),
     // Before the body is read, so that a stranger cannot make the server parse an upload.
     onRequest: async (request, reply) => {
-      void reply.header(BUSINESS_TIME_HEADER, services.clock.now()).header('cache-control', 'no-store');
+      void reply
+        .header(BUSINESS_TIME_HEADER, services.clock.now())
+        .header('cache-control', 'no-store');
       if (route.access === 'public') return;
       const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
       if (!token) throw unauthenticated('Please sign in');
@@ -50,11 +56,20 @@ export function mountHandler(app: FastifyInstance, services: Services, handler: 
     },
     handler: async (request, reply) => {
       const { actor } = request;
-      const ctx = { db: services.pool, now: services.clock.now(), tenantId: actor?.tenantId ?? AGENCY_ID, actor, services };
+      const ctx = {
+        db: services.pool,
+        now: services.clock.now(),
+        tenantId: actor?.tenantId ?? AGENCY_ID,
+        actor,
+        services,
+      };
       const result = await run(handler, ctx, request);
       if (route.reply !== 'file') return result;
       const { fileName, contentType, bytes } = result as FileReply;
-      return reply.type(contentType).header('content-disposition', contentDisposition(fileName)).send(bytes);
+      return reply
+        .type(contentType)
+        .header('content-disposition', contentDisposition(fileName))
+        .send(bytes);
     },
   });
 }

@@ -10,11 +10,13 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
       await web.register(fastifyStatic, {
         root: WEB_APP_FOLDER,
         preCompressed: true,
-        suppressWarning: true,
         cacheControl: false,
         setHeaders: (response, path) => {
           const namedByContent = /[.-][\da-f]{32}\b/.test(path);
-          response.setHeader('cache-control', namedByContent ? 'public, max-age=31536000, immutable' : 'no-cache');
+          response.setHeader(
+            'cache-control',
+            namedByContent ? 'public, max-age=31536000, immutable' : 'no-cache',
+          );
         },
       });
       web.setNotFoundHandler((request, reply) =>

@@ -1,0 +1,16 @@
+import type { Instant } from '@flexshift/rules/time/instants';
+import type { Generated } from 'kysely';
+
+declare module '#platform/database/schema' {
+  interface Tables {
+    auditEntry: {
+      id: Generated<number>;
+      tenantId: string;
+      actorId: string | null;
+      subject: string;
+      subjectId: string;
+      summary: string;
+      at: Instant;
+    };
+  }
+}

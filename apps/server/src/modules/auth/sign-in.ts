@@ -1,0 +1,51 @@
+import type { authRoutes, Tokens } from '@flexshift/contract/auth';
+import type { InputOf } from '@flexshift/contract/core/route';
+import { createWorkspace } from '#modules/tenants/create-workspace';
+import type { Context } from '#platform/context';
+import { inTransaction } from '#platform/database/transaction';
+import type { Caller } from '#platform/module';
+import { unauthenticated } from '#platform/refusal';
+import { forgive, throttle } from '#platform/throttle';
+import { createAccount } from './create-account';
+import { hashPassword, passwordMatches } from './passwords';
+import { startSession } from './sessions';
+
+export async function register(
+  ctx: Context,
+  input: InputOf<typeof authRoutes.register>,
+  caller: Caller,
+): Promise<Tokens> {
+  await throttle(ctx, [{ key: `register ${caller.address}`, attempts: 500 }]);
+  const { role, email, name = email, workspaceName = '' } = input;
+  const passwordHash = await hashPassword(input.password);
+  return inTransaction(ctx, async (tx) => {
+    const tenantId = role === 'wsAdmin' ? await createWorkspace(tx, workspaceName) : tx.tenantId;
+    return startSession(
+      tx,
+      await createAccount({ ...tx, tenantId }, { role, email, name, passwordHash }),
+    );
+  });
+}
+
+export async function logIn(
+  ctx: Context,
+  { email, password }: InputOf<typeof authRoutes.login>,
+  caller: Caller,
+): Promise<Tokens> {
+  // Only failures count, and mostly against one email: a whole warehouse can share an address.
+  const limits = [
+    { key: `login ${email} ${caller.address}`, attempts: 10 },
+    { key: `login ${email}`, attempts: 50 },
+    { key: `login ${caller.address}`, attempts: 2000 },
+  ];
+  await throttle(ctx, limits);
+  const account = await ctx.db
+    .selectFrom('account')
+    .select(['id', 'tenantId', 'passwordHash'])
+    .where('email', '=', email)
+    .executeTakeFirst();
+  if (!(await passwordMatches(account?.passwordHash, password)) || !account)
+    throw unauthenticated('Wrong email or password');
+  await forgive(ctx, limits);
+  return startSession(ctx, account);
+}

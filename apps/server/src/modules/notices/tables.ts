@@ -1,0 +1,19 @@
+import type { Instant } from '@flexshift/rules/time/instants';
+import type { Generated } from 'kysely';
+
+declare module '#platform/database/schema' {
+  interface Tables {
+    notice: {
+      id: Generated<number>;
+      tenantId: string;
+      accountId: string;
+      kind: string;
+      title: string;
+      body: string;
+      link: string | null;
+      onceKey: string | null;
+      createdAt: Instant;
+      readAt: Instant | null;
+    };
+  }
+}

@@ -1,0 +1,5 @@
+import { requestRoutes } from '@flexshift/contract/requests';
+import { handle, type Module } from '#platform/module';
+import { postRequest } from './post-request';
+
+export const requests: Module = { handlers: [handle(requestRoutes.post, postRequest)] };

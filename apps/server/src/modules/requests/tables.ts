@@ -1,0 +1,51 @@
+import type { Instant } from '@flexshift/rules/time/instants';
+import type { Qualification, RequestKind } from '@flexshift/rules/vocabulary';
+import type { Generated, GeneratedAlways } from 'kysely';
+
+declare module '#platform/database/schema' {
+  interface Tables {
+    /** One-off work, long-term work or a Hub trip. */
+    request: {
+      id: Generated<string>;
+      tenantId: string;
+      providerId: string;
+      siteId: string;
+      roleId: string;
+      kind: RequestKind;
+      tripDays: number | null;
+      headcount: number;
+      urgent: Generated<boolean>;
+      /** A long-term role's average week, for one person. */
+      weeklyMinutes: number | null;
+      /** On top of the role's own. */
+      qualifications: Generated<Qualification[]>;
+      kit: Generated<string>;
+      safetyNotes: Generated<string>;
+      byApplication: Generated<boolean>;
+      favouritesUntil: Instant | null;
+      createdBy: string | null;
+      createdAt: Instant;
+      cancelledAt: Instant | null;
+    };
+    shift: {
+      id: Generated<string>;
+      tenantId: string;
+      requestId: string;
+      providerId: string;
+      siteId: string;
+      roleId: string;
+      kind: RequestKind;
+      startsAt: Instant;
+      endsAt: Instant;
+      blocksUntil: Instant;
+      breakMinutes: Generated<number>;
+      headcount: number;
+      filled: Generated<number>;
+      chargePence: number;
+      upliftPence: Generated<number>;
+      cancelledAt: Instant | null;
+      isOpen: GeneratedAlways<boolean>;
+      version: Generated<number>;
+    };
+  }
+}

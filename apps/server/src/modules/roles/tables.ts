@@ -1,0 +1,16 @@
+import type { Qualification } from '@flexshift/rules/vocabulary';
+
+declare module '#platform/database/schema' {
+  interface Tables {
+    role: {
+      tenantId: string;
+      id: string;
+      name: string;
+      sector: string;
+      socCode: string;
+      qualifications: Qualification[];
+      everydayNames: string[];
+      compensatoryRest: boolean;
+    };
+  }
+}

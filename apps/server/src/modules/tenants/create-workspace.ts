@@ -1,0 +1,13 @@
+import { seedRoles } from '#modules/roles/seed-roles';
+import type { Context } from '#platform/context';
+
+/** Gives the new tenant's id. */
+export async function createWorkspace(ctx: Context, name: string): Promise<string> {
+  const { id } = await ctx.db
+    .insertInto('tenant')
+    .values({ name })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await seedRoles({ db: ctx.db, tenantId: id });
+  return id;
+}

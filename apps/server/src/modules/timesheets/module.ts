@@ -1,0 +1,20 @@
+import { timesheetRoutes } from '@flexshift/contract/timesheets';
+import { handle, type Module } from '#platform/module';
+import { approveTimesheets } from './approve-timesheets';
+
+export const timesheets: Module = {
+  handlers: [handle(timesheetRoutes.approve, approveTimesheets)],
+  invariants: [
+    {
+      name: 'Every completed booking has a timesheet',
+      query: `select count(*) as broken from booking b
+        where state = 'completed' and not exists (select from timesheet where booking_id = b.id)`,
+    },
+    {
+      name: "An approved timesheet's work entries add up to it",
+      query: `select count(*) as broken from timesheet t left join (
+          select timesheet_id, sum(gross_pence) as gross from work_entry group by timesheet_id
+        ) e on e.timesheet_id = t.id where t.state = 'approved' and e.gross is distinct from t.gross_pence`,
+    },
+  ],
+};

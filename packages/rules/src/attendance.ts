@@ -1,0 +1,76 @@
+import {
+  addMinutes,
+  DAY,
+  earliest,
+  HOUR,
+  latest,
+  minutesBetween,
+  type Instant,
+} from './time/instants';
+
+export const CHECK_IN_OPENS_MINUTES = 30;
+export const CHECK_OUT_CAP_MINUTES = 2 * HOUR;
+export const AUTO_CLOSE_MINUTES = 6 * HOUR;
+export const NO_SHOWS_TO_SUSPEND = 3;
+const QUARTER_HOUR = 15;
+
+export interface Scheduled {
+  startsAt: Instant;
+  endsAt: Instant;
+  breakMinutes: number;
+}
+
+export function scheduledMinutes({ startsAt, endsAt, breakMinutes }: Scheduled): number {
+  return minutesBetween(startsAt, endsAt) - breakMinutes;
+}
+
+export function toQuarterHour(minutes: number): number {
+  return Math.round(minutes / QUARTER_HOUR) * QUARTER_HOUR;
+}
+
+/** The last moment at which a seeker can cancel. */
+export function cancelDeadline(startsAt: Instant): Instant {
+  return addMinutes(startsAt, -DAY);
+}
+
+export function checkInOpensAt(startsAt: Instant): Instant {
+  return addMinutes(startsAt, -CHECK_IN_OPENS_MINUTES);
+}
+
+export interface Clocked {
+  checkInAt: Instant;
+  startedEarly: boolean;
+  checkOutAt: Instant;
+  /** When the worker says that they finished, if they checked out late. */
+  finishedAt: Instant | null;
+}
+
+export interface WorkedTime {
+  countedFrom: Instant;
+  countedTo: Instant;
+  breakMinutes: number;
+  paidMinutes: number;
+  /** Unrounded and uncapped: the minimum wage is proved on these. */
+  realMinutes: number;
+  capped: boolean;
+}
+
+export function workedTime(shift: Scheduled, clocked: Clocked): WorkedTime {
+  const countedFrom = clocked.startedEarly
+    ? clocked.checkInAt
+    : latest(clocked.checkInAt, shift.startsAt);
+  const finish = latest(countedFrom, clocked.finishedAt ?? clocked.checkOutAt);
+  const countedTo = earliest(finish, addMinutes(shift.endsAt, CHECK_OUT_CAP_MINUTES));
+  const elapsed = minutesBetween(countedFrom, countedTo);
+  const underHalfWorked = elapsed * 2 < minutesBetween(shift.startsAt, shift.endsAt);
+  const breakMinutes = underHalfWorked ? 0 : Math.min(shift.breakMinutes, elapsed);
+  return {
+    countedFrom,
+    countedTo,
+    breakMinutes,
+    paidMinutes: toQuarterHour(elapsed - breakMinutes),
+    realMinutes:
+      minutesBetween(countedFrom, clocked.finishedAt ? finish : countedTo) - breakMinutes,
+    capped: countedTo < finish,
+  };
+}

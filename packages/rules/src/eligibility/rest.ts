@@ -1,0 +1,75 @@
+import { DAY, HOUR } from '../time/instants';
+import type { Span } from './span';
+
+// Every `diary` here is sorted by start, and includes the wanted shift.
+
+const ADULT = { restHours: 11, dayHours: 13 };
+const COMPENSATED = { restHours: 8, dayHours: 16 };
+const YOUNG = { restHours: 12, dayHours: 12 };
+
+function dailyLimits(spans: Span[], young: boolean): typeof ADULT {
+  if (young) return YOUNG;
+  return spans.every((span) => span.work.compensatoryRest) ? COMPENSATED : ADULT;
+}
+
+/** Shifts without a full rest between them are one working day. Gives the rest that this one lacks. */
+export function missingDailyRestHours(diary: Span[], wanted: Span, young: boolean): number | null {
+  const joinsNext = (index: number): boolean => {
+    const [before, after] = [diary[index], diary[index + 1]];
+    if (!before || !after) return false;
+    return after.start - before.end < dailyLimits([before, after], young).restHours * HOUR;
+  };
+  let first = diary.indexOf(wanted);
+  let last = first;
+  while (joinsNext(first - 1)) first--;
+  while (joinsNext(last)) last++;
+  if (first === last) return null;
+
+  const workingDay = diary.slice(first, last + 1);
+  const { restHours, dayHours } = dailyLimits(workingDay, young);
+  const length =
+    Math.max(...workingDay.map((span) => span.end)) -
+    Math.min(...workingDay.map((span) => span.start));
+  return length > dayHours * HOUR ? restHours : null;
+}
+
+/** Whether every run of `days` days around the shift has enough rest. A rest across its edge counts whole. */
+function everyPeriodRests(
+  diary: Span[],
+  wanted: Span,
+  days: number,
+  enough: (restLengths: number[]) => boolean,
+): boolean {
+  const rests = [...diary, null]
+    .map((next, index) => ({
+      from: diary[index - 1]?.end ?? -Infinity,
+      to: next?.start ?? Infinity,
+    }))
+    .filter(({ from, to }) => to - from >= DAY);
+  for (let day = wanted.day - days + 1; day * DAY < wanted.end; day++) {
+    const within = rests.filter(({ from, to }) => to > day * DAY && from < (day + days) * DAY);
+    if (!enough(within.map(({ from, to }) => to - from))) return false;
+  }
+  return true;
+}
+
+function hasTwoDayRest(restLengths: number[]): boolean {
+  return restLengths.some((length) => length >= 2 * DAY);
+}
+
+export function hasFortnightlyRest(diary: Span[], wanted: Span): boolean {
+  return everyPeriodRests(diary, wanted, 14, (rests) => rests.length >= 2 || hasTwoDayRest(rests));
+}
+
+export function hasYoungWeeklyRest(diary: Span[], wanted: Span): boolean {
+  return everyPeriodRests(diary, wanted, 7, hasTwoDayRest);
+}
+
+export function crowdsSevenDayTrip(diary: Span[], wanted: Span): boolean {
+  return diary.some(
+    (other) =>
+      other.work.requestId !== wanted.work.requestId &&
+      (other.work.tripDays === 7 || wanted.work.tripDays === 7) &&
+      Math.max(other.start - wanted.end, wanted.start - other.end) < DAY,
+  );
+}
