@@ -22,6 +22,7 @@ import appointments from './020-appointments';
 import accounts from './021-accounts';
 import workspaces from './022-workspaces';
 import chat from './023-chat';
+import demo from './024-demo';
 
 /** A released migration never changes: add another at the end. */
 export const migrations: Migrations = {
@@ -48,4 +49,5 @@ export const migrations: Migrations = {
   '021-accounts': accounts,
   '022-workspaces': workspaces,
   '023-chat': chat,
+  '024-demo': demo,
 };

@@ -9,6 +9,8 @@ export interface Caller {
 
 export interface Handler {
   route: Route;
+  /** Runs outside a workspace's transaction and its row-level security. */
+  crossesTenants?: true;
   run(ctx: Context, input: unknown, caller: Caller): unknown;
 }
 

@@ -43,6 +43,7 @@ const environment = yup.object({
   FLEXSHIFT_TRUSTED_PROXIES: yup.string(),
   FLEXSHIFT_RATE_LIMIT: wholeNumber(6000, 60, 1_000_000_000),
   FLEXSHIFT_METRICS_TOKEN: yup.string().min(16),
+  FLEXSHIFT_JOBS: yup.string().oneOf(['on', 'off']).default('on'),
   SMTP_URL: urlOf('smtps', 'smtp'),
   SMTP_FROM: yup.string().when('SMTP_URL', {
     is: Boolean,

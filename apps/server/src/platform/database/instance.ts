@@ -1,7 +1,14 @@
 import type { Db } from './schema';
 
 export type InstanceFact =
-  'mode' | 'signingKey' | 'keyCheck' | 'demoKey' | 'demoOffsetMs' | 'demoSeededTo';
+  | 'mode'
+  | 'signingKey'
+  | 'keyCheck'
+  | 'demoKey'
+  | 'demoOffsetMs'
+  | 'demoStarted'
+  | 'demoStockedTo'
+  | 'demoReady';
 
 export async function readKept(db: Db, name: InstanceFact): Promise<string | undefined> {
   return (

@@ -1,7 +1,7 @@
 import { BUSINESS_TIME_HEADER } from '@flexshift/contract/core/route';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import type { Services } from '../context';
 import type { Module } from '../module';
@@ -24,7 +24,7 @@ export async function buildApp(
   const app = Fastify({
     loggerInstance: services.log as FastifyBaseLogger,
     // A URL can hold a postcode or a name.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: settings.FLEXSHIFT_TRUSTED_PROXIES ?? false,
     frameworkErrors: replyWithError,

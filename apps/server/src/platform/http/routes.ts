@@ -26,7 +26,11 @@ declare module 'fastify' {
   }
 }
 
-function run({ route, run: operation }: Handler, ctx: Context, request: FastifyRequest): unknown {
+function run(
+  { route, run: operation, crossesTenants }: Handler,
+  ctx: Context,
+  request: FastifyRequest,
+): unknown {
   const input = readInput(route, request);
   const caller = { address: request.ip };
   const key = route.deduplicated && ctx.actor ? request.headers[IDEMPOTENCY_HEADER] : undefined;
@@ -34,7 +38,7 @@ function run({ route, run: operation }: Handler, ctx: Context, request: FastifyR
     typeof key === 'string'
       ? once(inner as SignedIn, key, [route.path, input], (tx) => operation(tx, input, caller))
       : operation(inner, input, caller);
-  return ctx.tenantId === AGENCY_ID ? perform(ctx) : asWorkspace(ctx, perform);
+  return ctx.tenantId === AGENCY_ID || crossesTenants ? perform(ctx) : asWorkspace(ctx, perform);
 }
 
 export function mountHandler(app: FastifyInstance, services: Services, handler: Handler): void {
