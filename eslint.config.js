@@ -13,7 +13,7 @@ const ban = (files, group, message) => ({
 });
 
 export default tseslint.config(
-  { ignores: ['**/dist/', '**/.expo/', '.data/', 'test-results/'] },
+  { ignores: ['**/dist/', '**/.expo/', 'flexshift-*/', 'test-results/'] },
   js.configs.recommended,
   tseslint.configs.recommended,
   importX.flatConfigs.typescript,

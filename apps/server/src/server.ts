@@ -8,12 +8,14 @@ import { Background } from '#platform/background';
 import type { Clock } from '#platform/clock';
 import { AGENCY_ID, type Services } from '#platform/context';
 import type { Database } from '#platform/database/database';
+import { keepOnce } from '#platform/database/instance';
 import { migrate } from '#platform/database/migrate';
 import { inTransaction } from '#platform/database/transaction';
 import { buildApp } from '#platform/http/app';
 import { openJobs } from '#platform/jobs';
 import { loadSecrets } from '#platform/keys';
 import type { Module } from '#platform/module';
+import { SetupError } from '#platform/refusal';
 import type { Settings } from '#platform/settings';
 
 export interface ServerOptions {
@@ -32,6 +34,13 @@ export async function openServices(options: ServerOptions): Promise<Services> {
   const jobs = await openJobs(database.db, log, options.working);
   await inTransaction(database, async ({ db }) => {
     await migrate({ db }, migrations);
+    if ((await keepOnce(db, 'mode', isDemo ? 'demo' : 'agency')) === (isDemo ? 'agency' : 'demo')) {
+      throw new SetupError(
+        isDemo
+          ? 'This database holds a real agency, so the demo will not touch it. Use "flexshift serve".'
+          : 'This database holds the demo, whose passwords are public. Use "flexshift demo", or another FLEXSHIFT_DATA or DATABASE_URL.',
+      );
+    }
     await seedRoles({ db, tenantId: AGENCY_ID });
   });
   const secrets = await loadSecrets(database.db, settings, isDemo);

@@ -10,7 +10,7 @@ const root = join(import.meta.dirname, '../../..');
 /** Node's arguments for the `flexshift` command: the build where `FLEXSHIFT_BUILT` is set, or else the source. */
 export function commandArguments() {
   return process.env.FLEXSHIFT_BUILT
-    ? [join(root, 'dist/flexshift.js')]
+    ? [join(root, 'apps/server/dist/bin/flexshift.js')]
     : ['--import', 'tsx', join(root, 'apps/server/src/cli/main.ts')];
 }
 

@@ -15,6 +15,7 @@ import { createWorkspace } from '#modules/tenants/create-workspace';
 import { createTrip } from '#modules/trips/create-trip';
 import { createWorker, type NewWorker } from '#modules/workers/create-worker';
 import { AGENCY_ID, systemContext } from '#platform/context';
+import { keep } from '#platform/database/instance';
 import { brokenInvariants } from '#platform/invariants';
 import { createLog } from '#platform/log';
 import { buildServer, openServices } from '#server';
@@ -46,6 +47,7 @@ interface WorldOptions {
 export async function startWorld(time = '2027-01-04T09:00', options: WorldOptions = {}) {
   let now = at(time);
   const database = await openTestDatabase();
+  if (options.isDemo) await keep(database.db, 'mode', 'demo');
   const settings = testSettings(options.env);
   const services = await openServices({
     database,

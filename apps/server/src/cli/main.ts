@@ -1,51 +1,82 @@
-import { email } from '@flexshift/contract/core/fields';
-import { parseInstant } from '@flexshift/rules/time/instants';
+import { resolve } from 'node:path';
+import { instant } from '@flexshift/contract/core/fields';
 import { Command } from 'commander';
-import { createAccount } from '#modules/auth/create-account';
-import { hashPassword } from '#modules/auth/passwords';
 import { realClock } from '#platform/clock';
-import { systemContext } from '#platform/context';
-import { openDatabase } from '#platform/database/open';
-import { createLog } from '#platform/log';
-import { readSettings } from '#platform/settings';
-import { openServices } from '#server';
+import { VERSION } from '#platform/package';
+import { readSettings, type Settings } from '#platform/settings';
+import { explain } from './explain';
+import { runCommand, runRestore } from './run-command';
 import { runServer } from './run-server';
 
-const program = new Command('flexshift');
+const SETTINGS_HELP = `
+Settings come from the environment. The main ones:
+  PORT, HOST        where to listen (4000, 127.0.0.1)
+  FLEXSHIFT_DATA    the data folder (./flexshift-data, or ./flexshift-demo for the demo)
+  DATABASE_URL      a PostgreSQL database, in place of the embedded one
+  FLEXSHIFT_KEY     the encryption key, in place of the data folder's encryption.key
+docs/operations.md lists them all.`;
+
+function settings(): Settings {
+  return readSettings(process.env, 'flexshift-data');
+}
+
+const program = new Command('flexshift')
+  .description('Flexible Shift Staffing: the server and its web app')
+  .version(VERSION)
+  .addHelpText('after', SETTINGS_HELP);
+
 program
   .command('demo')
-  .option('--now <time>')
-  .action(({ now }) =>
+  .description('run a made-up agency with a clock that you can move')
+  .option('--now <time>', "the new demo's first day in UK time, like 2027-02-01T09:00")
+  .action(({ now = realClock.now() }: { now?: string }) =>
     runServer(
-      readSettings(process.env, '.data/demo'),
-      (now && parseInstant(now)) || realClock.now(),
+      readSettings(process.env, 'flexshift-demo'),
+      instant.label('--now').validateSync(now),
     ),
   );
-program.command('serve').action(() => runServer(readSettings(process.env, '.data/agency')));
+
+program
+  .command('serve')
+  .description('run your own agency')
+  .action(() => runServer(settings()));
+
 program
   .command('create-coordinator')
+  .description('add a coordinator, with the password in FLEXSHIFT_PASSWORD or a generated one')
   .argument('<email>')
-  .option('--name <name>')
-  .action(async (address, { name }) => {
-    const settings = readSettings(process.env, '.data/agency');
-    const log = createLog(settings);
-    const database = await openDatabase(settings, log);
-    const services = await openServices({
-      database,
-      settings,
-      log,
-      clock: realClock,
-      isDemo: false,
-      working: false,
-    });
-    const passwordHash = await hashPassword(process.env.FLEXSHIFT_PASSWORD ?? '');
-    await createAccount(systemContext(services), {
-      role: 'coordinator',
-      email: email.validateSync(address),
-      name: name ?? address,
-      passwordHash,
-    });
-    await database.close();
-  });
-await program.parseAsync();
+  .option('--name <name>', 'their name')
+  .action(async (email: string, { name }: { name?: string }) =>
+    console.log(
+      await runCommand(settings(), 'createCoordinator', {
+        email,
+        name,
+        password: process.env.FLEXSHIFT_PASSWORD,
+      }),
+    ),
+  );
+
+program
+  .command('backup')
+  .description('write a consistent backup, even while the server runs')
+  .argument('<file>')
+  .action(async (file: string) =>
+    console.log(await runCommand(settings(), 'backup', { file: resolve(file) })),
+  );
+
+program
+  .command('restore')
+  .description('fill a new folder or an empty database from a backup')
+  .argument('<file>')
+  .action(async (file: string) => console.log(await runRestore(settings(), resolve(file))));
+
+program
+  .command('check')
+  .description('check that bookings, pay, holiday and invoices reconcile')
+  .action(async () => console.log(await runCommand(settings(), 'check', {})));
+
+await program.parseAsync().catch((error: unknown) => {
+  console.error(explain(error));
+  process.exitCode = 1;
+});
 process.exit();

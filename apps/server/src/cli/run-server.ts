@@ -4,11 +4,13 @@ import { DEMO_PASSWORD, demoEmail } from '#demo/demo';
 import { demoModule } from '#demo/module';
 import { DemoClock, Timeline } from '#demo/timeline';
 import { realClock } from '#platform/clock';
+import { tidy } from '#platform/database/database';
 import { openDatabase } from '#platform/database/open';
 import { createLog } from '#platform/log';
 import { SetupError } from '#platform/refusal';
 import type { Settings } from '#platform/settings';
 import { buildServer, openServices, type Server } from '#server';
+import { takeCommands } from './control';
 
 function announceDemo(): void {
   console.log(`Made-up accounts, each with the password ${DEMO_PASSWORD}:`);
@@ -33,7 +35,12 @@ export async function runServer(settings: Settings, demoFirstDay?: Instant): Pro
   });
   const timeline = new Timeline(services, demoClock, () => server.background);
   const server: Server = await buildServer(services, isDemo ? [demoModule(timeline)] : []);
-  if (isDemo) await timeline.open(demoFirstDay);
+  if (isDemo && !(await timeline.resume())) {
+    console.log("Making the demo's four weeks of history. This happens once.");
+    await timeline.liveThroughHistory(demoFirstDay);
+    if (database.isEmbedded) await tidy(database.db);
+  }
+  const stopCommands = database.isEmbedded ? await takeCommands(services) : null;
 
   const address = await server.app
     .listen({ port: settings.PORT, host: settings.HOST })
@@ -47,6 +54,7 @@ export async function runServer(settings: Settings, demoFirstDay?: Instant): Pro
   if (isDemo) announceDemo();
 
   await new Promise((resolve) => process.once('SIGINT', resolve).once('SIGTERM', resolve));
+  stopCommands?.();
   await server.app.close();
   await services.jobs.stop();
   await database.close();

@@ -14,7 +14,7 @@ export interface QueuedTask {
   payload: object;
 }
 
-function connectionFor(db: Db): PgBoss.Db {
+export function connectionFor(db: Db): PgBoss.Db {
   return {
     executeSql: async (text, values = []) => {
       const { rows = [] } = await db.withoutPlugins().executeQuery(CompiledQuery.raw(text, values));

@@ -15,10 +15,17 @@ export const string: Text = yup.string().defined();
 export const number: Numeric = yup.number().defined();
 export const flag: yup.BooleanSchema<boolean> = yup.boolean().required();
 
+/** A transform for text. yup's own, such as `trim()`, throw when they are sent a list or an object. */
+export function tidy(change: (text: string) => string): (value: unknown) => unknown {
+  return (value) => (typeof value === 'string' ? change(value) : value);
+}
+
+const lowerCase = tidy((text) => text.toLowerCase());
+
 /** Text that may be empty. PostgreSQL can store neither a NUL nor half a surrogate pair. */
 export function freeText(maxLength: number): Text {
   return string
-    .trim()
+    .transform(tidy((text) => text.trim()))
     .max(maxLength)
     .test(
       'storable',
@@ -60,14 +67,14 @@ export function commaList<Item>(
 }
 
 export const id: Text = string
-  .lowercase()
+  .transform(lowerCase)
   .matches(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/, '${path} is not a valid id');
 
 export const slug: Text = text(80)
-  .lowercase()
+  .transform(lowerCase)
   .matches(/^[a-z\d-]+$/, '${path} is not on the list');
 
-export const email: Text = text(254).lowercase().email().label('Email');
+export const email: Text = text(254).transform(lowerCase).email().label('Email');
 
 export const date: Text = string.test(
   'date',
@@ -82,7 +89,7 @@ export const clockTime: Text = string.matches(
 
 /** A UK wall-clock time or a time with an offset, which comes out as an `Instant`. */
 export const instant: Text = string
-  .transform((value: unknown) => (typeof value === 'string' && parseInstant(value)) || value)
+  .transform(tidy((text) => parseInstant(text) ?? text))
   .test(
     'instant',
     '${path} must be a real date and time, like 2027-02-01T20:00',

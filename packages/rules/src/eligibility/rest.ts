@@ -46,7 +46,8 @@ function everyPeriodRests(
       to: next?.start ?? Infinity,
     }))
     .filter(({ from, to }) => to - from >= DAY);
-  for (let day = wanted.day - days + 1; day * DAY < wanted.end; day++) {
+  // A shift just outside a run can cut short the rest across its edge.
+  for (let day = wanted.day - days - 2; day * DAY < wanted.end + 2 * DAY; day++) {
     const within = rests.filter(({ from, to }) => to > day * DAY && from < (day + days) * DAY);
     if (!enough(within.map(({ from, to }) => to - from))) return false;
   }

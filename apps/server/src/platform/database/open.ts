@@ -6,5 +6,5 @@ import { openPostgres } from './postgres';
 export async function openDatabase(settings: Settings, log: Logger): Promise<Database> {
   if (settings.DATABASE_URL) return openPostgres(settings.DATABASE_URL, settings, log);
   const { openEmbedded } = await import('./embedded');
-  return openEmbedded(settings.FLEXSHIFT_DATA);
+  return openEmbedded(settings.FLEXSHIFT_DATA, log);
 }

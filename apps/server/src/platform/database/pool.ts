@@ -14,9 +14,9 @@ types.setTypeParser(DATE, String);
 types.setTypeParser(DATE_ARRAY, pg.types.getTypeParser(TEXT_ARRAY));
 types.setTypeParser(TIMESTAMPTZ, (text) => new Date(text).toISOString());
 
-export function createDb(config: pg.PoolConfig, onFault: (error: Error) => void): Db {
-  const pool = new pg.Pool({ ...config, types, Client: PreparingClient });
-  pool.on('error', onFault);
+export const POOL_DEFAULTS: pg.PoolConfig = { types, Client: PreparingClient };
+
+export function createDb(pool: pg.Pool): Db {
   // A connection that drops while checked out fails its query; unheard, it would also end the process.
   pool.on('connect', (client) => client.on('error', () => {}));
   return new Kysely({

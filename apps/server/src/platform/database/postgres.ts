@@ -4,7 +4,7 @@ import { SetupError } from '../refusal';
 import type { Settings } from '../settings';
 import type { Database } from './database';
 import { EVENT_CHANNEL, Events } from './events';
-import { createDb } from './pool';
+import { createDb, POOL_DEFAULTS } from './pool';
 
 const RECONNECT_MS = 500;
 
@@ -43,14 +43,14 @@ export async function openPostgres(
   });
   const open = (connectionString: string): Database['db'] =>
     createDb(
-      {
+      new pg.Pool({
+        ...POOL_DEFAULTS,
         connectionString,
         max: settings.DATABASE_POOL_SIZE,
         idleTimeoutMillis: 300_000,
         // JIT compiling costs more than these short queries take, and the data is on fast disks or in memory.
         options: '-c timezone=UTC -c jit=off -c random_page_cost=1.1 -c work_mem=32MB',
-      },
-      (error) => log.warn({ err: error }, 'database connection lost'),
+      }).on('error', (error) => log.warn({ err: error }, 'database connection lost')),
     );
   const db = open(url);
   const replica = settings.DATABASE_REPLICA_URL ? open(settings.DATABASE_REPLICA_URL) : null;

@@ -9,6 +9,7 @@ import { VERSION } from '../package';
 import { notFound } from '../refusal';
 import { replyWithError } from './errors';
 import { describeApi } from './openapi';
+import { createRateLimit } from './rate-limit';
 import { mountHandler, type Authenticate } from './routes';
 import { serveWebApp } from './web-app';
 
@@ -26,6 +27,7 @@ export async function buildApp(
     // A URL can hold a postcode or a name.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 60_000,
     trustProxy: settings.FLEXSHIFT_TRUSTED_PROXIES ?? false,
     frameworkErrors: replyWithError,
   });
@@ -54,9 +56,15 @@ export async function buildApp(
     done(null, body.length > 0 ? body : undefined),
   );
 
+  if (settings.FLEXSHIFT_METRICS_TOKEN) {
+    const { serveMetrics } = await import('./metrics');
+    serveMetrics(app, services, settings.FLEXSHIFT_METRICS_TOKEN);
+  }
+
   const handlers = modules.flatMap((module) => module.handlers ?? []);
   for (const module of modules) await module.plugin?.(app, services);
-  for (const handler of handlers) mountHandler(app, services, handler);
+  const limitRate = createRateLimit(services);
+  for (const handler of handlers) mountHandler(app, services, limitRate, handler);
 
   let description: object | undefined;
   app.get(

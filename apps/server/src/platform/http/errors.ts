@@ -6,7 +6,12 @@ const DATABASE_AWAY = /^(08...|57P0.|53300|ECONN\w+|EPIPE)$/;
 
 function refusalOf(error: FastifyError): Refusal | null {
   if (error instanceof Refusal) return error;
-  if (error.statusCode === 413) return new Refusal(413, 'too_large', 'That is too large to send');
+  if (error.statusCode === 413)
+    return new Refusal(
+      413,
+      'too_large',
+      'That is too large. The limit is 256 kB, or 5 MB for a file.',
+    );
   if (error.statusCode && error.statusCode < 500)
     return new Refusal(error.statusCode, 'invalid_input', error.message);
   if (DATABASE_AWAY.test(error.code) || error.message.startsWith('Connection terminated')) {
@@ -34,5 +39,6 @@ export function replyWithError(
     request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
   const { status, code, message, fields } =
     refusal ?? new Refusal(500, 'fault', 'Something went wrong on our side. Please try again.');
+  if (status === 429) void reply.header('retry-after', 60);
   void reply.status(status).send({ code, message, fields });
 }

@@ -11,8 +11,9 @@ import type { Handler } from '../module';
 import { forbidden, unauthenticated } from '../refusal';
 import { once } from './deduplicate';
 import { readInput } from './input';
+import type { LimitRate } from './rate-limit';
 
-export const MAX_UPLOAD_BYTES = 5 * 1024 * 1024;
+const MAX_UPLOAD_BYTES = 5 * 1024 * 1024;
 
 /** Gives the token's account, or refuses. */
 export type Authenticate = (accessToken: string) => Actor | Promise<Actor>;
@@ -41,7 +42,12 @@ function run(
   return ctx.tenantId === AGENCY_ID || crossesTenants ? perform(ctx) : asWorkspace(ctx, perform);
 }
 
-export function mountHandler(app: FastifyInstance, services: Services, handler: Handler): void {
+export function mountHandler(
+  app: FastifyInstance,
+  services: Services,
+  limitRate: LimitRate,
+  handler: Handler,
+): void {
   const { route } = handler;
   app.route({
     method: route.method,
@@ -52,10 +58,11 @@ export function mountHandler(app: FastifyInstance, services: Services, handler: 
       void reply
         .header(BUSINESS_TIME_HEADER, services.clock.now())
         .header('cache-control', 'no-store');
-      if (route.access === 'public') return;
+      if (route.access === 'public') return limitRate(request.ip);
       const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
       if (!token) throw unauthenticated('Please sign in');
       request.actor = await app.authenticate(token);
+      limitRate(request.actor.id);
       if (!route.access.includes(request.actor.role)) throw forbidden();
     },
     handler: async (request, reply) => {
