@@ -10,6 +10,12 @@ create table request (
   headcount integer not null check (headcount between 1 and 200),
   urgent boolean not null default false,
   weekly_minutes integer,
+  pattern jsonb,
+  -- The date up to which an ongoing pattern's shifts exist.
+  laid_to date,
+  ends_at timestamptz not null,
+  gaps_checked_on date,
+  upload_key text,
   qualifications text[] not null default '{}',
   kit text not null default '',
   safety_notes text not null default '',
@@ -20,8 +26,11 @@ create table request (
   cancelled_at timestamptz,
   foreign key (tenant_id, role_id) references role
 );
-create index on request (provider_id, created_at, id);
-create index on request (tenant_id, created_at, id);
+create index on request (provider_id, ends_at, id);
+create index on request (tenant_id, ends_at, id);
+create index on request (tenant_id, ends_at, id) where kind = 'longTerm';
+create index on request (tenant_id, laid_to) where laid_to is not null;
+create unique index on request (provider_id, upload_key) where upload_key is not null and cancelled_at is null;
 
 create table shift (
   id uuid primary key default gen_random_uuid(),
@@ -37,6 +46,8 @@ create table shift (
   blocks_until timestamptz not null,
   break_minutes integer not null default 0,
   headcount integer not null,
+  -- Places that Hub trips have taken over, on top of the headcount.
+  moved_places integer not null default 0 check (moved_places >= 0),
   filled integer not null default 0 check (filled between 0 and headcount),
   -- The all-inclusive hourly rate, with any uplift's cost; and the uplift to hourly pay.
   charge_pence integer not null,

@@ -42,8 +42,10 @@ create table worker_qualification (
   worker_id uuid not null references worker,
   code text not null,
   expires_on date,
+  reminded_days integer,
   primary key (worker_id, code)
 );
+create index on worker_qualification (tenant_id, expires_on);
 create trigger touch_worker after insert or update or delete on worker_qualification
   for each row execute function touch_worker();
 

@@ -19,7 +19,7 @@ function no(code: Ineligible['code'], message: string): Ineligible {
   return { code, message };
 }
 
-function checkStanding(worker: WorkerFacts, shift: ShiftFacts): Ineligible | null {
+export function checkStanding(worker: WorkerFacts, shift: ShiftFacts): Ineligible | null {
   if (worker.status === 'suspended')
     return no('not_active', 'Your account is suspended. Contact your coordinator.');
   if (worker.status !== 'active') return no('not_active', 'Only Active seekers can book work');
@@ -54,7 +54,12 @@ function checkPlace(worker: WorkerFacts, shift: ShiftFacts, attempt: Attempt): I
   if (shift.favouritesUntil && attempt.now < shift.favouritesUntil && !mayGoFirst) {
     return no('favourites_first', `Opens to everyone on ${formatDayTime(shift.favouritesUntil)}`);
   }
-  return shift.placesLeft > 0 ? null : no('shift_full', 'Shift just filled');
+  if (shift.placesLeft <= 0) return no('shift_full', 'Shift just filled');
+  const waiting = attempt.byManager ? [] : (shift.waitlist ?? []);
+  const ahead = waiting.includes(worker.id) ? waiting.indexOf(worker.id) : waiting.length;
+  return shift.placesLeft > ahead
+    ? null
+    : no('shift_full', 'The last place is being offered to the waitlist');
 }
 
 function checkClash(worker: WorkerFacts, shift: ShiftFacts): Ineligible | null {

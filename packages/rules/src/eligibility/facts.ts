@@ -18,9 +18,12 @@ export interface ShiftFacts extends Work {
   placesLeft: number;
   qualifications: Qualification[];
   favouritesUntil: Instant | null;
+  /** Worker ids, first in line first. */
+  waitlist?: string[];
 }
 
 export interface WorkerFacts {
+  id: string;
   status: WorkerStatus;
   dob: PlainDate;
   rtwExpiresOn: PlainDate | null;

@@ -11,7 +11,6 @@ import { queryPrepared } from '#platform/database/prepared';
 // The eligibility check's inputs, as SQL that builds JSON, so that a claim can read all of them at once.
 
 export interface KnownWorker extends WorkerFacts, Earner {
-  id: string;
   version: number;
 }
 
@@ -55,7 +54,9 @@ export const SHIFT_FACTS = `json_build_object(
   'shiftId', s.id, 'version', s.version, ${workFields('s')}, 'tripDays', q.trip_days, 'roleId', s.role_id,
   'compensatoryRest', ro.compensatory_rest, 'providerId', s.provider_id, 'cancelled', s.cancelled_at is not null,
   'placesLeft', s.headcount - s.filled, 'qualifications', ro.qualifications || q.qualifications,
-  'favouritesUntil', iso(q.favourites_until), 'byApplication', q.by_application, 'upliftPence', s.uplift_pence)`;
+  'favouritesUntil', iso(q.favourites_until), 'byApplication', q.by_application, 'upliftPence', s.uplift_pence,
+  'waitlist', array(select e.worker_id from waitlist_entry e where e.shift_id = s.id and not exists (
+    select from booking b where b.shift_id = s.id and b.worker_id = e.worker_id and b.state <> 'cancelled') order by e.id))`;
 
 const WORKERS = `select ${workerFactsSql('$3::timestamptz', '$4::timestamptz')} as facts
   from worker w where w.tenant_id = $1 and w.id = any($2)`;

@@ -38,6 +38,8 @@ declare module '#platform/database/schema' {
       workerId: string;
       code: Qualification;
       expiresOn: PlainDate | null;
+      /** The latest reminder sent, by how many days ahead it was. */
+      remindedDays: number | null;
     };
     providerWorker: {
       tenantId: string;

@@ -1,16 +1,14 @@
-import {
-  addMinutes,
-  DAY,
-  HOUR,
-  minutesBetween,
-  wallMinutesOf,
-  type Instant,
-} from '@flexshift/rules/time/instants';
-import type { RequestKind } from '@flexshift/rules/vocabulary';
-import { requireRole } from '#modules/roles/require-role';
+import { randomUUID } from 'node:crypto';
+import { personalWeekOf } from '@flexshift/rules/eligibility/one-person';
+import type { Pattern } from '@flexshift/rules/pattern';
+import type { PlainDate } from '@flexshift/rules/time/dates';
+import { DAY, minutesBetween, ukDateOf, type Instant } from '@flexshift/rules/time/instants';
+import type { Qualification, RequestKind } from '@flexshift/rules/vocabulary';
 import type { Context } from '#platform/context';
+import { insertMany } from '#platform/database/insert-many';
 import { inTransaction } from '#platform/database/transaction';
-import { conflict, invalid, notFound } from '#platform/refusal';
+import { checkTimes } from './check-times';
+import { loadTerms } from './terms';
 
 export interface ShiftTimes {
   startsAt: Instant;
@@ -29,6 +27,12 @@ export interface NewRequest {
   urgent?: boolean;
   kit?: string;
   safetyNotes?: string;
+  qualifications?: Qualification[];
+  byApplication?: boolean;
+  favouritesUntil?: Instant;
+  pattern?: Pattern;
+  laidTo?: PlainDate;
+  uploadKey?: string;
 }
 
 export interface CreatedRequest {
@@ -36,79 +40,66 @@ export interface CreatedRequest {
   shifts: { id: string }[];
 }
 
-function checkTimes(now: Instant, { startsAt, endsAt }: ShiftTimes, breakMinutes: number): void {
-  if (startsAt <= now) throw invalid('bad_times', 'The start must be in the future', 'start');
-  if (startsAt > addMinutes(now, 366 * DAY))
-    throw invalid('bad_times', 'Shifts can start up to 12 months ahead', 'start');
-  if (endsAt <= startsAt) throw invalid('bad_times', 'The end must be after the start', 'end');
-  if (wallMinutesOf(endsAt) - wallMinutesOf(startsAt) > 16 * HOUR)
-    throw invalid('bad_times', 'A shift can be 16 hours at most', 'end');
-  if (breakMinutes * 2 > minutesBetween(startsAt, endsAt))
-    throw invalid('bad_times', 'The break can be half the shift at most', 'breakMinutes');
-}
-
-/** Who a site's work is for, and their all-inclusive rate for a role. A provider sees only their own sites. */
-async function chargeAt(
-  ctx: Context,
-  siteId: string,
-  roleId: string,
-): Promise<{ providerId: string; chargePence: number }> {
-  const terms = await ctx.db
-    .selectFrom('site')
-    .innerJoin('provider', 'provider.id', 'site.providerId')
-    .leftJoin('providerRoleRate as rate', (join) =>
-      join.onRef('rate.providerId', '=', 'provider.id').on('rate.roleId', '=', roleId),
-    )
-    .select((row) => [
-      'site.providerId',
-      'approved',
-      row.fn.coalesce('rate.allInRatePence', 'provider.allInRatePence').as('chargePence'),
-    ])
-    .where('site.id', '=', siteId)
-    .where('site.tenantId', '=', ctx.tenantId)
-    .executeTakeFirst();
-  if (!terms || (ctx.actor?.orgId && ctx.actor.orgId !== terms.providerId)) throw notFound('site');
-  if (!terms.approved)
-    throw conflict(
-      'provider_not_approved',
-      'A coordinator must approve this business before it can post',
-    );
-  return { providerId: terms.providerId, chargePence: terms.chargePence };
+/** A start under 24 hours away is urgent whatever was asked for. */
+export function isUrgent(now: Instant, { urgent, shifts }: NewRequest): boolean {
+  return urgent === true || shifts.some((shift) => minutesBetween(now, shift.startsAt) < DAY);
 }
 
 /** Every kind of dated work is made here: one-off, long-term, Hub and rota. */
-export async function createRequest(ctx: Context, request: NewRequest): Promise<CreatedRequest> {
-  const { siteId, roleId, kind, headcount, shifts, breakMinutes = 0, kit, safetyNotes } = request;
-  const { providerId, chargePence } = await chargeAt(ctx, siteId, roleId);
-  await requireRole(ctx, roleId);
-  for (const shift of shifts) checkTimes(ctx.now, shift, breakMinutes);
-  const urgent =
-    request.urgent === true ||
-    shifts.some((shift) => minutesBetween(ctx.now, shift.startsAt) < DAY);
-  const common = { tenantId: ctx.tenantId, providerId, siteId, roleId, kind, headcount };
-
-  return inTransaction(ctx, async ({ db }) => {
-    const { id } = await db
-      .insertInto('request')
-      .values({
+export async function createRequests(
+  ctx: Context,
+  requests: NewRequest[],
+): Promise<CreatedRequest[]> {
+  const termsOf = await loadTerms(ctx, requests);
+  const made = requests.map((wanted) => {
+    const { siteId, roleId, kind, headcount, shifts, breakMinutes = 0, pattern } = wanted;
+    const { kit, safetyNotes, qualifications, byApplication, favouritesUntil } = wanted;
+    const { providerId, chargePence, compensatoryRest } = termsOf(wanted);
+    for (const shift of shifts) checkTimes(ctx.now, { ...shift, breakMinutes });
+    const common = { tenantId: ctx.tenantId, providerId, siteId, roleId, kind, headcount };
+    const id = randomUUID();
+    return {
+      request: {
         ...common,
-        urgent,
-        kit,
-        safetyNotes,
-        tripDays: kind === 'hub' ? shifts.length : null,
+        ...{ id, kit, safetyNotes, qualifications, byApplication, favouritesUntil },
+        urgent: isUrgent(ctx.now, wanted),
+        tripDays: kind === 'hub' ? shifts.length : undefined,
+        pattern: pattern && JSON.stringify(pattern),
+        weeklyMinutes: pattern && personalWeekOf(pattern, compensatoryRest),
+        gapsCheckedOn: pattern && ukDateOf(ctx.now),
+        laidTo: wanted.laidTo,
+        uploadKey: wanted.uploadKey,
+        endsAt: shifts.at(-1)?.endsAt ?? ctx.now,
         createdBy: ctx.actor?.id,
         createdAt: ctx.now,
-      })
-      .returning('id')
-      .executeTakeFirstOrThrow();
-    const rows = shifts.map((shift) => ({
-      ...common,
-      requestId: id,
-      blocksUntil: shift.endsAt,
-      ...shift,
-      breakMinutes,
-      chargePence,
-    }));
-    return { id, shifts: await db.insertInto('shift').values(rows).returning('id').execute() };
+      },
+      shifts: shifts.map(({ startsAt, endsAt, blocksUntil = endsAt }) => ({
+        ...common,
+        ...{ startsAt, endsAt, blocksUntil, breakMinutes, chargePence },
+        id: randomUUID(),
+        requestId: id,
+      })),
+    };
   });
+
+  await inTransaction(ctx, async ({ db }) => {
+    await insertMany(
+      db,
+      'request',
+      made.map((one) => one.request),
+    );
+    await insertMany(
+      db,
+      'shift',
+      made.flatMap((one) => one.shifts),
+    );
+  });
+  return made.map(({ request, shifts }) => ({
+    id: request.id,
+    shifts: shifts.map(({ id }) => ({ id })),
+  }));
+}
+
+export async function createRequest(ctx: Context, request: NewRequest): Promise<CreatedRequest> {
+  return (await createRequests(ctx, [request]))[0] as CreatedRequest;
 }
