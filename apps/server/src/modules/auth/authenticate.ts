@@ -7,7 +7,8 @@ import { unauthenticated } from '#platform/refusal';
 import type { AccessClaims } from './sessions';
 
 /** Checks a token's signature and session once, and remembers it until it expires or its session ends. */
-export function createAuthenticator({ pool, events, secrets }: Services): Authenticate {
+export function createAuthenticator(services: Services): Authenticate {
+  const { events, secrets } = services;
   const known = new LRUCache<string, { actor: Actor; expiresAtMs: number }>({ max: 20_000 });
   let endings = 0;
   events.subscribe('reconnected', () => {
@@ -25,7 +26,7 @@ export function createAuthenticator({ pool, events, secrets }: Services): Authen
     const { payload } = await jwtVerify<AccessClaims>(token, secrets.signingKey, {
       algorithms: ['HS256'],
     }).catch(() => Promise.reject(unauthenticated()));
-    const session = await pool
+    const session = await services.pool
       .updateTable('session')
       .set({ usedGeneration: sql`greatest(used_generation, ${payload.generation})` })
       .where('id', '=', payload.actor.sessionId)
