@@ -12,6 +12,7 @@ interface FutureBooking {
   providerId: string;
   tripDays: number | null;
   startsAt: Instant;
+  endsAt: Instant;
   mayLeaveFreely: boolean;
 }
 
@@ -21,7 +22,7 @@ export function futureBookings(ctx: Context, workerId: string): Promise<FutureBo
     .selectFrom('booking')
     .innerJoin('request', 'request.id', 'booking.requestId')
     .select(['booking.id', 'shiftId', 'requestId', 'providerId', 'booking.tripDays'])
-    .select(['booking.startsAt', 'mayLeaveFreely'])
+    .select(['booking.startsAt', 'booking.endsAt', 'mayLeaveFreely'])
     .where('workerId', '=', workerId)
     .where('booking.tenantId', '=', ctx.tenantId)
     .where('state', '=', 'booked')

@@ -1,6 +1,12 @@
 import { checkShift } from '@flexshift/rules/eligibility/check';
 import { countOf, formatDay, formatDayTime, formatTimes } from '@flexshift/rules/format';
-import { addMinutes, DAY, earliest, type Instant } from '@flexshift/rules/time/instants';
+import {
+  addMinutes,
+  DAY,
+  dropSeconds,
+  earliest,
+  type Instant,
+} from '@flexshift/rules/time/instants';
 import { sql } from 'kysely';
 import { loadShiftFacts, loadWorkerFacts, type KnownShift } from '#modules/bookings/facts';
 import { notifyEach } from '#modules/notices/notify';
@@ -70,7 +76,7 @@ export function inviteWorkers(
     }
     const offers = (await takeable(tx, invitations)).map(({ shifts, ...offer }) => {
       const [first, last] = [shifts[0], shifts.at(-1)] as [KnownShift, KnownShift];
-      const closesAt = earliest(expiresAt, (first.tripDays ? first : last).startsAt);
+      const closesAt = earliest(dropSeconds(expiresAt), (first.tripDays ? first : last).startsAt);
       const when = `${formatDay(first.startsAt)}, ${formatTimes(first.startsAt, first.endsAt)}`;
       return {
         row: {

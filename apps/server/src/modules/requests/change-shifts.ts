@@ -1,6 +1,6 @@
 import { countOf, formatDay, formatTimes } from '@flexshift/rules/format';
 import { groupBy } from '@flexshift/rules/group';
-import type { Instant } from '@flexshift/rules/time/instants';
+import { dropSeconds, type Instant } from '@flexshift/rules/time/instants';
 import { sql, type Selectable } from 'kysely';
 import { recordAudit } from '#modules/audit/record-audit';
 import { followShifts } from '#modules/bookings/follow-shifts';
@@ -96,7 +96,7 @@ async function settleRequests(ctx: Context, shifts: Shift[], what: string): Prom
 export async function refreshEnds(ctx: Context, requestIds: string[]): Promise<void> {
   await sql`
     update request q set (ends_at, cancelled_at) = (
-      select coalesce(greatest(max(ends_at), (q.laid_to + 1)::timestamp at time zone 'Europe/London'), ${ctx.now}),
+      select coalesce(greatest(max(ends_at), (q.laid_to + 1)::timestamp at time zone 'Europe/London'), ${dropSeconds(ctx.now)}),
         case when count(*) = 0 and q.laid_to is null then coalesce(q.cancelled_at, ${ctx.now}) end
       from shift where request_id = q.id and cancelled_at is null)
     where id = any(${requestIds})`.execute(ctx.db);
