@@ -12,6 +12,13 @@ export function addDays(date: PlainDate, days: number): PlainDate {
   return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 }
 
+/** A day that the later month lacks becomes its last. */
+export function addMonths(date: PlainDate, months: number): PlainDate {
+  const [year = 0, month = 0, day = 0] = date.split('-').map(Number);
+  const sameDay = Date.UTC(year, month - 1 + months, day);
+  return new Date(Math.min(sameDay, Date.UTC(year, month + months, 0))).toISOString().slice(0, 10);
+}
+
 export function daysBetween(from: PlainDate, to: PlainDate): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
