@@ -17,6 +17,12 @@ create table worker (
   mode text not null default 'both' check (mode in ('flex', 'hub', 'both')),
   status text not null check (status in
     ('submitted', 'interview', 'idVerified', 'trained', 'active', 'rejected', 'suspended', 'left')),
+  status_reason text,
+  id_verified_at timestamptz,
+  trained_at timestamptz,
+  vetted_at timestamptz,
+  terms_accepted_at timestamptz,
+  no_shows_from timestamptz,
   opted_out_at timestamptz,
   travel_miles integer not null default 15,
   availability integer,
@@ -27,6 +33,8 @@ create table worker (
   created_at timestamptz not null
 );
 create index on worker (tenant_id, status, name, id);
+create index on worker (tenant_id, name, id);
+create index on worker using gin (name gin_trgm_ops);
 
 -- A booking is written only if the version that eligibility was checked on still stands.
 create function next_version() returns trigger language plpgsql as $$

@@ -9,6 +9,7 @@ create table provider (
   billing_email text not null default '',
   billing_address text not null default '',
   approved boolean not null default false,
+  declined_reason text,
   all_in_rate_pence integer not null default 0 check (all_in_rate_pence >= 0),
   deleted_at timestamptz,
   created_at timestamptz not null
@@ -36,5 +37,6 @@ create table site (
   lat double precision not null,
   lng double precision not null
 );
-create index on site (provider_id);
+create index on site (provider_id, name, id);
+create index on site (tenant_id, name, id);
 `;

@@ -15,6 +15,7 @@ declare module '#platform/database/schema' {
       billingEmail: Generated<string>;
       billingAddress: Generated<string>;
       approved: Generated<boolean>;
+      declinedReason: string | null;
       allInRatePence: Generated<number>;
       deletedAt: Instant | null;
       createdAt: Instant;

@@ -24,6 +24,14 @@ declare module '#platform/database/schema' {
       skills: Generated<string[]>;
       mode: Generated<WorkMode>;
       status: WorkerStatus;
+      /** What they were told on being rejected or suspended. */
+      statusReason: string | null;
+      idVerifiedAt: Instant | null;
+      trainedAt: Instant | null;
+      vettedAt: Instant | null;
+      termsAcceptedAt: Instant | null;
+      /** Only shifts that start from here count towards a suspension. Reinstating sets it. */
+      noShowsFrom: Instant | null;
       optedOutAt: Instant | null;
       travelMiles: Generated<number>;
       /** Bits from `slotBit`, or null for any time. */

@@ -1,0 +1,26 @@
+import type { Updateable } from 'kysely';
+import { recheckBookings } from '#modules/bookings/recheck-bookings';
+import type { Context } from '#platform/context';
+import type { Tables } from '#platform/database/schema';
+import { inTransaction } from '#platform/database/transaction';
+import { lockWorker } from './find-worker';
+import { homeOf } from './home-of';
+
+type WorkerChanges = Omit<Updateable<Tables['worker']>, 'id' | 'tenantId' | 'status'>;
+
+/** Changes any column but the status, and whatever follows from it. */
+export function updateWorker(ctx: Context, id: string, changes: WorkerChanges): Promise<void> {
+  return inTransaction(ctx, async (tx) => {
+    const before = await lockWorker(tx, id);
+    const { name = before.name, rtwExpiresOn = before.rtwExpiresOn } = changes;
+    const home = await homeOf(tx, changes.postcode);
+    await tx.db
+      .updateTable('worker')
+      .set({ ...changes, ...home, name })
+      .where('id', '=', id)
+      .execute();
+    if (name !== before.name)
+      await tx.db.updateTable('account').set({ name }).where('id', '=', id).execute();
+    if (rtwExpiresOn !== before.rtwExpiresOn) await recheckBookings(tx, id);
+  });
+}
