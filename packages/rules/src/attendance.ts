@@ -12,6 +12,8 @@ export const CHECK_IN_OPENS_MINUTES = 30;
 export const CHECK_OUT_CAP_MINUTES = 2 * HOUR;
 export const AUTO_CLOSE_MINUTES = 6 * HOUR;
 export const NO_SHOWS_TO_SUSPEND = 3;
+/** More extra time than this is not paid until somebody has agreed to it. */
+export const UNQUESTIONED_EXTRA_MINUTES = 30;
 const QUARTER_HOUR = 15;
 
 export interface Scheduled {
@@ -45,13 +47,16 @@ export interface Clocked {
   finishedAt: Instant | null;
 }
 
-export interface WorkedTime {
+export interface CountedTime {
   countedFrom: Instant;
   countedTo: Instant;
   breakMinutes: number;
   paidMinutes: number;
   /** Unrounded and uncapped: the minimum wage is proved on these. */
   realMinutes: number;
+}
+
+export interface WorkedTime extends CountedTime {
   capped: boolean;
 }
 
@@ -73,4 +78,38 @@ export function workedTime(shift: Scheduled, clocked: Clocked): WorkedTime {
       minutesBetween(countedFrom, clocked.finishedAt ? finish : countedTo) - breakMinutes,
     capped: countedTo < finish,
   };
+}
+
+/** Times that a person has stated or approved. They replace the real minutes too. */
+export function statedTime(
+  countedFrom: Instant,
+  countedTo: Instant,
+  breakMinutes: number,
+): CountedTime {
+  const realMinutes = minutesBetween(countedFrom, countedTo) - breakMinutes;
+  return {
+    countedFrom,
+    countedTo,
+    breakMinutes,
+    paidMinutes: toQuarterHour(realMinutes),
+    realMinutes,
+  };
+}
+
+/** The part of the clocked time that was scheduled, which is paid while the rest is in question. */
+export function timeWithinSchedule(shift: Scheduled, clocked: Clocked): CountedTime {
+  const { capped, ...time } = workedTime(shift, {
+    checkInAt: earliest(clocked.checkInAt, shift.endsAt),
+    startedEarly: false,
+    checkOutAt: earliest(clocked.finishedAt ?? clocked.checkOutAt, shift.endsAt),
+    finishedAt: null,
+  });
+  return time;
+}
+
+/** Counted minutes before the start and after the end. */
+export function extraMinutes(shift: Scheduled, { countedFrom, countedTo }: CountedTime): number {
+  const early = minutesBetween(countedFrom, earliest(countedTo, shift.startsAt));
+  const late = minutesBetween(latest(countedFrom, shift.endsAt), countedTo);
+  return Math.max(early, 0) + Math.max(late, 0);
 }

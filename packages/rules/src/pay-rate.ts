@@ -98,3 +98,20 @@ export function bookedPayFor(
     Math.max(base, booked.claimedPayPence, booked.comparablePayPence ?? 0) + booked.upliftPence
   );
 }
+
+/** The first minimum wage, up to a date, that a rate does not exceed while it is in force. */
+export function overtakingWage(
+  { minimumWages, rates }: PayTables,
+  rate: PayRate,
+  from: PlainDate,
+  until: PlainDate,
+): { overtakenOn: PlainDate; minimumPence: number } | null {
+  const start = rate.effectiveFrom > from ? rate.effectiveFrom : from;
+  const rises = minimumWages.map((wage) => wage.effectiveFrom).filter((date) => date > start);
+  for (const date of [start, ...rises.reverse()].filter((day) => day <= until)) {
+    const minimumPence = minimumWageOn(minimumWages, rate.band, date);
+    const inForce = rateInForce(rates, rate.roleId, rate.band, date) === rate;
+    if (inForce && rate.basePayPence <= minimumPence) return { overtakenOn: date, minimumPence };
+  }
+  return null;
+}

@@ -12,5 +12,6 @@ create table notice (
   read_at timestamptz
 );
 create index on notice (account_id, id);
+create index on notice (account_id, id) where read_at is null;
 create unique index on notice (account_id, once_key) where once_key is not null;
 `;

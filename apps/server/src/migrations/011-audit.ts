@@ -10,7 +10,8 @@ create table audit_entry (
   at timestamptz not null
 );
 create index on audit_entry (tenant_id, id);
-create index on audit_entry (subject_id);
+create index on audit_entry (tenant_id, subject, id);
+create index on audit_entry (subject_id, id);
 create trigger append_only before update or delete on audit_entry
   for each row execute function refuse_change();
 `;

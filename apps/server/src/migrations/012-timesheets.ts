@@ -24,11 +24,13 @@ create table timesheet (
   state text not null default 'pending',
   approved_by uuid,
   approved_at timestamptz,
-  auto_approved boolean not null default false
+  auto_approved boolean not null default false,
+  change_reason text
 );
 create index on timesheet (worker_id, work_date);
 create index on timesheet (tenant_id, week_start) where state <> 'approved';
-create index on timesheet (provider_id, work_date, id);
+create index on timesheet (provider_id, state, work_date, id);
+create index on timesheet (tenant_id, state, work_date, id);
 
 -- What payroll pays and invoices bill. Approving a timesheet posts its figures, and a correction
 -- posts the difference. Each entry joins one run and one invoice.
@@ -44,6 +46,7 @@ create table work_entry (
   minimum_wage_pence integer not null,
   gross_pence integer not null,
   holiday_pence integer not null,
+  charge_pence integer not null default 0,
   is_correction boolean not null,
   posted_at timestamptz not null,
   payroll_run_id uuid,
@@ -53,4 +56,43 @@ create index on work_entry (timesheet_id);
 create index on work_entry (worker_id, week_start);
 create index on work_entry (tenant_id, worker_id) where payroll_run_id is null;
 create index on work_entry (tenant_id, provider_id, week_start) where invoice_id is null;
+
+-- A question about one booking, for a manager to decide.
+create table attendance_case (
+  id uuid primary key default gen_random_uuid(),
+  tenant_id uuid not null,
+  booking_id uuid not null references booking,
+  worker_id uuid not null,
+  week_start date not null,
+  kind text not null check (kind in ('dispute', 'missedCheckIn', 'cantAttend', 'extraTime')),
+  state text not null default 'open' check (state in ('open', 'upheld', 'declined', 'lapsed')),
+  note text not null default '',
+  -- The time that is paid if the case is upheld, and if it is declined.
+  claimed jsonb,
+  standing jsonb,
+  decision_note text not null default '',
+  created_at timestamptz not null
+);
+create unique index on attendance_case (booking_id) where state = 'open';
+create index on attendance_case (booking_id);
+create index on attendance_case (worker_id);
+create index on attendance_case (tenant_id, created_at, id);
+create index on attendance_case (tenant_id, created_at, id) where state = 'open';
+
+alter table booking add excuse text check (excuse in ('reported', 'overturned'));
+create index on booking (tenant_id, starts_at, id) where state = 'noShow' and excuse is null;
+
+-- Suspensions that rest on no-shows alone, and so lift if one of those stops counting.
+create table no_show_suspension (
+  tenant_id uuid not null,
+  worker_id uuid primary key references worker
+);
+create function forget_suspension() returns trigger language plpgsql as $$
+begin
+  delete from no_show_suspension where worker_id = new.id;
+  return null;
+end $$;
+create trigger forget_suspension after update of status on worker
+  for each row when (old.status = 'suspended' and new.status <> 'suspended')
+  execute function forget_suspension();
 `;

@@ -8,6 +8,7 @@ import { bookingReply, lockOwnBooking } from '#modules/bookings/own-booking';
 import type { SignedIn } from '#platform/context';
 import { inTransaction } from '#platform/database/transaction';
 import { conflict } from '#platform/refusal';
+import { lapseCantAttend } from './cases';
 
 export function checkIn(
   ctx: SignedIn,
@@ -28,11 +29,24 @@ export function checkIn(
     if (tx.now < opensAt)
       throw conflict('check_in_closed', `Check-in opens on ${formatDayTime(opensAt)}`);
 
+    // Time on a shift that is still running cannot also be an early start on this one.
+    const running = await tx.db
+      .selectFrom('booking')
+      .select('id')
+      .where('workerId', '=', tx.actor.id)
+      .where('state', '=', 'checkedIn')
+      .where('endsAt', '>', tx.now)
+      .executeTakeFirst();
     await tx.db
       .updateTable('booking')
-      .set({ state: 'checkedIn', checkInAt: dropSeconds(tx.now), startedEarly })
+      .set({
+        state: 'checkedIn',
+        checkInAt: dropSeconds(tx.now),
+        startedEarly: startedEarly && !running,
+      })
       .where('id', '=', id)
       .execute();
+    await lapseCantAttend(tx, [id]);
     return bookingReply({ ...booking, state: 'checkedIn' });
   });
 }

@@ -1,12 +1,26 @@
 import type { attendanceRoutes } from '@flexshift/contract/attendance';
 import type { Booking } from '@flexshift/contract/bookings';
 import type { InputOf } from '@flexshift/contract/core/route';
-import { dropSeconds } from '@flexshift/rules/time/instants';
-import { bookingReply, lockOwnBooking } from '#modules/bookings/own-booking';
+import { dropSeconds, latest, type Instant } from '@flexshift/rules/time/instants';
+import { bookingReply, lockOwnBooking, type BookingRow } from '#modules/bookings/own-booking';
 import { createTimesheets } from '#modules/timesheets/create-timesheets';
 import type { SignedIn } from '#platform/context';
 import { inTransaction } from '#platform/database/transaction';
 import { conflict, invalid } from '#platform/refusal';
+
+/** When the worker's next shift began to count, if they have already checked in to it. */
+async function nextShiftBegan(ctx: SignedIn, booking: BookingRow): Promise<Instant | undefined> {
+  const next = await ctx.db
+    .selectFrom('booking')
+    .select(['startsAt', 'checkInAt', 'startedEarly'])
+    .where('workerId', '=', booking.workerId)
+    .where('startsAt', '>', booking.startsAt)
+    .where('checkInAt', 'is not', null)
+    .orderBy('startsAt')
+    .executeTakeFirst();
+  if (!next?.checkInAt) return undefined;
+  return next.startedEarly ? next.checkInAt : latest(next.checkInAt, next.startsAt);
+}
 
 export function checkOut(
   ctx: SignedIn,
@@ -24,9 +38,12 @@ export function checkOut(
         'finishedAt',
       );
     }
+    // No minute is paid on two shifts.
+    const movedOnAt = await nextShiftBegan(tx, booking);
+    const finish = movedOnAt && movedOnAt < (finishedAt ?? tx.now) ? movedOnAt : finishedAt;
     await tx.db
       .updateTable('booking')
-      .set({ state: 'completed', checkOutAt: dropSeconds(tx.now), finishedAt })
+      .set({ state: 'completed', checkOutAt: dropSeconds(tx.now), finishedAt: finish })
       .where('id', '=', id)
       .execute();
     await createTimesheets(tx, [id]);

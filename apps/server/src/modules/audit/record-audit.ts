@@ -1,33 +1,19 @@
+import type { AuditSubject } from '@flexshift/contract/audit';
 import type { Context } from '#platform/context';
+import { insertMany } from '#platform/database/insert-many';
 
 export interface Audited {
-  subject:
-    | 'timesheet'
-    | 'booking'
-    | 'request'
-    | 'rate'
-    | 'run'
-    | 'worker'
-    | 'provider'
-    | 'invoice'
-    | 'holiday'
-    | 'settings';
+  subject: AuditSubject;
   subjectId: string;
   /** What changed, in words. It is kept for good, so it names no person. */
   summary: string;
 }
 
-export async function recordAudit(ctx: Context, ...changes: Audited[]): Promise<void> {
-  if (changes.length === 0) return;
-  await ctx.db
-    .insertInto('auditEntry')
-    .values(
-      changes.map((change) => ({
-        ...change,
-        tenantId: ctx.tenantId,
-        actorId: ctx.actor?.id ?? null,
-        at: ctx.now,
-      })),
-    )
-    .execute();
+export function recordAudit(ctx: Context, ...changes: Audited[]): Promise<void> {
+  const stamp = { tenantId: ctx.tenantId, actorId: ctx.actor?.id ?? null, at: ctx.now };
+  return insertMany(
+    ctx.db,
+    'auditEntry',
+    changes.map((change) => ({ ...change, ...stamp })),
+  );
 }

@@ -1,3 +1,4 @@
+import type { AuditSubject } from '@flexshift/contract/audit';
 import type { Instant } from '@flexshift/rules/time/instants';
 import type { Generated } from 'kysely';
 
@@ -7,7 +8,7 @@ declare module '#platform/database/schema' {
       id: Generated<number>;
       tenantId: string;
       actorId: string | null;
-      subject: string;
+      subject: AuditSubject;
       subjectId: string;
       summary: string;
       at: Instant;

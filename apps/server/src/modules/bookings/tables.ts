@@ -26,6 +26,8 @@ declare module '#platform/database/schema' {
       comparablePayPence: number | null;
       comparableChargePence: number | null;
       mayLeaveFreely: Generated<boolean>;
+      /** Why a no-show does not count. */
+      excuse: 'reported' | 'overturned' | null;
       checkInAt: Instant | null;
       startedEarly: Generated<boolean>;
       checkOutAt: Instant | null;

@@ -1,4 +1,5 @@
 import { managers } from '@flexshift/contract/core/route';
+import type { NoticeKind } from '@flexshift/contract/notices';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '#platform/context';
 
@@ -6,16 +7,7 @@ import type { Context } from '#platform/context';
 export type Audience = readonly string[] | { providerId: string } | 'managers';
 
 export interface Notice {
-  kind:
-    | 'shift'
-    | 'urgent'
-    | 'offer'
-    | 'timesheet'
-    | 'pay'
-    | 'holiday'
-    | 'invoice'
-    | 'account'
-    | 'search';
+  kind: NoticeKind;
   title: string;
   body: string;
   /** The app path that it opens, such as `/payslips/<id>`. */

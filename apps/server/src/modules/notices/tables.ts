@@ -1,3 +1,4 @@
+import type { NoticeKind } from '@flexshift/contract/notices';
 import type { Instant } from '@flexshift/rules/time/instants';
 import type { Generated } from 'kysely';
 
@@ -7,7 +8,7 @@ declare module '#platform/database/schema' {
       id: Generated<number>;
       tenantId: string;
       accountId: string;
-      kind: string;
+      kind: NoticeKind;
       title: string;
       body: string;
       link: string | null;

@@ -1,5 +1,16 @@
 import { rateRoutes } from '@flexshift/contract/rates';
 import { handle, type Module } from '#platform/module';
-import { setRate } from './set-rate';
+import { wholeList } from '#platform/paging';
+import { listRates } from './list-rates';
+import { listMinimumWages, setMinimumWage } from './minimum-wage';
+import { removeRate, setRate } from './set-rate';
 
-export const rates: Module = { handlers: [handle(rateRoutes.set, setRate)] };
+export const rates: Module = {
+  handlers: [
+    handle(rateRoutes.list, async (ctx) => wholeList(await listRates(ctx))),
+    handle(rateRoutes.set, setRate),
+    handle(rateRoutes.remove, removeRate),
+    handle(rateRoutes.minimumWages, async (ctx) => wholeList(await listMinimumWages(ctx))),
+    handle(rateRoutes.setMinimumWage, setMinimumWage),
+  ],
+};

@@ -1,14 +1,24 @@
-import { workedTime } from '@flexshift/rules/attendance';
+import { workedTime, type Clocked } from '@flexshift/rules/attendance';
 import { holidayPayFor, payFor } from '@flexshift/rules/money';
 import { bandOn, bookedPayFor, minimumWageOn } from '@flexshift/rules/pay-rate';
 import { weekStartOf } from '@flexshift/rules/time/dates';
 import { ukDateOf } from '@flexshift/rules/time/instants';
 import { sql } from 'kysely';
+import type { BookingRow } from '#modules/bookings/own-booking';
 import { loadPayTables } from '#modules/rates/pay-tables';
 import type { Context } from '#platform/context';
 import { insertMany } from '#platform/database/insert-many';
 
-/** Prices completed bookings. One with no check-out closes at its scheduled end. */
+/** A booking with no check-out closes at its scheduled end. */
+export function clockingsOf(booking: BookingRow): Clocked {
+  return {
+    ...booking,
+    checkInAt: booking.checkInAt ?? booking.startsAt,
+    checkOutAt: booking.checkOutAt ?? booking.endsAt,
+  };
+}
+
+/** Prices completed bookings. */
 export async function createTimesheets(ctx: Context, bookingIds: string[]): Promise<void> {
   if (bookingIds.length === 0) return;
   const tables = await loadPayTables(ctx);
@@ -27,11 +37,7 @@ export async function createTimesheets(ctx: Context, bookingIds: string[]): Prom
     bookings.map((booking) => {
       const { tenantId, workerId, shiftId, providerId, siteId, roleId } = booking;
       const workDate = ukDateOf(booking.startsAt);
-      const { capped, ...time } = workedTime(booking, {
-        ...booking,
-        checkInAt: booking.checkInAt ?? booking.startsAt,
-        checkOutAt: booking.checkOutAt ?? booking.endsAt,
-      });
+      const { capped, ...time } = workedTime(booking, clockingsOf(booking));
       const basePayPence = bookedPayFor(tables, booking, booking, workDate);
       return {
         tenantId,

@@ -1,9 +1,21 @@
 import { timesheetRoutes } from '@flexshift/contract/timesheets';
 import { handle, type Module } from '#platform/module';
 import { approveTimesheets } from './approve-timesheets';
+import { changeHours, disputeHours } from './change-hours';
+import { listTimesheets, readTimesheet } from './read-timesheets';
+import { remindApprovers } from './remind-approvers';
+import { backPay } from './reprice-timesheets';
 
 export const timesheets: Module = {
-  handlers: [handle(timesheetRoutes.approve, approveTimesheets)],
+  handlers: [
+    handle(timesheetRoutes.list, listTimesheets),
+    handle(timesheetRoutes.get, readTimesheet),
+    handle(timesheetRoutes.approve, approveTimesheets),
+    handle(timesheetRoutes.changeHours, changeHours),
+    handle(timesheetRoutes.dispute, disputeHours),
+  ],
+  sweeps: [{ name: 'remind providers to approve', agencyOnly: true, run: remindApprovers }],
+  tasks: [backPay],
   invariants: [
     {
       name: 'Every completed booking has a timesheet',

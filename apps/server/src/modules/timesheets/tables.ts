@@ -32,6 +32,8 @@ declare module '#platform/database/schema' {
       approvedBy: string | null;
       approvedAt: Instant | null;
       autoApproved: Generated<boolean>;
+      /** Why the hours are not as clocked. */
+      changeReason: string | null;
     };
     workEntry: {
       id: Generated<number>;
@@ -45,6 +47,7 @@ declare module '#platform/database/schema' {
       minimumWagePence: number;
       grossPence: number;
       holidayPence: number;
+      chargePence: Generated<number>;
       isCorrection: boolean;
       postedAt: Instant;
       payrollRunId: string | null;

@@ -1,0 +1,104 @@
+import { formatDay, formatPence } from '@flexshift/rules/format';
+import { holidayPayFor, payFor } from '@flexshift/rules/money';
+import { bookedPayFor } from '@flexshift/rules/pay-rate';
+import type { PlainDate } from '@flexshift/rules/time/dates';
+import { sql } from 'kysely';
+import { recordAudit } from '#modules/audit/record-audit';
+import { loadPayTables } from '#modules/rates/pay-tables';
+import type { Context } from '#platform/context';
+import { inTransaction } from '#platform/database/transaction';
+import { queueTask } from '#platform/jobs';
+import type { Task } from '#platform/module';
+import { postWorkEntries } from './post-work-entries';
+
+const BATCH_SIZE = 200;
+
+/** Applies a late rise in pay or charge to bookings already worked. It never lowers either. */
+export function repriceTimesheets(ctx: Context, bookingIds: string[]): Promise<void> {
+  return inTransaction(ctx, async (tx) => {
+    const tables = await loadPayTables(tx);
+    const worked = await tx.db
+      .selectFrom('timesheet as t')
+      .innerJoin('booking as b', 'b.id', 't.bookingId')
+      .innerJoin('shift', 'shift.id', 't.shiftId')
+      .innerJoin('worker', 'worker.id', 't.workerId')
+      .select([
+        't.id',
+        't.state',
+        't.roleId',
+        'workDate',
+        'paidMinutes',
+        'basePayPence',
+        't.chargePence',
+      ])
+      .select([
+        'claimedPayPence',
+        'comparablePayPence',
+        'comparableChargePence',
+        'upliftPence',
+        'dob',
+        'ownPayPence',
+      ])
+      .where('t.bookingId', '=', sql<string>`any(${bookingIds})`)
+      .forNoKeyUpdate('t')
+      .execute();
+
+    for (const sheet of worked) {
+      const { id, workDate, paidMinutes } = sheet;
+      const basePayPence = Math.max(
+        sheet.basePayPence,
+        bookedPayFor(tables, sheet, sheet, workDate),
+      );
+      const chargePence = Math.max(sheet.chargePence, sheet.comparableChargePence ?? 0);
+      if (basePayPence === sheet.basePayPence && chargePence === sheet.chargePence) continue;
+      const pay = {
+        grossPence: payFor(paidMinutes, basePayPence),
+        holidayPence: holidayPayFor(paidMinutes, basePayPence),
+      };
+      await tx.db
+        .updateTable('timesheet')
+        .set({ basePayPence, chargePence, ...pay })
+        .where('id', '=', id)
+        .execute();
+      if (sheet.state === 'approved') await postWorkEntries(tx, [id]);
+      await recordAudit(tx, {
+        subject: 'timesheet',
+        subjectId: id,
+        summary: `${formatDay(workDate)} repriced to pay ${formatPence(basePayPence)} and charge ${formatPence(chargePence)} an hour`,
+      });
+    }
+  });
+}
+
+interface BackdatedRate {
+  roleId: string;
+  from: PlainDate;
+}
+
+function workedSince(
+  ctx: Context,
+  { roleId, from }: BackdatedRate,
+  limit: number | null = null,
+): Promise<{ bookingId: string }[]> {
+  return ctx.db
+    .selectFrom('timesheet')
+    .select('bookingId')
+    .where('tenantId', '=', ctx.tenantId)
+    .where('state', 'in', ['pending', 'approved'])
+    .where('workDate', '>=', from)
+    .where('roleId', '=', roleId)
+    .limit(limit)
+    .execute();
+}
+
+export const backPay: Task<BackdatedRate> = {
+  name: 'pay a backdated rate',
+  async run(ctx, rate) {
+    const ids = (await workedSince(ctx, rate)).map((sheet) => sheet.bookingId);
+    while (ids.length > 0) await repriceTimesheets(ctx, ids.splice(-BATCH_SIZE));
+  },
+};
+
+export async function queueBackPay(ctx: Context, rate: BackdatedRate): Promise<void> {
+  if ((await workedSince(ctx, rate, 1)).length > 0) await queueTask(ctx, backPay, rate);
+}
