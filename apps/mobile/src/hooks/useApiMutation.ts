@@ -47,8 +47,8 @@ export function useApiMutation<R extends Route>(
       if (!error.isTemporary) unanswered.current = null;
       if (error.status === 409) void client.invalidateQueries();
       if (onError?.(error, input)) return;
-      const retry = error.isTemporary ? () => mutation.mutate(input) : undefined;
-      toast(error.message, { isError: true, retry });
+      const retry = { label: 'Try again', onPress: () => mutation.mutate(input) };
+      toast(error.message, { kind: 'error', action: error.isTemporary ? retry : undefined });
     },
   });
   return mutation;

@@ -1,19 +1,23 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { InboxButton } from '@/components/notices/InboxButton';
 import { EmptyState, Icon, Screen } from '@/components/ui';
+import { usePush } from '@/hooks/usePush';
 import { space, useIsDesktop, useTheme, weights } from '@/theme';
 import type { ScreenDefinition } from './screen';
 import { LazyScreen, ScreenHost } from './ScreenHost';
 import { useAppMap } from './useNav';
 
 const Tabs = createBottomTabNavigator();
+const inboxButton = <InboxButton />;
 
 export function TabNavigator(): ReactNode {
   const { tabs, screens } = useAppMap();
   const { colours, tones } = useTheme();
   const isDesktop = useIsDesktop();
   const { bottom } = useSafeAreaInsets();
+  usePush();
   return (
     <Tabs.Navigator
       screenOptions={{
@@ -49,7 +53,7 @@ export function TabNavigator(): ReactNode {
           }}
         >
           {({ route }) => (
-            <ScreenHost isRoot>
+            <ScreenHost isRoot headerEnd={inboxButton}>
               {isLocked ? (
                 <LockedTab title={label} />
               ) : (

@@ -2,8 +2,9 @@ import { createStore } from './store';
 
 export interface Toast {
   message: string;
-  isError?: boolean;
-  retry?: () => void;
+  /** A confirmation by default. */
+  kind?: 'error' | 'notice';
+  action?: { label: string; onPress: () => void };
 }
 
 export const currentToast = createStore<Toast | null>(null);

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Calendar, IconButton, Sheet, Stack, Text } from '../ui';
 import type { CalendarInputProps } from './CalendarInput';
 import { Input } from './Input';
-import { readDate, readTime, writeDate } from './notation';
+import { readDate, readTime, writeDate } from '@flexshift/rules/notation';
 
 const notations = {
   date: { read: readDate, write: writeDate, placeholder: 'DD/MM/YYYY', example: '28/02/2027' },

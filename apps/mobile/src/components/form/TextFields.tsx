@@ -4,7 +4,13 @@ import type { FieldValues } from 'react-hook-form';
 import { IconButton } from '../ui';
 import { Field, type FieldProps } from './Field';
 import { Input, type InputProps } from './Input';
-import { readHours, readNumber, readPounds, writeHours, writePounds } from './notation';
+import {
+  readHours,
+  readNumber,
+  readPounds,
+  writeHours,
+  writePounds,
+} from '@flexshift/rules/notation';
 
 const keyboards = {
   email: { inputMode: 'email', autoComplete: 'email', autoCapitalize: 'none', autoCorrect: false },

@@ -9,8 +9,11 @@ import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const SHOWN_MS = 3500;
-const ERROR_SHOWN_MS = 10_000;
+const looks = {
+  done: { icon: 'check-circle', shownMs: 3500 },
+  notice: { icon: 'bell', shownMs: 6000 },
+  error: { icon: 'alert-circle', shownMs: 10_000 },
+} as const;
 
 // A sheet covers the whole app, so each has a host of its own and the newest host shows the toast.
 const hosts = createStore<string[]>([]);
@@ -30,29 +33,32 @@ export function ToastHost(): ReactNode {
   useEffect(() => {
     if (!toast || !isOnTop) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(dismiss, toast.isError ? ERROR_SHOWN_MS : SHOWN_MS);
+    const timer = setTimeout(dismiss, looks[toast.kind ?? 'done'].shownMs);
     return () => clearTimeout(timer);
   }, [toast, isOnTop]);
 
   if (!toast || !isOnTop) return null;
-  const { message, isError, retry } = toast;
+  const { message, kind, action } = toast;
+  const isError = kind === 'error';
   return (
     <View style={[styles.place, { top }]}>
       <Row gap="md" testID="toast" style={[styles.toast, isError && styles.error]}>
-        <Icon name={isError ? 'alert-circle' : 'check-circle'} tone="onFill" />
+        <View style={styles.inert}>
+          <Icon name={looks[kind ?? 'done'].icon} tone="onFill" />
+        </View>
         <Text grow variant="label" tone="onFill" role="alert" style={styles.message}>
           {message}
         </Text>
-        {retry && (
+        {action && (
           <Touchable
             style={styles.control}
             onPress={() => {
               dismiss();
-              retry();
+              action.onPress();
             }}
           >
             <Text weight="bold" tone="onFill">
-              Try again
+              {action.label}
             </Text>
           </Touchable>
         )}
@@ -87,9 +93,15 @@ const useStyles = makeStyles(({ colours, shadow }) => ({
     borderRadius: radius.card,
     backgroundColor: colours.toast,
     boxShadow: shadow,
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
   error: { backgroundColor: colours.dangerFill, pointerEvents: 'auto' },
-  message: { paddingVertical: space.lg },
-  control: { alignItems: 'center', justifyContent: 'center' },
+  message: { paddingVertical: space.lg, pointerEvents: 'none' },
+  inert: { pointerEvents: 'none' },
+  control: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    pointerEvents: 'auto',
+  },
 }));

@@ -12,6 +12,11 @@ export const sharedScreens = {
     access: 'signedOut',
     load: () => import('@/screens/shared/CreateAccountScreen'),
   }),
+  Inbox: screen({
+    path: 'inbox',
+    access: accountRoles,
+    load: () => import('@/screens/shared/InboxScreen'),
+  }),
   More: screen({
     path: 'more',
     access: accountRoles,

@@ -26,7 +26,6 @@ export async function listNotices(
   return pageOf(await notices.execute(), input, (notice) => [notice.id]);
 }
 
-/** It has no cursor, because ids commit out of order and a cursor would skip the slow ones. */
 export async function readFeed(ctx: SignedIn): Promise<ReplyOf<typeof noticeRoutes.feed>> {
   const { items } = await listNotices(ctx, { unread: true, limit: MAX_UNREAD_COUNTED });
   return { items: items.slice(0, FEED_SIZE), unread: items.length };

@@ -1,0 +1,114 @@
+import { attendanceRoutes } from '@flexshift/contract/attendance';
+import type { ReplyOf } from '@flexshift/contract/core/route';
+import { formatDay, formatDuration, formatHours, formatPence } from '@flexshift/rules/format';
+import { weekStartOf } from '@flexshift/rules/time/dates';
+import { ukDateOf } from '@flexshift/rules/time/instants';
+import { paydayOf } from '@flexshift/rules/time/payday';
+import type { ReactNode } from 'react';
+import { Cancelling, MissedCheckInButton } from '@/components/attendance/BookingActions';
+import { BookingCard } from '@/components/attendance/BookingCard';
+import { CaseNotes } from '@/components/attendance/CaseNotes';
+import { wasMissed } from '@/components/attendance/wording';
+import {
+  Button,
+  Card,
+  IconLine,
+  KeyValue,
+  QueryView,
+  Screen,
+  Section,
+  type IconName,
+} from '@/components/ui';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useNow } from '@/hooks/useNow';
+import { useNav } from '@/navigation/useNav';
+
+type Booking = ReplyOf<typeof attendanceRoutes.booking>;
+
+export default function BookingScreen({ id }: { id: string }): ReactNode {
+  const nav = useNav();
+  const now = useNow();
+  const query = useApiQuery(attendanceRoutes.booking, { id });
+  return (
+    <Screen title="Your shift">
+      <QueryView query={query} loading="Loading your shift…">
+        {(booking) => {
+          const isMissed = wasMissed(booking, now);
+          const hasReported = booking.cases.some(({ kind }) => kind === 'missedCheckIn');
+          return (
+            <>
+              <BookingCard booking={booking} clocking />
+              <CaseNotes cases={booking.cases} />
+              {isMissed && !hasReported && <MissedCheckInButton booking={booking} />}
+              {!isMissed && booking.state !== 'cancelled' && <Pay booking={booking} />}
+              <OnTheDay booking={booking} />
+              {!isMissed && booking.state === 'booked' && (
+                <Cancelling booking={booking} onCancelled={nav.back} />
+              )}
+            </>
+          );
+        }}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function Pay({ booking }: { booking: Booking }): ReactNode {
+  const nav = useNav();
+  const { paidMinutes, hourlyPence, grossPence, holidayPence, timesheetId, startsAt } = booking;
+  return (
+    <Section title={timesheetId ? 'Pay' : 'Estimated pay'}>
+      <Card>
+        <KeyValue
+          label={`${formatHours(paidMinutes)} at ${formatPence(hourlyPence)}`}
+          value={formatPence(grossPence)}
+        />
+        <KeyValue label="Holiday pay on top" value={formatPence(holidayPence)} tone="success" />
+        <KeyValue
+          label="Payday for that week"
+          value={formatDay(paydayOf(weekStartOf(ukDateOf(startsAt))))}
+        />
+        {timesheetId && (
+          <Button
+            label="See the timesheet"
+            variant="tinted"
+            small
+            onPress={() => nav.go('Timesheet', { id: timesheetId })}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+function OnTheDay({ booking }: { booking: Booking }): ReactNode {
+  const { companyName, address, contactName, contactPhone, breakMinutes, kit, safetyNotes, trip } =
+    booking;
+  const facts: [IconName, string | undefined][] = [
+    ['map-pin', `${companyName}, ${address}`],
+    ['phone', [contactName, contactPhone].filter(Boolean).join(', ')],
+    [
+      'coffee',
+      breakMinutes > 0 ? `${formatDuration(breakMinutes)} unpaid break` : 'No unpaid break',
+    ],
+    ['tool', kit],
+    ['shield', safetyNotes],
+    ['truck', trip ? `Pickup: ${trip.pickupPoint}` : ''],
+    ['corner-down-left', trip ? `Return: ${trip.returnPoint}` : ''],
+    ['home', trip?.accommodation],
+  ];
+  return (
+    <Section title="On the day">
+      <Card>
+        {facts.map(
+          ([icon, text]) =>
+            !!text && (
+              <IconLine key={icon} icon={icon}>
+                {text}
+              </IconLine>
+            ),
+        )}
+      </Card>
+    </Section>
+  );
+}
