@@ -1,3 +1,28 @@
-import type { Module } from '#platform/module';
+import { staffingRoutes } from '@flexshift/contract/staffing';
+import { handle, type Module } from '#platform/module';
+import { reportFill, tallyEndedDays } from './fill-report';
+import { listQueue } from './list-queue';
+import { measureReach } from './measure-reach';
+import { assignSeeker, inviteTeam, listCandidates } from './place-seekers';
+import { readStaffing } from './read-staffing';
+import { reviewStaffing } from './review-staffing';
+import { climbNow, setStaffingTerms } from './steer-staffing';
 
-export const staffing: Module = {};
+export const staffing: Module = {
+  handlers: [
+    handle(staffingRoutes.reach, measureReach),
+    handle(staffingRoutes.get, readStaffing),
+    handle(staffingRoutes.setTerms, setStaffingTerms),
+    handle(staffingRoutes.climb, climbNow),
+    handle(staffingRoutes.queue, listQueue),
+    handle(staffingRoutes.candidates, listCandidates),
+    handle(staffingRoutes.assign, assignSeeker),
+    handle(staffingRoutes.invite, inviteTeam),
+    handle(staffingRoutes.fillReport, reportFill),
+  ],
+  tasks: [reviewStaffing],
+  sweeps: [
+    { name: reviewStaffing.name, agencyOnly: true, run: (ctx) => reviewStaffing.run(ctx, {}) },
+    { name: 'tally fill rates', agencyOnly: true, run: tallyEndedDays },
+  ],
+};

@@ -1,16 +1,23 @@
 import type { InputOf } from '@flexshift/contract/core/route';
 import type { tripRoutes } from '@flexshift/contract/trips';
 import { addDays } from '@flexshift/rules/time/dates';
-import { addMinutes, HOUR, ukInstant, type Instant } from '@flexshift/rules/time/instants';
+import { addMinutes, ukInstant, type Instant } from '@flexshift/rules/time/instants';
+import { HUB_DAY_MINUTES } from '@flexshift/rules/trip-runs';
+import type { Qualification } from '@flexshift/rules/vocabulary';
 import { createRequest } from '#modules/requests/create-request';
 import type { Context } from '#platform/context';
 import { inTransaction } from '#platform/database/transaction';
 
-const HUB_DAY_MINUTES = 12 * HOUR;
+/** What a trip keeps from the request whose gaps it covers. */
+interface Source {
+  qualifications?: Qualification[];
+  sourceShiftIds?: string[];
+}
 
 export function createTrip(
   ctx: Context,
   input: InputOf<typeof tripRoutes.create>,
+  { qualifications, sourceShiftIds }: Source = {},
 ): Promise<{ id: string }> {
   const {
     siteId,
@@ -40,6 +47,7 @@ export function createTrip(
       kind: 'hub',
       headcount: capacity,
       shifts,
+      qualifications,
       kit,
       safetyNotes,
     });
@@ -52,6 +60,8 @@ export function createTrip(
         pickupPoint,
         returnPoint,
         accommodation,
+        sourceShiftIds,
+        sourcePlaces: sourceShiftIds ? capacity : 0,
       })
       .execute();
     return { id };

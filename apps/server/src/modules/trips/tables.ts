@@ -10,6 +10,8 @@ declare module '#platform/database/schema' {
       pickupPoint: string;
       returnPoint: string;
       accommodation: string;
+      sourceShiftIds: string[] | null;
+      sourcePlaces: number;
     };
   }
 }
