@@ -11,7 +11,8 @@ import { insertMany } from '#platform/database/insert-many';
 /** SQL for how many no-shows count against a worker. A whole trip counts once. */
 export function noShowCountSql(workerId: string): string {
   return `(select count(distinct case when trip_days is null then id else group_id end)
-    from booking missed where missed.worker_id = ${workerId} and state = 'noShow' and excuse is null)`;
+    from booking missed where missed.worker_id = ${workerId} and state = 'noShow' and excuse is null
+      and starts_at >= coalesce((select no_shows_from from worker where id = missed.worker_id), '-infinity'))`;
 }
 
 const IS_OVER_LIMIT = sql.raw<boolean>(`${noShowCountSql('w.id')} >= ${NO_SHOWS_TO_SUSPEND}`);

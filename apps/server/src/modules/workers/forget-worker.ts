@@ -1,4 +1,5 @@
 import { FORMER_USER } from '@flexshift/rules/vocabulary';
+import { eraseCaseNotes } from '#modules/attendance/cases';
 import { lockWorkers } from '#modules/bookings/lock-bookings';
 import type { Context } from '#platform/context';
 import { conflict } from '#platform/refusal';
@@ -25,6 +26,7 @@ export async function forgetWorker(ctx: Context, id: string): Promise<void> {
   if (worker.isOnShift)
     throw conflict('on_shift', 'Check out of your shift first, so that its hours are paid');
   await changeStatus(ctx, id, 'left', { summary: 'Deleted their account' });
+  await eraseCaseNotes(ctx, id);
   await updateWorker(ctx, id, {
     name: FORMER_USER,
     phone: null,

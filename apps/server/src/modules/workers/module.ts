@@ -2,6 +2,7 @@ import { applicationRoutes, seekerRoutes } from '@flexshift/contract/workers';
 import { handle, type Module } from '#platform/module';
 import { acceptTerms, submitApplication, updateProfile } from './application';
 import { describeSeeker } from './describe-seeker';
+import { keyInformationFor, writeDocument } from './key-information';
 import { listSeekers } from './list-seekers';
 import {
   activateSeeker,
@@ -18,6 +19,8 @@ export const workers: Module = {
     handle(applicationRoutes.submit, submitApplication),
     handle(applicationRoutes.get, (ctx) => describeSeeker(ctx, ctx.actor)),
     handle(applicationRoutes.update, updateProfile),
+    handle(applicationRoutes.keyInformation, keyInformationFor),
+    handle(applicationRoutes.document, writeDocument),
     handle(applicationRoutes.acceptTerms, acceptTerms),
     handle(seekerRoutes.list, listSeekers),
     handle(seekerRoutes.get, describeSeeker),
