@@ -22,7 +22,9 @@ const page = await browser.newPage({ ...phone, viewport: { width, height } });
 page.setDefaultTimeout(20_000);
 page.on('pageerror', (error) => console.error(error));
 page.on('console', (message) => {
-  if (message.type() === 'error') console.error(message.text(), message.location().url);
+  const { url } = message.location();
+  if (message.type() === 'error' && !url.endsWith('favicon.ico'))
+    console.error(message.text(), url);
 });
 
 if (account !== 'nobody') await client.signIn(page, account);
