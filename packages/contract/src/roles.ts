@@ -7,7 +7,6 @@ const roleFields = {
   name: text(60).label('Name'),
   sector: text(40).label('Sector'),
   socCode: string
-    .trim()
     .matches(/^[1-9]\d{3}$/, '${path} must be four digits, like 9252')
     .label('Occupation code'),
   qualifications: list(oneOf(qualifications), qualifications.length),

@@ -14,6 +14,10 @@ export function fetchSize({ limit = DEFAULT_PAGE_SIZE }: PageRequest): number {
   return limit + 1;
 }
 
+export function cursorOf(key: unknown[]): string {
+  return Buffer.from(JSON.stringify(key)).toString('base64url');
+}
+
 /** Cuts rows fetched with `fetchSize` to a page, whose cursor is its last row's sort key. */
 export function pageOf<Row>(
   rows: Row[],
@@ -24,7 +28,7 @@ export function pageOf<Row>(
   const last = rows.length > items.length ? items.at(-1) : undefined;
   return {
     items,
-    nextCursor: last ? Buffer.from(JSON.stringify(keyOf(last))).toString('base64url') : null,
+    nextCursor: last ? cursorOf(keyOf(last)) : null,
   };
 }
 

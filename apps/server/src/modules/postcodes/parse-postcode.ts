@@ -5,6 +5,7 @@ export interface ParsedPostcode {
   postcode: string;
   /** The sector, district and area that hold it, smallest first. */
   regions: string[];
+  isFull?: true;
 }
 
 function regionsOf(outcode: string): string[] {
@@ -18,7 +19,11 @@ export function parsePostcode(text: string): ParsedPostcode | null {
 
   const full = parse(compact);
   if (full.valid)
-    return { postcode: full.postcode, regions: [full.sector, ...regionsOf(full.outcode)] };
+    return {
+      postcode: full.postcode,
+      regions: [full.sector, ...regionsOf(full.outcode)],
+      isFull: true,
+    };
 
   // Only the space tells the sector `LS1 4` from the district `LS14`.
   const [, outcode = '', sector] =

@@ -2,6 +2,7 @@ import type { Qualification } from '@flexshift/rules/vocabulary';
 
 declare module '#platform/database/schema' {
   interface Tables {
+    catalogueEdition: { tenantId: string; edition: string };
     role: {
       tenantId: string;
       id: string;

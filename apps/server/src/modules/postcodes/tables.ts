@@ -1,0 +1,7 @@
+import type { ExactPostcode } from './read-postcode-file';
+
+declare module '#platform/database/schema' {
+  interface Tables {
+    postcode: ExactPostcode;
+  }
+}

@@ -1,0 +1,96 @@
+import type { Work } from '@flexshift/contract/search';
+import { MAX_COUNT, type Tally } from '@flexshift/rules/search';
+import type { Instant } from '@flexshift/rules/time/instants';
+import { CompiledQuery } from 'kysely';
+import type { Context } from '#platform/context';
+import { queryPrepared } from '#platform/database/prepared';
+import type { SortKey } from './listing-sql';
+import type { Searcher } from './load-searcher';
+import { cannotMatch, type Pass, type SearchPlan } from './plan-search';
+import { searchStatement, type Batch } from './search-statement';
+import { workOf, type WorkRow } from './work-row';
+
+export type Position = [pass: number, ...SortKey];
+
+interface Found {
+  results: { work: Work; position: Position }[];
+  /** Where to go on from, unless everything has been seen. */
+  next: Position | null;
+}
+
+type ListingRow = WorkRow & { id: string; rank: number; startsAt: Instant };
+
+// "Only what I can take" is decided by the rules, not by SQL, so one call looks at only so many.
+const MAX_EXAMINED = 1000;
+const LATER_BATCH = MAX_COUNT + 1;
+
+// Filters combine into thousands of statements, which must not crowd out the other prepared ones.
+const MAX_PREPARED_SHAPES = 150;
+const preparedShapes = new Set<string>();
+
+async function readBatch(
+  ctx: Context,
+  searcher: Searcher,
+  pass: Pass,
+  batch: Batch,
+): Promise<ListingRow[]> {
+  if (cannotMatch(pass)) return [];
+  const { text, values } = searchStatement(searcher, pass, batch);
+  const db = ctx.db.isTransaction ? ctx.db : (ctx.services.replica ?? ctx.db);
+  if (preparedShapes.size < MAX_PREPARED_SHAPES) preparedShapes.add(text);
+  if (preparedShapes.has(text)) return queryPrepared(db, text, values);
+  return (await db.executeQuery<ListingRow>(CompiledQuery.raw(text, values))).rows;
+}
+
+/** The opt-out is no bar, since it can be signed on the way. */
+function canTake({ isBooked, blocker }: Work): boolean {
+  return !isBooked && (!blocker || blocker.code === 'opt_out_needed');
+}
+
+/** Up to `wanted` results that follow a position. */
+export async function findWork(
+  ctx: Context,
+  searcher: Searcher,
+  plan: SearchPlan,
+  wanted: number,
+  from: Position | null = null,
+): Promise<Found> {
+  const results: Found['results'] = [];
+  let examined = 0;
+  for (const [index, pass] of plan.passes.entries()) {
+    if (from && index < from[0]) continue;
+    let after = from?.[0] === index ? (from.slice(1) as SortKey) : null;
+    for (let limit = wanted + 1; ; limit = LATER_BATCH) {
+      const rows = await readBatch(ctx, searcher, pass, { after, limit });
+      for (const row of rows) {
+        after = [row.rank, row.startsAt, row.id];
+        const work = workOf(searcher, row, plan.matchedNames.get(row.shifts[0].roleId));
+        if (plan.canTake && !canTake(work)) continue;
+        if (results.length === wanted) return { results, next: results.at(-1)?.position ?? null };
+        results.push({ work, position: [index, ...after] });
+      }
+      if (rows.length < limit) break;
+      examined += rows.length;
+      if (after && examined >= MAX_EXAMINED) return { results, next: [index, ...after] };
+    }
+  }
+  return { results, next: null };
+}
+
+export async function countWork(
+  ctx: Context,
+  searcher: Searcher,
+  plan: SearchPlan,
+): Promise<Tally> {
+  if (plan.canTake) {
+    const { results, next } = await findWork(ctx, searcher, plan, MAX_COUNT);
+    return { count: results.length, hasMore: next !== null };
+  }
+  let count = 0;
+  for (const pass of plan.passes) {
+    count += (
+      await readBatch(ctx, searcher, pass, { after: null, limit: LATER_BATCH, keysOnly: true })
+    ).length;
+  }
+  return { count: Math.min(count, MAX_COUNT), hasMore: count > MAX_COUNT };
+}

@@ -1,0 +1,41 @@
+import { SHIFT_FACTS } from '#modules/bookings/facts';
+import { Conditions, type Bind } from './listing-conditions';
+import { listingSql, type SortKey } from './listing-sql';
+import type { Searcher } from './load-searcher';
+import type { Pass } from './plan-search';
+import { WORK_COLUMNS } from './work-row';
+
+/** A long-term role can be taken if any of its first open shifts, this many, can. */
+const SHIFTS_CHECKED = 7;
+
+export interface Batch {
+  after: SortKey | null;
+  limit: number;
+  /** For counting: the sort keys without the work. */
+  keysOnly?: boolean;
+}
+
+function withWork(listings: string, where: Conditions): string {
+  return `select l.*, ${WORK_COLUMNS}, case l.kind
+      when 'flex' then (select json_build_array(${SHIFT_FACTS}) from shift s where s.id = l.id)
+      else array_to_json(array(select ${SHIFT_FACTS} from shift s where s.request_id = l.id and ${where.shiftIsWanted()}
+        order by s.starts_at limit ${SHIFTS_CHECKED})) end as shifts
+    from (${listings}) l,
+      lateral (select * from request where id = l.request_id offset 0) q,
+      lateral (select * from site where id = q.site_id offset 0) t,
+      lateral (select * from role where tenant_id = q.tenant_id and id = q.role_id offset 0) ro
+    order by l.rank, l.starts_at, l.id`;
+}
+
+/** The one statement that reads a batch of a pass. */
+export function searchStatement(
+  searcher: Searcher,
+  pass: Pass,
+  { after, limit, keysOnly }: Batch,
+): { text: string; values: unknown[] } {
+  const values: unknown[] = [];
+  const bind: Bind = (value, type) => `$${values.push(value)}::${type}`;
+  const where = new Conditions(searcher, pass, bind);
+  const listings = listingSql(pass, where, bind, after, limit);
+  return { text: keysOnly ? listings : withWork(listings, where), values };
+}
