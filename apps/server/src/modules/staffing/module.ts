@@ -4,6 +4,7 @@ import { reportFill, tallyEndedDays } from './fill-report';
 import { listQueue } from './list-queue';
 import { measureReach } from './measure-reach';
 import { assignSeeker, inviteTeam, listCandidates } from './place-seekers';
+import { proposeTeam } from './propose-team';
 import { readStaffing } from './read-staffing';
 import { reviewStaffing } from './review-staffing';
 import { climbNow, setStaffingTerms } from './steer-staffing';
@@ -17,6 +18,7 @@ export const staffing: Module = {
     handle(staffingRoutes.queue, listQueue),
     handle(staffingRoutes.candidates, listCandidates),
     handle(staffingRoutes.assign, assignSeeker),
+    handle(staffingRoutes.proposeTeam, proposeTeam),
     handle(staffingRoutes.invite, inviteTeam),
     handle(staffingRoutes.fillReport, reportFill),
   ],

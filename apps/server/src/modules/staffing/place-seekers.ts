@@ -27,6 +27,7 @@ export async function listCandidates(
   const request = await findRequest(ctx, requestId);
   const wanted = await loadWanted(ctx, request);
   const [shift] = (await loadShiftFacts(ctx, [id])) as [KnownShift];
+  const placesLeft = shift.cancelled || shift.endsAt <= ctx.now ? 0 : shift.placesLeft;
   const among = q
     ? sql`w.tenant_id = ${ctx.tenantId} and w.status = 'active' and strpos(lower(w.name), lower(${q})) > 0`
     : sql`${wouldCommute(wanted.site, WIDER_MILES)} and ${matches(ctx, wanted, [shift], 'any')}`;
@@ -34,7 +35,9 @@ export async function listCandidates(
     select id, name, phone, round(${milesFrom(wanted.site)} * 10) / 10 as miles, ${isFavourite(wanted.providerId)} as favourite,
       id in (select worker_id from offer where request_id = ${requestId} and ${id} = any(shift_ids)
         and state = 'open' and expires_at > ${ctx.now}) as invited
-    from worker w where ${among} order by favourite desc, miles, id limit 30`.execute(ctx.db);
+    from worker w where ${among} order by favourite desc, miles, id limit ${placesLeft > 0 ? 30 : 0}`.execute(
+    ctx.db,
+  );
 
   const workers = await loadWorkerFacts(
     ctx,
@@ -52,7 +55,7 @@ export async function listCandidates(
     title: titleOf(request),
     startsAt: shift.startsAt,
     endsAt: shift.endsAt,
-    placesLeft: shift.cancelled || shift.endsAt <= ctx.now ? 0 : shift.placesLeft,
+    placesLeft,
     items: items.sort((a, b) => Number(!!a.reason) - Number(!!b.reason)),
     nextCursor: null,
   };

@@ -1,0 +1,41 @@
+import type { InvoiceSummary } from '@flexshift/contract/invoices';
+import { formatDate, formatPence } from '@flexshift/rules/format';
+import type { ReactNode } from 'react';
+import { Badge, Card, Row, Stack, Text } from '@/components/ui';
+import { useMe } from '@/hooks/useMe';
+import { useNav } from '@/navigation/useNav';
+import { nameOf, periodOf, statusOf } from './wording';
+
+function standingOf({ paidAt, dueAt, duePence, totalPence, vatPence }: InvoiceSummary): string {
+  if (paidAt) return `Paid ${formatDate(paidAt)}`;
+  if (!dueAt || duePence === 0) return '';
+  const left = duePence === totalPence + vatPence ? 'Due' : `${formatPence(duePence)} due`;
+  return `${left} ${formatDate(dueAt)}`;
+}
+
+export function InvoiceCard({ invoice }: { invoice: InvoiceSummary }): ReactNode {
+  const nav = useNav();
+  const isCustomer = useMe().role === 'provider';
+  const status = statusOf(invoice);
+  const period = periodOf(invoice);
+  return (
+    <Card stripe={status.tone} onPress={() => nav.go('Invoice', { id: invoice.id })}>
+      <Row align="flex-start" gap="md">
+        <Stack grow gap="xs">
+          <Text variant="title">{isCustomer ? period : invoice.customerName}</Text>
+          <Text tone="secondary">
+            {isCustomer ? nameOf(invoice) : [invoice.number, period].filter(Boolean).join(' · ')}
+          </Text>
+        </Stack>
+        <Stack gap="xs" align="flex-end">
+          <Text variant="title">{formatPence(invoice.totalPence + invoice.vatPence)}</Text>
+          {invoice.vatPence !== 0 && <Text variant="caption">with VAT</Text>}
+        </Stack>
+      </Row>
+      <Row spread>
+        <Badge {...status} />
+        <Text variant="caption">{standingOf(invoice)}</Text>
+      </Row>
+    </Card>
+  );
+}
