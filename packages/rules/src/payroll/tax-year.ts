@@ -1,4 +1,4 @@
-import { daysBetween, type PlainDate } from '../time/dates';
+import { addDays, daysBetween, weekStartOf, type PlainDate } from '../time/dates';
 
 export const taxRegimes = ['uk', 'scotland', 'wales'] as const;
 export type TaxRegime = (typeof taxRegimes)[number];
@@ -45,8 +45,13 @@ export function taxYearOf(payDate: PlainDate): number {
   return Number(payDate.slice(0, 4)) - (payDate.slice(5) < '04-06' ? 1 : 0);
 }
 
-export function taxYearStart(year: number): PlainDate {
+function taxYearStart(year: number): PlainDate {
   return `${year}-04-06`;
+}
+
+/** The first pay week whose payday, 11 days after its Monday, is in the tax year. */
+export function firstPayWeekOf(year: number): PlainDate {
+  return weekStartOf(addDays(taxYearStart(year), -5));
 }
 
 /** From 1 to 53. */

@@ -1,0 +1,64 @@
+import { freeText, id } from '@flexshift/contract/core/fields';
+import type { InputOf, ReplyOf } from '@flexshift/contract/core/route';
+import type { payrollRoutes as routes } from '@flexshift/contract/payroll';
+import { concernBits, unpackConcerns } from '@flexshift/rules/payroll/concerns';
+import { sql, type RawBuilder } from 'kysely';
+import type { Context } from '#platform/context';
+import { fetchSize, pageOf, readCursor, wholeList, type PageRequest } from '#platform/paging';
+import { findRun } from './runs';
+
+function namesFrom(
+  ctx: Context,
+  input: PageRequest & { q?: string | undefined },
+): RawBuilder<boolean> {
+  const after = readCursor(input, [freeText(500), id]);
+  return sql`${sql.join(
+    [
+      sql`worker.tenant_id = ${ctx.tenantId}`,
+      ...(input.q ? [sql`strpos(lower(worker.name), lower(${input.q})) > 0`] : []),
+      ...(after ? [sql`(worker.name, worker.id) > (${after[0]}, ${after[1]})`] : []),
+    ],
+    sql` and `,
+  )}`;
+}
+
+export async function listLines(
+  ctx: Context,
+  input: InputOf<typeof routes.lines>,
+): Promise<ReplyOf<typeof routes.lines>> {
+  const run = await findRun(ctx, input.id);
+  if (run.state === 'drafting') return wholeList([]);
+  let query = ctx.db
+    .selectFrom('payLine')
+    .innerJoin('worker', 'worker.id', 'payLine.workerId')
+    .select(['workerId', 'name as workerName', 'paidMinutes', 'grossPence', 'netPence', 'concerns'])
+    .select(['holidayAccruedPence', 'holidayPaidPence'])
+    .where('runId', '=', run.id)
+    .where(namesFrom(ctx, input));
+  if (input.concern)
+    query = query.where(sql<boolean>`concerns & ${concernBits[input.concern]} > 0`);
+  const lines = await query.orderBy('name').orderBy('worker.id').limit(fetchSize(input)).execute();
+  return pageOf(
+    lines.map((line) => ({ ...line, concerns: unpackConcerns(line.concerns) })),
+    input,
+    (line) => [line.workerName, line.workerId],
+  );
+}
+
+export async function listPeople(
+  ctx: Context,
+  input: InputOf<typeof routes.people>,
+): Promise<ReplyOf<typeof routes.people>> {
+  const people = await ctx.db
+    .selectFrom('worker')
+    .leftJoin('payDetail', 'payDetail.workerId', 'worker.id')
+    .select(['id', 'name', 'payrollNumber', sql<boolean>`sealed_bank is not null`.as('hasBank')])
+    .where('status', 'in', ['trained', 'active', 'suspended', 'left'])
+    .where('deletedAt', 'is', null)
+    .where(namesFrom(ctx, input))
+    .orderBy('name')
+    .orderBy('id')
+    .limit(fetchSize(input))
+    .execute();
+  return pageOf(people, input, (person) => [person.name, person.id]);
+}
