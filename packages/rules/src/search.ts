@@ -1,4 +1,5 @@
 import { dayParts, slotBit, type DayPart } from './availability';
+import type { Ineligible } from './eligibility/facts';
 import { EVERY_DAY } from './pattern';
 
 export const workKinds = ['flex', 'partTime', 'fullTime', 'hub'] as const;
@@ -49,4 +50,13 @@ export function formatMiles(miles: number, isApproximate: boolean): string {
   if (isApproximate && miles < 1.5) return 'within about a mile';
   const figure = isApproximate || miles >= 10 ? Math.round(miles) : miles.toFixed(1);
   return `${isApproximate ? 'about ' : ''}${figure} miles`;
+}
+
+export function isLongTerm({ kind }: { kind: WorkKind }): boolean {
+  return kind === 'partTime' || kind === 'fullTime';
+}
+
+/** The opt-out is no bar, since it can be signed on the way. */
+export function canBook(work: { isBooked: boolean; blocker: Ineligible | null }): boolean {
+  return !work.isBooked && (!work.blocker || work.blocker.code === 'opt_out_needed');
 }

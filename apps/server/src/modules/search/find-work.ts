@@ -1,5 +1,5 @@
 import type { Work } from '@flexshift/contract/search';
-import { MAX_COUNT, type Tally } from '@flexshift/rules/search';
+import { canBook, MAX_COUNT, type Tally } from '@flexshift/rules/search';
 import type { Instant } from '@flexshift/rules/time/instants';
 import { CompiledQuery } from 'kysely';
 import type { Context } from '#platform/context';
@@ -42,11 +42,6 @@ async function readBatch(
   return (await db.executeQuery<ListingRow>(CompiledQuery.raw(text, values))).rows;
 }
 
-/** The opt-out is no bar, since it can be signed on the way. */
-function canTake({ isBooked, blocker }: Work): boolean {
-  return !isBooked && (!blocker || blocker.code === 'opt_out_needed');
-}
-
 /** Up to `wanted` results that follow a position. */
 export async function findWork(
   ctx: Context,
@@ -65,7 +60,7 @@ export async function findWork(
       for (const row of rows) {
         after = [row.rank, row.startsAt, row.id];
         const work = workOf(searcher, row, plan.matchedNames.get(row.shifts[0].roleId));
-        if (plan.canTake && !canTake(work)) continue;
+        if (plan.canTake && !canBook(work)) continue;
         if (results.length === wanted) return { results, next: results.at(-1)?.position ?? null };
         results.push({ work, position: [index, ...after] });
       }

@@ -6,7 +6,7 @@ import { checkShift, checkWhole } from '@flexshift/rules/eligibility/check';
 import { payFor, sumOf } from '@flexshift/rules/money';
 import { describeDays, type Pattern } from '@flexshift/rules/pattern';
 import { basePayFor } from '@flexshift/rules/pay-rate';
-import type { WorkKind } from '@flexshift/rules/search';
+import { isLongTerm, type WorkKind } from '@flexshift/rules/search';
 import { DAY, minutesBetween, ukDateOf, type Instant } from '@flexshift/rules/time/instants';
 import type { KnownShift } from '#modules/bookings/facts';
 import type { Searcher } from './load-searcher';
@@ -58,10 +58,6 @@ export function paidShiftsOf({ worker, catalogue }: Searcher, row: WorkRow): Pai
 
 export function grossOf(paid: PaidShift[]): number {
   return sumOf(paid, ({ minutes, hourlyPence }) => payFor(minutes, hourlyPence));
-}
-
-function isLongTerm({ kind }: WorkRow): boolean {
-  return kind === 'partTime' || kind === 'fullTime';
 }
 
 function blockerOf({ worker, now }: Searcher, row: WorkRow): Work['blocker'] {

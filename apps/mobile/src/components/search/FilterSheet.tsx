@@ -1,0 +1,126 @@
+import { searchRoutes, type SearchCriteria } from '@flexshift/contract/search';
+import { EVERY_DAY, weekdayName } from '@flexshift/rules/pattern';
+import { dayPartNames, formatTally, RADIUS_STEPS, workKindNames } from '@flexshift/rules/search';
+import { nationNames } from '@flexshift/rules/vocabulary';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { ChoiceField, DateField, MoneyField, SwitchField, TextField } from '@/components/form';
+import { Callout, optionsOf, Row, Sheet, SheetButtons } from '@/components/ui';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useDebounced } from '@/hooks/useDebounced';
+import { useToday } from '@/hooks/useNow';
+import { readCriteria } from './criteria';
+import type { ChangeCriteria } from './useCriteria';
+
+const distances = [
+  ...RADIUS_STEPS.map((miles) => ({ value: miles, label: `${miles} miles` })),
+  { value: 0, label: 'Anywhere in the UK' },
+];
+const nations = [{ value: '', label: 'Any nation' }, ...optionsOf(nationNames)];
+const weekdays = EVERY_DAY.map((day) => ({ value: day, label: weekdayName(day) }));
+
+// A form field that is undefined falls back to its first value, so "no filter" needs one of its own.
+const noFilters = {
+  postcode: '',
+  miles: 0,
+  nation: '',
+  from: '',
+  to: '',
+  weekdays: [],
+  times: [],
+  kinds: [],
+  minPayPence: null,
+  urgent: false,
+  canTake: false,
+};
+type Filters = Record<keyof typeof noFilters, unknown>;
+
+interface FilterSheetProps {
+  criteria: SearchCriteria;
+  /** Set by a view that shows only some kinds of work. */
+  kinds?: SearchCriteria['kinds'];
+  onApply: ChangeCriteria;
+  onClose: () => void;
+}
+
+export function FilterSheet({ criteria, kinds, onApply, onClose }: FilterSheetProps): ReactNode {
+  const today = useToday();
+  const form = useForm<Filters>({ defaultValues: { ...noFilters, ...criteria } });
+  const filters = useWatch({ control: form.control });
+  const draft = readCriteria({ ...filters, role: criteria.role, sort: criteria.sort });
+  const counted = useDebounced({ ...draft, sort: undefined, kinds: kinds ?? draft.kinds }, 300);
+  const { data: tally, error } = useApiQuery(searchRoutes.count, counted, { isPrivate: true });
+
+  const isPayUnreadable =
+    filters.minPayPence != null && filters.minPayPence !== 0 && !draft.minPayPence;
+  const problem = isPayUnreadable
+    ? 'Enter the least pay in pounds, like 12.50'
+    : error?.status === 422 && error.message;
+  const label = tally
+    ? `Show ${formatTally(tally)} ${tally.count === 1 ? 'result' : 'results'}`
+    : 'Show results';
+
+  function apply(): void {
+    onClose();
+    onApply(draft);
+  }
+
+  return (
+    <Sheet
+      title="Filters"
+      onClose={onClose}
+      footer={
+        <>
+          {!!problem && <Callout tone="danger">{problem}</Callout>}
+          <SheetButtons
+            cancelLabel="Reset"
+            onCancel={() => form.reset(noFilters)}
+            confirm={{ label, disabled: !!problem, onPress: apply }}
+          />
+        </>
+      }
+    >
+      {!kinds && (
+        <ChoiceField
+          form={form}
+          name="kinds"
+          label="Kind of work"
+          multiple
+          options={optionsOf(workKindNames)}
+        />
+      )}
+      <ChoiceField form={form} name="miles" label="Distance" options={distances} />
+      <TextField
+        form={form}
+        name="postcode"
+        kind="postcode"
+        label="From postcode"
+        placeholder="Your own"
+        hint="A full postcode, or its first part"
+        maxLength={20}
+      />
+      <Row equal gap="md">
+        <DateField form={form} name="from" label="First date" min={today} />
+        <DateField form={form} name="to" label="Last date" min={draft.from ?? today} />
+      </Row>
+      <ChoiceField form={form} name="weekdays" label="Days" multiple options={weekdays} />
+      <ChoiceField
+        form={form}
+        name="times"
+        label="Starts in the"
+        hint="Morning is from 05:00, afternoon from 12:00 and night from 18:00"
+        multiple
+        options={optionsOf(dayPartNames)}
+      />
+      <ChoiceField form={form} name="nation" label="Nation" options={nations} />
+      <MoneyField form={form} name="minPayPence" label="Least pay an hour" />
+      <SwitchField form={form} name="urgent" label="Only urgent work" />
+      <SwitchField
+        form={form}
+        name="canTake"
+        label="Only what I can take"
+        hint="Hides clashes, and work that needs a qualification you do not have"
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,112 @@
+import { searchRoutes, type SearchCriteria, type Work } from '@flexshift/contract/search';
+import { formatTally, type SearchSort } from '@flexshift/rules/search';
+import { useState, type ReactNode } from 'react';
+import { Chips, IconButton, ListScreen, optionsOf, Stack, type IconName } from '@/components/ui';
+import { useApiList, useApiQuery } from '@/hooks/useApiQuery';
+import { useNav } from '@/navigation/useNav';
+import { BookSheet } from './BookSheet';
+import { filtersOf, paramsOf, type SearchParams } from './criteria';
+import { FilterChips } from './FilterChips';
+import { FilterSheet } from './FilterSheet';
+import { RoleSearch } from './RoleSearch';
+import { Suggestions } from './Suggestions';
+import { useCriteria } from './useCriteria';
+import { WorkCard } from './WorkCard';
+
+const sorts = optionsOf<SearchSort>({
+  bestMatch: 'Best match',
+  soonest: 'Soonest',
+  nearest: 'Nearest',
+  bestPaid: 'Best paid',
+});
+
+interface SearchViewProps {
+  title: string;
+  params: SearchParams;
+  defaultSort: SearchSort;
+  /** Holds the view to some kinds of work. */
+  kinds?: SearchCriteria['kinds'];
+  empty: { icon: IconName; title: string };
+}
+
+/** The Shifts and Hub tabs are both views of the one search. */
+export function SearchView({
+  title,
+  params,
+  defaultSort,
+  kinds,
+  empty,
+}: SearchViewProps): ReactNode {
+  const nav = useNav();
+  const [criteria, change] = useCriteria(title, params, defaultSort);
+  const [isFiltering, setFiltering] = useState(false);
+  const [booking, setBooking] = useState<Work | null>(null);
+  const search = { ...criteria, kinds: kinds ?? criteria.kinds };
+  const list = useApiList(searchRoutes.search, search);
+  const tally = useApiQuery(
+    searchRoutes.count,
+    { ...search, sort: undefined },
+    { keepPrevious: true },
+  );
+  const { origin, isApproximate = true } = list.data ?? {};
+
+  function followSuggestion(next: SearchCriteria): void {
+    if (kinds && String(next.kinds) !== String(kinds)) nav.go('ShiftBoard', paramsOf(next));
+    else change(kinds ? { ...next, kinds: undefined } : next);
+  }
+
+  return (
+    <ListScreen
+      title={title}
+      subtitle={
+        origin && tally.data ? `${formatTally(tally.data)} open · miles from ${origin}` : ' '
+      }
+      toolbar={
+        <RoleSearch
+          role={criteria.role}
+          onChange={(role) => change({ ...criteria, role })}
+          end={
+            <IconButton
+              icon="sliders"
+              label="Filters"
+              count={filtersOf(criteria).length}
+              onPress={() => setFiltering(true)}
+            />
+          }
+        />
+      }
+      header={
+        <Stack gap="none">
+          <Chips
+            scroll
+            label="Sort by"
+            options={sorts}
+            value={criteria.sort}
+            onChange={(sort) => change({ ...criteria, sort })}
+          />
+          <FilterChips criteria={criteria} kinds={kinds} onChange={change} />
+        </Stack>
+      }
+      list={list}
+      loading="Finding work…"
+      renderItem={(work) => (
+        <WorkCard work={work} isApproximate={isApproximate} onBook={setBooking} />
+      )}
+      empty={{
+        ...empty,
+        hint: 'New work is posted every day.',
+        action: <Suggestions criteria={search} onChoose={followSuggestion} />,
+      }}
+    >
+      {isFiltering && (
+        <FilterSheet
+          criteria={criteria}
+          kinds={kinds}
+          onApply={change}
+          onClose={() => setFiltering(false)}
+        />
+      )}
+      {booking && <BookSheet work={booking} onClose={() => setBooking(null)} />}
+    </ListScreen>
+  );
+}
