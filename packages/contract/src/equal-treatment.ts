@@ -29,7 +29,7 @@ const clock = object({
   roleName: string,
   weeks: number,
   lastWorkedOn: string,
-  /** The role's usual adult pay and all-inclusive rate. Each side sees only its own figures. */
+  /** The role's usual adult pay and all-inclusive rate. A seeker is not shown charges. */
   basePayPence: number,
   chargePence: number.nullable(),
   comparablePayPence: number.nullable(),
@@ -54,7 +54,7 @@ export const equalTreatmentRoutes = {
       "Set what a provider pays its own staff in a role. It applies from each seeker's week 13",
     access: hirers,
     input: object({ providerId: id, role: slug, payPence: hourlyPence.label('Hourly pay') }),
-    reply: object({ chargePence: number }),
+    reply: object({ extraChargePence: number }),
     refusals: ['unknown_role', 'below_minimum_wage'],
   }),
   addBreak: route({

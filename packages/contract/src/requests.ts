@@ -20,7 +20,9 @@ import {
   string,
   wholeNumber,
 } from './core/fields';
+import { importInput, importRefusals, importReply } from './core/import';
 import { route } from './core/route';
+import { staffingTerms } from './staffing-terms';
 
 export const MAX_UPLOAD_ROWS = 5000;
 
@@ -70,8 +72,7 @@ export const newRequest = object({
   qualifications: list(oneOf(qualifications), qualifications.length).optional(),
   byApplication: flag.optional(),
   favouritesFirstHours: wholeNumber(0, 168).label('First refusal').optional(),
-  upliftCapPence: wholeNumber(0, 2000).label('Uplift cap').optional(),
-  hardToStaff: flag.optional(),
+  ...staffingTerms,
   ...workNotes,
 });
 export type RequestInput = InferType<typeof newRequest>;
@@ -137,29 +138,6 @@ const requestDetail = requestSummary.shape({
 });
 export type RequestDetail = InferType<typeof requestDetail>;
 
-const uploadReport = object({
-  /** False for a preview, and whenever a row has an error. */
-  posted: flag,
-  newCount: number,
-  /** Rows that an earlier upload posted, which are left out. */
-  repeatCount: number,
-  places: number,
-  totalPence: number,
-  sample: list(
-    object({
-      row: number,
-      siteName: string,
-      roleName: string,
-      startsAt: string,
-      endsAt: string,
-      headcount: number,
-    }),
-  ),
-  errorCount: number,
-  errors: list(object({ row: number, message: string })),
-});
-export type UploadReport = InferType<typeof uploadReport>;
-
 const postRefusals = ['provider_not_approved', 'unknown_role', 'bad_times', 'bad_pattern'] as const;
 const changeRefusals = [...postRefusals, 'places_taken', 'not_changeable'] as const;
 
@@ -200,12 +178,12 @@ export const requestRoutes = {
   upload: route({
     method: 'POST',
     path: '/requests/upload',
-    summary: 'Check a CSV of one-off requests and, with `post`, post all of its rows or none',
+    summary: 'Check a CSV of one-off requests and, with `commit`, post all of its rows or none',
     access: ['provider'],
     upload: true,
-    input: object({ post: flag.optional() }),
-    reply: uploadReport,
-    refusals: [...postRefusals, 'bad_file'],
+    input: object(importInput),
+    reply: importReply,
+    refusals: [...postRefusals, ...importRefusals],
   }),
   template: route({
     method: 'GET',

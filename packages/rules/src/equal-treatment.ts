@@ -1,4 +1,5 @@
 import { addDays, datesThrough, daysBetween, type PlainDate } from './time/dates';
+import { chargeForPayRise } from './uplift';
 
 // The Agency Workers Regulations 2010, regulations 7 to 9.
 
@@ -78,4 +79,9 @@ export function runClock(workDates: PlainDate[], breaks: Break[]): Map<PlainDate
 
 export function hasQualified(clock: Clock | undefined): boolean {
   return !!clock && clock.weeks > QUALIFYING_WEEKS;
+}
+
+/** What comparable pay adds to the all-inclusive rate: its cost, with no margin. */
+export function comparableExtraCharge(comparablePence: number, usualPence: number): number {
+  return chargeForPayRise(Math.max(0, comparablePence - usualPence));
 }

@@ -71,7 +71,7 @@ create table comparable_rate (
   provider_id uuid not null references provider,
   role_id text not null,
   pay_pence integer not null,
-  charge_pence integer not null,
+  extra_charge_pence integer not null,
   primary key (provider_id, role_id),
   foreign key (tenant_id, role_id) references role
 );

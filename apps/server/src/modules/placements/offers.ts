@@ -2,6 +2,7 @@ import { id as anId, instant, type Page } from '@flexshift/contract/core/fields'
 import type { InputOf } from '@flexshift/contract/core/route';
 import type { Offer, offerRoutes, Taken } from '@flexshift/contract/placements';
 import { sql, type Selectable } from 'kysely';
+import { futureBookings } from '#modules/bookings/future-bookings';
 import { lockWorkers } from '#modules/bookings/lock-bookings';
 import { findRequest } from '#modules/requests/own-request';
 import type { SignedIn } from '#platform/context';
@@ -12,7 +13,7 @@ import { conflict, notFound } from '#platform/refusal';
 import { ASSIGNMENT, ASSIGNMENT_TABLES } from './assignment';
 import { shiftIdsOn } from './long-term-role';
 import { reviewWishes } from './review-dates';
-import { takeShifts } from './take-shifts';
+import { footingOf, takeShifts } from './take-shifts';
 import { advanceWaitlists } from './waitlists';
 
 export async function listOffers(
@@ -52,14 +53,28 @@ async function lockOffer(ctx: SignedIn, id: string): Promise<Selectable<Tables['
     .executeTakeFirstOrThrow(() => notFound('offer'));
 }
 
+async function outcomeOf(
+  ctx: SignedIn,
+  { requestId, shiftIds }: Selectable<Tables['offer']>,
+): Promise<Taken> {
+  const { placement } = await footingOf(ctx, ctx.actor.id, await findRequest(ctx, requestId));
+  if (placement?.state === 'applied')
+    return { state: 'applied', shiftCount: placement.appliedShiftIds.length };
+  const booked = (await futureBookings(ctx, ctx.actor.id)).filter(({ shiftId }) =>
+    shiftIds.includes(shiftId),
+  );
+  if (booked.length === 0) throw conflict('offer_closed', 'This offer has closed');
+  return { state: 'active', shiftCount: booked.length };
+}
+
 export function acceptOffer(
   ctx: SignedIn,
   { id, leaveOut = [] }: InputOf<typeof offerRoutes.accept>,
 ): Promise<Taken> {
   return inTransaction(ctx, async (tx) => {
     const offer = await lockOffer(tx, id);
-    if (offer.state === 'accepted')
-      throw conflict('offer_closed', 'You have already accepted this offer');
+    // A repeat, after a reply that was lost, changes nothing.
+    if (offer.state === 'accepted') return outcomeOf(tx, offer);
     if (offer.state !== 'open' || offer.expiresAt <= tx.now)
       throw conflict('offer_closed', 'This offer has closed');
     const wanted = await shiftIdsOn(tx, offer.requestId, (date) => !leaveOut.includes(date));

@@ -13,12 +13,15 @@ import { estimateRequest } from './estimate-request';
 import { extendOngoingRequests } from './lay-shifts';
 import { listRequests } from './list-requests';
 import { postRequest } from './post-request';
+import { uploadRequests, uploadTemplate } from './upload-requests';
 import { warnOfGaps } from './warn-of-gaps';
 
 export const requests: Module = {
   handlers: [
     handle(requestRoutes.post, postRequest),
     handle(requestRoutes.estimate, estimateRequest),
+    handle(requestRoutes.upload, uploadRequests),
+    handle(requestRoutes.template, uploadTemplate),
     handle(requestRoutes.list, listRequests),
     handle(requestRoutes.get, describeRequest),
     handle(requestRoutes.change, changeRequest),

@@ -1,9 +1,10 @@
 import type { RequestInput } from '@flexshift/contract/requests';
 import { formatDay, formatDayTime } from '@flexshift/rules/format';
 import { notify } from '#modules/notices/notify';
+import { startStaffing } from '#modules/staffing/start-staffing';
 import type { Context } from '#platform/context';
 import { inTransaction } from '#platform/database/transaction';
-import { createRequest, type CreatedRequest } from './create-request';
+import { createRequest, isUrgent, type CreatedRequest } from './create-request';
 import { findRequest, titleOf } from './own-request';
 import { planRequest } from './plan-request';
 
@@ -23,10 +24,12 @@ async function favouritesOf(ctx: Context, siteId: string): Promise<string[]> {
 export function postRequest(ctx: Context, input: RequestInput): Promise<CreatedRequest> {
   const plan = planRequest(ctx.now, input);
   return inTransaction(ctx, async (tx) => {
-    const favourites = plan.favouritesUntil ? await favouritesOf(tx, plan.siteId) : [];
+    const waits = plan.favouritesUntil && !isUrgent(tx.now, plan);
+    const favourites = waits ? await favouritesOf(tx, plan.siteId) : [];
     // With no favourites, first refusal would only keep everybody waiting.
     const favouritesUntil = favourites.length > 0 ? plan.favouritesUntil : undefined;
     const created = await createRequest(tx, { ...plan, favouritesUntil });
+    await startStaffing(tx, [created.id], input);
     if (favouritesUntil) {
       await notify(tx, favourites, {
         kind: 'offer',

@@ -2,10 +2,17 @@ import { personalWeekOf } from '@flexshift/rules/eligibility/one-person';
 import { countOf } from '@flexshift/rules/format';
 import type { Pattern } from '@flexshift/rules/pattern';
 import type { PlainDate } from '@flexshift/rules/time/dates';
-import { latest, ukDateOf, type Instant } from '@flexshift/rules/time/instants';
+import {
+  DAY,
+  latest,
+  minutesBetween,
+  ukDateOf,
+  type Instant,
+} from '@flexshift/rules/time/instants';
 import { recordAudit } from '#modules/audit/record-audit';
 import { notify } from '#modules/notices/notify';
 import { requireRole } from '#modules/roles/require-role';
+import { startStaffing } from '#modules/staffing/start-staffing';
 import type { Context } from '#platform/context';
 import { inTransaction } from '#platform/database/transaction';
 import { conflict } from '#platform/refusal';
@@ -25,6 +32,18 @@ export interface Dated {
   date: PlainDate;
 }
 
+async function startsWithinADay(ctx: Context, requestId: string): Promise<boolean> {
+  const first = await ctx.db
+    .selectFrom('shift')
+    .select('startsAt')
+    .where('requestId', '=', requestId)
+    .where('cancelledAt', 'is', null)
+    .orderBy('startsAt')
+    .limit(1)
+    .executeTakeFirst();
+  return !!first && minutesBetween(ctx.now, first.startsAt) < DAY;
+}
+
 /** Runs a change on the locked request. An ongoing one is brought up to date first. */
 export function changing(
   ctx: Context,
@@ -33,9 +52,14 @@ export function changing(
 ): Done {
   return inTransaction(ctx, async (tx) => {
     const request = await lockRequest(tx, id);
+    const wasSoon = request.urgent || (await startsWithinADay(tx, id));
     const horizon = request.pattern && horizonOf(tx.now, request.pattern);
     await change(tx, horizon ? await layOngoingTo(tx, request, horizon) : request);
     await refreshEnds(tx, [id]);
+    if (!wasSoon && (await startsWithinADay(tx, id))) {
+      await tx.db.updateTable('request').set({ urgent: true }).where('id', '=', id).execute();
+      await startStaffing(tx, [id]);
+    }
     return { ok: true };
   });
 }

@@ -5,6 +5,7 @@ import { weekStartOf } from '@flexshift/rules/time/dates';
 import { ukDateOf } from '@flexshift/rules/time/instants';
 import { sql } from 'kysely';
 import type { BookingRow } from '#modules/bookings/own-booking';
+import { runEqualTreatment } from '#modules/equal-treatment/run-clocks';
 import { loadPayTables } from '#modules/rates/pay-tables';
 import type { Context } from '#platform/context';
 import { insertMany } from '#platform/database/insert-many';
@@ -21,6 +22,7 @@ export function clockingsOf(booking: BookingRow): Clocked {
 /** Prices completed bookings. */
 export async function createTimesheets(ctx: Context, bookingIds: string[]): Promise<void> {
   if (bookingIds.length === 0) return;
+  await runEqualTreatment(ctx, bookingIds);
   const tables = await loadPayTables(ctx);
   const bookings = await ctx.db
     .selectFrom('booking')
