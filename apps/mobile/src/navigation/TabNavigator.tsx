@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InboxButton } from '@/components/notices/InboxButton';
 import { EmptyState, Icon, Screen } from '@/components/ui';
+import { useLiveUnread } from '@/hooks/useChat';
 import { usePush } from '@/hooks/usePush';
 import { space, useIsDesktop, useTheme, weights } from '@/theme';
 import type { ScreenDefinition } from './screen';
@@ -18,6 +19,7 @@ export function TabNavigator(): ReactNode {
   const isDesktop = useIsDesktop();
   const { bottom } = useSafeAreaInsets();
   usePush();
+  const unread = useLiveUnread();
   return (
     <Tabs.Navigator
       screenOptions={{
@@ -47,6 +49,7 @@ export function TabNavigator(): ReactNode {
           options={{
             tabBarLabel: label,
             tabBarAccessibilityLabel: isLocked ? `${label}, locked` : label,
+            tabBarBadge: screen === 'Messages' && unread > 0 ? unread : undefined,
             tabBarIcon: ({ focused }) => (
               <Icon name={icon} size={22} tone={focused ? 'primary' : 'secondary'} />
             ),

@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
+import { installEchoSocket } from './echo-socket';
 
 configure({ asyncUtilTimeout: 10_000 });
 
@@ -49,3 +50,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(100),
   };
 });
+
+beforeEach(() => void installEchoSocket());

@@ -1,10 +1,11 @@
 import { recordAudit } from '#modules/audit/record-audit';
-import { endSessions } from '#modules/auth/sessions';
 import { closeProvider } from '#modules/providers/close-provider';
 import { forgetWorker } from '#modules/workers/forget-worker';
+import { forgetStaff } from '#modules/workspaces/forget-staff';
 import type { Actor, Context } from '#platform/context';
 import { inTransaction } from '#platform/database/transaction';
 import { conflict } from '#platform/refusal';
+import { removeAccount } from './remove-account';
 
 type Leaver = Pick<Actor, 'id' | 'role' | 'orgId'>;
 
@@ -25,7 +26,6 @@ async function requireAnotherManager(ctx: Context, { id, role }: Leaver): Promis
   );
 }
 
-/** Removing the account row takes its sessions, notices, links and other personal rows with it. */
 export function deleteAccount(ctx: Context, account: Leaver): Promise<void> {
   const { id, role, orgId } = account;
   return inTransaction(ctx, async (tx) => {
@@ -36,8 +36,7 @@ export function deleteAccount(ctx: Context, account: Leaver): Promise<void> {
       const summary = "A colleague's account was deleted";
       await recordAudit(tx, { subject: 'settings', subjectId: tx.tenantId, summary });
     }
-    await endSessions(tx, id);
-    await tx.db.deleteFrom('firstReply').where('accountId', '=', id).execute();
-    await tx.db.deleteFrom('account').where('id', '=', id).execute();
+    if (role === 'wsEmployee') await forgetStaff(tx, id);
+    await removeAccount(tx, id);
   });
 }

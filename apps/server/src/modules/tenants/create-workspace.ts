@@ -1,3 +1,4 @@
+import { addChannel } from '#modules/chat/channels';
 import { seedRoles } from '#modules/roles/seed-roles';
 import type { Context } from '#platform/context';
 
@@ -9,5 +10,6 @@ export async function createWorkspace(ctx: Context, name: string): Promise<strin
     .returning('id')
     .executeTakeFirstOrThrow();
   await seedRoles({ db: ctx.db, tenantId: id });
+  await addChannel({ ...ctx, tenantId: id }, { name: 'General' });
   return id;
 }
