@@ -42,7 +42,7 @@ export async function freshDevice(me: Me | null = account()) {
 /** Starts the whole app at a path, knowing only what the device has stored. */
 export async function launch(path = '/') {
   currentSession.set(null);
-  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`flexshift://open/app${path}`);
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`flexshift://app${path}`);
   render(<App />);
   await screen.findAllByRole('heading');
 }

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { businessNow } from '@/services/clock';
 import { useTheme } from '@/theme';
-import { ConfirmSheet } from '../ui';
+import { Button, ConfirmSheet } from '../ui';
 import { PickerButton } from './Input';
 
 export interface CalendarInputProps {
@@ -89,6 +89,17 @@ export function CalendarInput({
             themeVariant={isDark ? 'dark' : 'light'}
             onValueChange={(_, date) => setDialled(date)}
           />
+          {!!value && (
+            <Button
+              label="Clear"
+              variant="link"
+              small
+              onPress={() => {
+                setDialled(null);
+                onChange('');
+              }}
+            />
+          )}
         </ConfirmSheet>
       )}
     </>
