@@ -8,6 +8,7 @@ create table staffing (
   uplift_cap_pence integer not null default 0 check (uplift_cap_pence >= 0),
   step text,
   step_at timestamptz,
+  urgent_at timestamptz,
   -- Its shifts that start before this are the urgent ones.
   urgent_until timestamptz,
   escalated_at timestamptz,

@@ -36,7 +36,8 @@ async function open(tx: Context, vacancy: Vacancy, row: StaffingRow): Promise<St
   const urgentGaps = urgentGapsOf(vacancy, row.urgentUntil);
   if (urgentGaps.length > 0) await pushUrgent(tx, vacancy, urgentGaps);
   const hardReason = (await whyHardToStaff(tx, vacancy)) ?? row.hardReason;
-  if (hardReason) await recordEvent(tx, row.requestId, 'flagged', 'Flagged as hard to staff');
+  if (hardReason && !row.step)
+    await recordEvent(tx, row.requestId, 'flagged', 'Flagged as hard to staff');
   return { ...row, opened: true, hardReason };
 }
 
@@ -49,7 +50,7 @@ function placeInQueue(
   if (urgentGapsOf(vacancy, row.urgentUntil).length > 0) {
     return {
       riskLevel: URGENT_LEVEL,
-      riskScore: Date.parse(row.escalatedAt ?? vacancy.request.createdAt),
+      riskScore: Date.parse(row.escalatedAt ?? row.urgentAt ?? now),
     };
   }
   const risk = riskOf(vacancy.gaps, row.hardReason !== null, now);
@@ -84,7 +85,7 @@ export async function reviewRequest(
 
   const urgentGaps = urgentGapsOf(vacancy, row.urgentUntil);
   if (urgentGaps.length > 0 && !row.escalatedAt) {
-    const escalatesAt = addMinutes(vacancy.request.createdAt, ESCALATE_AFTER_MINUTES);
+    const escalatesAt = addMinutes(row.urgentAt ?? tx.now, ESCALATE_AFTER_MINUTES);
     if (escalatesAt > tx.now) alarms.push(escalatesAt);
     else {
       await escalate(tx, vacancy, urgentGaps);

@@ -17,13 +17,21 @@ export async function watchRequests(
   requestIds: string[],
   { upliftCapPence = 0, hardToStaff }: StaffingTerms = {},
 ): Promise<void> {
+  const reason = hardToStaff || upliftCapPence > 0 ? flaggedBy(ctx) : null;
+  // Only the first day of an urgent request is urgent. One that is already watched has been brought forward.
   await sql`
-    insert into staffing (request_id, tenant_id, hard_reason, uplift_cap_pence, urgent_until, risk_level, risk_score, review_at)
-    select id, tenant_id, ${hardToStaff || upliftCapPence > 0 ? flaggedBy(ctx) : null}, ${upliftCapPence},
-      case when urgent then (select min(starts_at) + interval '23 hours' from shift where request_id = q.id) end,
-      case when urgent then ${URGENT_LEVEL}::smallint end, extract(epoch from created_at) * 1000, ${ctx.now}
-    from request q where id = any(${requestIds}) and kind <> 'hub'
-    on conflict do nothing`.execute(ctx.db);
+    insert into staffing as st (request_id, tenant_id, hard_reason, uplift_cap_pence, urgent_at, urgent_until, risk_level, risk_score, review_at)
+    select q.id, q.tenant_id, ${reason}, ${upliftCapPence}, urgency.*, ${Date.parse(ctx.now)}, ${ctx.now}
+    from request q left join lateral (
+      select ${ctx.now}::timestamptz, starts_at + interval '23 hours', ${URGENT_LEVEL}::smallint from shift
+      where q.urgent and request_id = q.id and cancelled_at is null and starts_at > ${ctx.now} order by starts_at limit 1
+    ) urgency on true
+    where q.id = any(${requestIds}) and q.kind <> 'hub'
+    on conflict (request_id) do update set (opened, escalated_at, urgent_at, urgent_until, risk_level, risk_score, review_at) =
+      (false, null, excluded.urgent_at, excluded.urgent_until, excluded.risk_level, excluded.risk_score, excluded.review_at)
+    where excluded.urgent_until is not null and excluded.urgent_until is distinct from st.urgent_until`.execute(
+    ctx.db,
+  );
 }
 
 /** Call it in the transaction that posts the requests. The pushes and the ladder follow once that commits. */

@@ -11,13 +11,11 @@ import { loadVacancy, recordEvent, requireNotTrip, type StaffingRow } from './va
 
 async function lockStaffing(tx: Context, id: string): Promise<StaffingRow> {
   requireNotTrip(await loadVacancy(tx, id));
+  const locking = tx.db.selectFrom('staffing').selectAll().where('requestId', '=', id).forUpdate();
+  const row = await locking.executeTakeFirst();
+  if (row) return row;
   await watchRequests(tx, [id]);
-  return tx.db
-    .selectFrom('staffing')
-    .selectAll()
-    .where('requestId', '=', id)
-    .forUpdate()
-    .executeTakeFirstOrThrow();
+  return locking.executeTakeFirstOrThrow();
 }
 
 /** A lower cap stops further rises. What has been offered already stands. */

@@ -17,6 +17,7 @@ declare module '#platform/database/schema' {
       upliftCapPence: Generated<number>;
       step: LadderStep | null;
       stepAt: Instant | null;
+      urgentAt: Instant | null;
       urgentUntil: Instant | null;
       escalatedAt: Instant | null;
       /** An index into `riskLevels`. */
