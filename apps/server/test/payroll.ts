@@ -1,6 +1,8 @@
+import { payDetailRoutes } from '@flexshift/contract/pay-details';
 import { payrollRoutes } from '@flexshift/contract/payroll';
 import { addDays } from '@flexshift/rules/time/dates';
-import { at, type World } from './world';
+import { parse } from 'csv-parse/sync';
+import { at, PASSWORD, type Person, type World } from './world';
 
 type Manager = Pick<World['coordinator'], 'call'>;
 
@@ -32,4 +34,37 @@ export async function runPayroll(
     .where('runId', '=', run.id)
     .execute();
   return { run, lines };
+}
+
+export const BANK = { holder: 'Test Holder', sortCode: '089999', accountNumber: '66374958' };
+
+/** An Active seeker with bank details and starter statement B, which gives code 1257L W1. */
+export async function payableSeeker(world: World, details: Parameters<World['seeker']>[0] = {}) {
+  const seeker = await world.seeker(details);
+  await seeker.call(payDetailRoutes.setBank, { ...BANK, holder: seeker.name, password: PASSWORD });
+  await seeker.call(payDetailRoutes.setStarter, { kind: 'B' });
+  return seeker;
+}
+
+/** Works 09:00 to 17:00 on each date. Gives the timesheets. */
+export async function workDays(world: World, seeker: Person, ...dates: string[]) {
+  const timesheets = [];
+  for (const date of dates)
+    timesheets.push(await world.work(seeker, `${date}T09:00`, `${date}T17:00`));
+  return timesheets;
+}
+
+export async function noticesOf(world: World, { id }: { id: string }) {
+  const notices = await world.db
+    .selectFrom('notice')
+    .select('title')
+    .where('accountId', '=', id)
+    .where('kind', '=', 'pay')
+    .orderBy('id')
+    .execute();
+  return notices.map((notice) => notice.title);
+}
+
+export function csvRows({ bytes }: { bytes: Uint8Array }) {
+  return parse<Record<string, string>>(Buffer.from(bytes), { bom: true, columns: true });
 }
