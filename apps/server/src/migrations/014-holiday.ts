@@ -26,6 +26,7 @@ create table holiday_entry (
   run_id uuid
 );
 create index on holiday_entry (worker_id, id);
+create index on holiday_entry (tenant_id, posted_on, id);
 create unique index on holiday_entry (worker_id) where kind = 'opening';
 create trigger append_only before update or delete on holiday_entry
   for each row execute function refuse_change();
@@ -46,8 +47,8 @@ create table holiday_movement (
   tenant_id uuid not null,
   posted_on date not null,
   kind text not null,
-  run_id uuid,
   pence bigint not null,
+  minutes bigint not null,
   top_up_pence bigint not null
 );
 create index on holiday_movement (tenant_id, posted_on);

@@ -1,9 +1,10 @@
 import { countOf, formatDuration, formatPence } from '../format';
 import { divideRounded, sumOf } from '../money';
-import { addDays, daysBetween, weekStartOf, type PlainDate } from '../time/dates';
+import { addDays, datesThrough, daysBetween, weekStartOf, type PlainDate } from '../time/dates';
 import { HOUR } from '../time/instants';
 import { LOOK_BACK_WEEKS, payAtAverage, type AveragePay } from './average-pay';
-import type { WeekOfWork } from './books';
+import type { Amounts, Books, WeekOfWork } from './books';
+import { correct } from './correction';
 import { leaveMinutesFor } from './leave-time';
 
 export const absenceNames = { sick: 'Sick leave', family: 'Family leave' } as const;
@@ -53,12 +54,13 @@ export function absenceAccruals(
   history: WorkHistory,
   terms: { rolledUp: boolean; average: AveragePay },
 ): AbsenceAccrual[] {
+  const last = absence.endsOn && absence.endsOn < through ? absence.endsOn : through;
+  if (absence.accruedThrough && absence.accruedThrough >= last) return [];
   const counted = weeksBefore(absence, history);
   const worked = history.weeks.filter((week) => counted.includes(week.weekStart));
   const share = (days: number, amountOf: (week: WeekOfWork) => number): number =>
     divideRounded(sumOf(worked, amountOf) * days, counted.length * 7);
   const usualWeek = formatDuration(share(7, (week) => week.paidMinutes));
-  const last = absence.endsOn && absence.endsOn < through ? absence.endsOn : through;
 
   const accruals: AbsenceAccrual[] = [];
   let from = absence.accruedThrough ? addDays(absence.accruedThrough, 1) : absence.startsOn;
@@ -78,4 +80,34 @@ export function absenceAccruals(
     from = nextWeek;
   }
   return accruals;
+}
+
+/** What an absence has left in the ledgers for one week. Rolled-up pay has been paid, and leaves no money. */
+export interface AccruedWeek extends Amounts {
+  weekStart: PlainDate;
+}
+
+/** Takes back what was accrued for the days after an absence really ended. */
+export function takeBackAbsence(
+  books: Books,
+  absence: Absence,
+  lastDay: PlainDate,
+  weeks: AccruedWeek[],
+): void {
+  for (const { weekStart, pence, minutes, prepaidMinutes } of weeks) {
+    const accrued = datesThrough(weekStart, addDays(weekStart, 6)).filter(
+      (date) => date >= absence.startsOn && date <= (absence.accruedThrough ?? ''),
+    );
+    const days = accrued.filter((date) => date > lastDay).length;
+    if (days === 0) continue;
+    const part = (amount: number): number => divideRounded(-amount * days, accrued.length);
+    correct(books, {
+      weekStart,
+      sourceId: absence.id,
+      pence: part(pence),
+      minutes: part(minutes),
+      prepaidMinutes: part(prepaidMinutes),
+      working: `${countOf(days, 'day')} had been recorded as absence by mistake`,
+    });
+  }
 }

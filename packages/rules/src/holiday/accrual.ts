@@ -11,6 +11,7 @@ import {
   type Entry,
   type Week,
 } from './books';
+import { WRITTEN_OFF } from './correction';
 import { leaveMinutesFor } from './leave-time';
 
 /** An approved timesheet's figures, or the difference that a correction made to them. */
@@ -73,9 +74,7 @@ function accrue(books: Books, week: Week, { minutes, ...accrual }: Accrual): voi
     pence: money.writtenOff - week.writtenOffPence,
     ...timeOn(rolledUp, time.writtenOff - week.writtenOffMinutes),
     working:
-      accrual.pence < 0 || minutes < 0
-        ? 'Already paid or booked, so it is not taken back'
-        : 'Cancels an earlier write-off for this week',
+      accrual.pence < 0 || minutes < 0 ? WRITTEN_OFF : 'Cancels an earlier write-off for this week',
   });
   week.holidayPence += accrual.pence;
   week.pendingPence = money.pending;

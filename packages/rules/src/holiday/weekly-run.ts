@@ -157,7 +157,7 @@ function payLeftover({ books, weekStart, items }: Run): void {
 }
 
 /** The books' own weeks stand in for their saved copies, since this run may have added to them. */
-function withWeeksOf(books: Books, history: PayHistory): PayHistory {
+export function withWeeksOf(books: Books, history: PayHistory): PayHistory {
   const own = new Set(books.weeks.map((week) => week.weekStart));
   const others = history.weeks.filter((week) => !own.has(week.weekStart));
   return { ...history, weeks: [...others, ...books.weeks] };

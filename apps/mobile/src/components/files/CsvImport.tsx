@@ -37,11 +37,23 @@ interface CsvImportProps {
   columns: { name: string; example: string; hint?: string }[];
   /** The route's other fields. */
   input?: object;
+  /** The route saves nothing while any row has an error. */
+  allOrNothing?: boolean;
+  /** `{ do: 'Post', done: 'Posted' }` */
+  verb?: { do: string; done: string };
   onImported?: (reply: ImportReply) => void;
 }
 
 /** Picks a CSV file, shows what each row would do, and imports the rows that are ready. */
-export function CsvImport({ route, noun, columns, input, onImported }: CsvImportProps): ReactNode {
+export function CsvImport({
+  route,
+  noun,
+  columns,
+  input,
+  allOrNothing,
+  verb = { do: 'Import', done: 'Imported' },
+  onImported,
+}: CsvImportProps): ReactNode {
   const [file, setFile] = useState<PickedFile | null>(null);
   const [reply, setReply] = useState<ImportReply | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
@@ -99,7 +111,7 @@ export function CsvImport({ route, noun, columns, input, onImported }: CsvImport
       {file && reply && (
         <Section title={file.name}>
           {reply.imported > 0 ? (
-            <Callout tone="success" title={`Imported ${countOf(reply.imported, noun)}`} />
+            <Callout tone="success" title={`${verb.done} ${countOf(reply.imported, noun)}`} />
           ) : (
             <Figures
               items={[
@@ -115,14 +127,15 @@ export function CsvImport({ route, noun, columns, input, onImported }: CsvImport
           )}
           {reply.errors > 0 && (
             <Callout tone="warning">
-              Rows with errors are left out. Fix them and upload the file again: nothing is added
-              twice.
+              {allOrNothing
+                ? 'Nothing is saved until every row is right. Fix these and choose the file again.'
+                : 'Rows with errors are left out. Fix them and choose the file again: nothing is added twice.'}
             </Callout>
           )}
-          {reply.imported === 0 && reply.ready > 0 && (
+          {reply.imported === 0 && reply.ready > 0 && !(allOrNothing && reply.errors > 0) && (
             <Button
-              label={`Import ${countOf(reply.ready, noun)}`}
-              busyLabel="Importing…"
+              label={`${verb.do} ${countOf(reply.ready, noun)}`}
+              busyLabel="Saving…"
               needsNetwork
               busy={upload.isPending}
               onPress={() => send(file, true)}

@@ -69,6 +69,18 @@ export function booksOf(all: BooksByWorker, workerId: string): Books {
   return books;
 }
 
+/** Locks one worker's books, lets the rules change them, and saves the result. Call it in a transaction. */
+export async function changeBooks<Result>(
+  ctx: Context,
+  workerId: string,
+  change: (books: Books) => Result | Promise<Result>,
+): Promise<Result> {
+  const all = await lockBooks(ctx, [workerId]);
+  const result = await change(booksOf(all, workerId));
+  await saveBooks(ctx, all);
+  return result;
+}
+
 /** Writes locked books back: their new entries, with the sums that are kept of them, and their weeks. */
 export async function saveBooks(ctx: Context, all: BooksByWorker, runId?: string): Promise<void> {
   const entries = [...all].flatMap(([workerId, books]) =>
@@ -84,7 +96,7 @@ export async function saveBooks(ctx: Context, all: BooksByWorker, runId?: string
       select ${ctx.tenantId}, ${ukDateOf(ctx.now)}, ${runId ?? null}, e.* from json_to_recordset(${JSON.stringify(entries)})
         e ("workerId" uuid, kind text, "weekStart" date, pence int, minutes int, "prepaidMinutes" int,
           "topUpPence" int, working text, "sourceId" uuid)
-      returning tenant_id, posted_on, run_id, worker_id, kind, pence, minutes, prepaid_minutes, top_up_pence
+      returning tenant_id, posted_on, worker_id, kind, pence, minutes, prepaid_minutes, top_up_pence
     ), accounts as (
       update holiday_account a set pence = a.pence + p.pence, minutes = a.minutes + p.minutes,
         prepaid_minutes = a.prepaid_minutes + p.prepaid
@@ -92,8 +104,8 @@ export async function saveBooks(ctx: Context, all: BooksByWorker, runId?: string
         from posted group by worker_id) p
       where a.worker_id = p.worker_id
     ), movements as (
-      insert into holiday_movement (tenant_id, posted_on, kind, run_id, pence, top_up_pence)
-      select tenant_id, posted_on, kind, run_id, sum(pence), sum(top_up_pence) from posted group by 1, 2, 3, 4
+      insert into holiday_movement (tenant_id, posted_on, kind, pence, minutes, top_up_pence)
+      select tenant_id, posted_on, kind, sum(pence), sum(minutes), sum(top_up_pence) from posted group by 1, 2, 3
     )
     insert into holiday_week (tenant_id, worker_id, week_start, rolled_up, paid_minutes, real_minutes, pay_pence,
       holiday_pence, pending_pence, pending_minutes, written_off_pence, written_off_minutes)

@@ -1,22 +1,11 @@
+import type { HolidaySummary } from '@flexshift/contract/holiday';
 import { availableIn, freeMinutesIn, type Books } from '@flexshift/rules/holiday/books';
 import { divideRounded } from '@flexshift/rules/money';
 import type { Context } from '#platform/context';
 import { booksOf, loadBooks } from './books';
 
 /** Available, reserved and pending add up to the total. */
-export interface HolidayBalance {
-  availablePence: number;
-  availableMinutes: number;
-  reservedPence: number;
-  reservedMinutes: number;
-  pendingPence: number;
-  pendingMinutes: number;
-  totalPence: number;
-  totalMinutes: number;
-  /** Time off that rolled-up pay has paid for, and that is free to book. */
-  prepaidMinutes: number;
-  rolledUp: boolean;
-}
+export type HolidayBalance = HolidaySummary['balance'];
 
 export function balanceOf(books: Books): HolidayBalance {
   const { balance, reserved, rolledUp } = books;

@@ -4,6 +4,7 @@ import { addDays, type PlainDate } from '@flexshift/rules/time/dates';
 import { sql } from 'kysely';
 import type { Context } from '#platform/context';
 import { loadBooks, lockBooks, saveBooks, type BooksByWorker } from './books';
+import { LEAVER_STATUSES } from './holder';
 import { loadPayHistories, STILL_ACCRUING } from './pay-history';
 
 // What a pay run asks of holiday.
@@ -23,7 +24,7 @@ export async function workersOwedHoliday(ctx: Context, weekStart: PlainDate): Pr
     select worker_id from absence where tenant_id = ${ctx.tenantId} and ${STILL_ACCRUING} and starts_on <= ${sunday}
     union
     select a.worker_id from worker w join holiday_account a on a.worker_id = w.id
-    where w.tenant_id = ${ctx.tenantId} and w.status in ('suspended', 'left') and a.pence + a.minutes + a.prepaid_minutes > 0
+    where w.tenant_id = ${ctx.tenantId} and w.status = any(${LEAVER_STATUSES}) and a.pence + a.minutes + a.prepaid_minutes > 0
     union
     select worker_id from holiday_account a where tenant_id = ${ctx.tenantId} and minutes = 0 and pence > 0
       and pence > (select coalesce(sum(pending_pence), 0) from holiday_week
@@ -52,13 +53,13 @@ async function loadOwed(
       select worker_id, json_agg(json_build_object('leaveId', leave_id, 'minutes', minutes, 'prepaid', prepaid) order by date) as days
       from leave_day where tenant_id = ${ctx.tenantId} and run_id is null and date <= ${sunday} group by worker_id
     )
-    select w.id, l.days as leave, case when w.status in ('suspended', 'left') then w.left_on end as left_on,
+    select w.id, l.days as leave, case when w.status = any(${LEAVER_STATUSES}) then w.left_on end as left_on,
       -- Work in a later week means that this run is not their last.
-      w.status in ('suspended', 'left')
+      w.status = any(${LEAVER_STATUSES})
         and (select max(work_date) > ${sunday} from timesheet where worker_id = w.id) is not true as is_leaver
     from worker w left join leave l on l.worker_id = w.id
     where w.id = any(${workerIds}) and w.tenant_id = ${ctx.tenantId}
-      and (l.days is not null or w.status in ('suspended', 'left')
+      and (l.days is not null or w.status = any(${LEAVER_STATUSES})
         or w.id in (select worker_id from absence where tenant_id = ${ctx.tenantId} and ${STILL_ACCRUING}))`.execute(
     ctx.db,
   );

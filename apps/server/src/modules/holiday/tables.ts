@@ -24,8 +24,8 @@ declare module '#platform/database/schema' {
       tenantId: string;
       postedOn: PlainDate;
       kind: EntryKind;
-      runId: string | null;
       pence: number;
+      minutes: number;
       topUpPence: number;
     };
     holidayWeek: OfWorker & Week;
