@@ -1,13 +1,27 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { createServer, type AddressInfo } from 'node:net';
+import { createHash } from 'node:crypto';
+import {
+  cpSync,
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { parseInstant } from '@flexshift/rules/time/instants';
+import { openEmbedded } from '@flexshift/server/platform/database/embedded';
+import { keep } from '@flexshift/server/platform/database/instance';
+import { createLog } from '@flexshift/server/platform/log';
+import { testSettings } from '@flexshift/server/test/settings';
+import { startServerProcess } from '@flexshift/server/test/server-process';
+
+const root = join(import.meta.dirname, '../..');
 
 export interface ServerOptions {
-  /** Where the demo's clock starts, in UK time. */
+  /** Where the demo's clock starts, in UK time. Each different time takes a while to make. */
   now?: string;
   /** A real agency's first start, with no demo data. */
   empty?: boolean;
@@ -17,43 +31,60 @@ export interface ServerOptions {
 /** Starts the real server on a free port, with a data folder of its own. */
 export async function startServer({ now = '2027-01-13T10:00', empty, env }: ServerOptions = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'flexshift-e2e-'));
-  const port = await freePort();
-  const command = empty ? ['serve'] : ['demo', '--now', now];
-  const { DATABASE_URL, ...inherited } = process.env;
-  const child = spawn(
-    process.execPath,
-    ['--import', 'tsx', 'apps/server/src/cli/main.ts', ...command],
-    {
-      cwd: join(import.meta.dirname, '../..'),
-      env: { ...inherited, PORT: String(port), FLEXSHIFT_DATA: folder, ...env },
-    },
-  );
-  const exited = once(child, 'exit');
-  process.once('exit', () => child.kill('SIGKILL'));
-  let output = '';
-  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
-
-  const url = `http://127.0.0.1:${port}`;
-  while (!(await fetch(`${url}/health`).catch(() => null))?.ok) {
-    if (child.exitCode !== null) throw new Error(`The server did not start:\n${output}`);
-    await sleep(200);
-  }
+  if (!empty) await copyDemo(now, folder);
+  const server = await startServerProcess([empty ? 'serve' : 'demo'], {
+    FLEXSHIFT_DATA: folder,
+    ...env,
+  });
   return {
-    url,
+    ...server,
     folder,
-    output: () => output,
     async stop() {
-      child.kill('SIGKILL');
-      await exited;
+      await server.stop('SIGKILL');
       rmSync(folder, { recursive: true, force: true });
     },
   };
 }
 
-async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
+async function copyDemo(now: string, folder: string) {
+  cpSync(await madeDemo(now), folder, { recursive: true });
+  // The demo's clock runs on in real time, so the copy's is put back.
+  const database = await openEmbedded(folder, createLog(testSettings()));
+  await keep(database.db, 'demoOffsetMs', String(Date.parse(parseInstant(now)!) - Date.now()));
+  await database.close();
+}
+
+/** The demo's history is slow to make, so it is kept until the server's source changes. */
+async function madeDemo(now: string) {
+  const kept = join(root, '.data/e2e');
+  const version = sourceHash();
+  const made = join(kept, version, now.replace(/\W/g, ''));
+  if (existsSync(made)) return made;
+
+  mkdirSync(join(kept, version), { recursive: true });
+  for (const old of readdirSync(kept).filter((name) => name !== version)) {
+    rmSync(join(kept, old), { recursive: true, force: true });
+  }
+  const making = mkdtempSync(`${made}-`);
+  await (
+    await startServerProcess(['demo', '--now', now], {
+      FLEXSHIFT_DATA: making,
+      FLEXSHIFT_JOBS: 'off',
+    })
+  ).stop();
+  // Another worker may have made it meanwhile.
+  if (existsSync(made)) rmSync(making, { recursive: true });
+  else renameSync(making, made);
+  return made;
+}
+
+function sourceHash() {
+  const hash = createHash('sha1');
+  for (const folder of ['apps/server/src', 'packages/contract/src', 'packages/rules/src']) {
+    const files = readdirSync(join(root, folder), { recursive: true, encoding: 'utf8' });
+    for (const file of files.filter((name) => /(?<!\.test)\.(ts|json)$/.test(name)).sort()) {
+      hash.update(readFileSync(join(root, folder, file)));
+    }
+  }
+  return hash.digest('hex').slice(0, 12);
 }
