@@ -64,7 +64,8 @@ export const slotRoutes = {
   diary: route({
     method: 'GET',
     path: '/slots/diary',
-    summary: "One day's slots or, with no day, every booking that awaits attendance",
+    summary:
+      "One day's slots or, with no day, every booking that awaits attendance or an ID verdict",
     access: managers,
     input: object({ day: date.optional(), kind: kind.optional(), ...paging }),
     reply: page(diaryEntry),

@@ -2,6 +2,11 @@ import { managers } from '@flexshift/contract/core/route';
 import { screen } from '../screen';
 
 export const consoleScreens = {
+  Console: screen({
+    path: 'console',
+    access: ['coordinator'],
+    load: () => import('@/screens/coordinator/ConsoleScreen'),
+  }),
   Seekers: screen({
     path: 'seekers',
     access: ['coordinator'],

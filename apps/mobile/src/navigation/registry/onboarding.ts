@@ -38,6 +38,11 @@ export const onboardingScreens = {
     access: ['provider'],
     load: () => import('@/screens/provider/OnboardingScreen'),
   }),
+  ProviderHome: screen({
+    path: 'home',
+    access: ['provider'],
+    load: () => import('@/screens/provider/HomeScreen'),
+  }),
   Business: screen({
     path: 'business',
     access: ['provider'],

@@ -35,7 +35,7 @@ const kindOptions = [
 ];
 
 const views = [
-  { value: 'booked', label: 'Booked' },
+  { value: 'waiting', label: 'To do' },
   { value: 'calendar', label: 'Calendar' },
 ];
 
@@ -44,7 +44,7 @@ export default function AppointmentsScreen(params: { kind?: string; view?: strin
   const today = useToday();
   const { workspaceId } = useMe();
   const kind = appointmentKinds.find((known) => known === params.kind);
-  const isCalendar = params.view !== 'booked';
+  const isCalendar = params.view !== 'waiting';
   const [day, setDay] = useState(today);
   const list = useApiList(slotRoutes.diary, { kind, day: isCalendar ? day : undefined });
   return (
@@ -65,7 +65,7 @@ export default function AppointmentsScreen(params: { kind?: string; view?: strin
         <Segments
           label="View"
           options={views}
-          value={isCalendar ? 'calendar' : 'booked'}
+          value={isCalendar ? 'calendar' : 'waiting'}
           onChange={(view) => nav.setParams({ view })}
         />
       }
@@ -88,7 +88,7 @@ export default function AppointmentsScreen(params: { kind?: string; view?: strin
       loading="Loading slots…"
       empty={{
         icon: 'calendar',
-        title: isCalendar ? `No slots on ${formatDay(day)}` : 'Nobody is booked in',
+        title: isCalendar ? `No slots on ${formatDay(day)}` : 'No meetings are waiting',
         hint: 'Publish slots, so that there are times to book.',
       }}
     />

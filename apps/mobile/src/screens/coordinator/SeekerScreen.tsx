@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { ResetLinkButton } from '@/components/accounts/ResetLinkButton';
 import { AppointmentsPanel } from '@/components/appointments/AppointmentsPanel';
 import { Columns } from '@/components/home/Columns';
+import { QualificationsPanel } from '@/components/qualifications/QualificationsPanel';
 import { useRoleName } from '@/components/roles/RolePicker';
 import { PersonLine } from '@/components/seekers/PersonLine';
 import { Checklist, StandingButton } from '@/components/seekers/Review';
@@ -90,6 +91,7 @@ function Records({ seeker }: { seeker: Seeker }): ReactNode {
           <RightToWorkButton seeker={seeker} purpose="update" />
         )}
       </Card>
+      <QualificationsPanel workerId={id} />
       <Menu title="Records">
         <MenuRow
           icon="credit-card"

@@ -1,13 +1,12 @@
 import type { AccountRole } from '@flexshift/contract/core/route';
 import { useState, type ReactNode } from 'react';
 import { DemoClock } from '@/components/demo/DemoClock';
+import { Destinations } from '@/components/home/Destinations';
 import {
   Avatar,
   Button,
   Card,
   ConfirmSheet,
-  Menu,
-  MenuRow,
   optionsOf,
   Row,
   Screen,
@@ -16,8 +15,6 @@ import {
   Text,
 } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
-import { menuGroups } from '@/navigation/screen';
-import { useAppMap, useNav } from '@/navigation/useNav';
 import { signOut } from '@/services/sign-in';
 import { useStore } from '@/services/store';
 import { themeChoice } from '@/theme';
@@ -69,31 +66,4 @@ export default function MoreScreen(): ReactNode {
       />
     </Screen>
   );
-}
-
-function Destinations(): ReactNode {
-  const { role, workerStatus, providerStatus } = useMe();
-  const { stacked, screens } = useAppMap();
-  const nav = useNav();
-  const isNew = role === 'seeker' ? !workerStatus : role === 'provider' && !providerStatus;
-  const entries = stacked.flatMap((name) => {
-    const { more, path } = screens[name] ?? {};
-    return more && (more.roles?.includes(role) ?? true) ? [{ ...more, path }] : [];
-  });
-
-  return menuGroups.map((group) => {
-    const rows = entries.filter((entry) => entry.group === group);
-    if (rows.length === 0 || (isNew && group !== 'Account')) return null;
-    return (
-      <Menu key={group} title={group}>
-        {rows.map(({ title, description, icon, path }) => (
-          <MenuRow
-            key={path}
-            {...{ title, description, icon }}
-            onPress={() => nav.openLink(`/${path}`)}
-          />
-        ))}
-      </Menu>
-    );
-  });
 }

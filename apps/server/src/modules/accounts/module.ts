@@ -6,12 +6,14 @@ import {
   teamRoutes,
 } from '@flexshift/contract/accounts';
 import { sql } from 'kysely';
+import { confirmPassword } from '#modules/auth/confirm-password';
 import { endSessions } from '#modules/auth/sessions';
 import type { Context } from '#platform/context';
 import { handle, type Module } from '#platform/module';
 import { notFound } from '#platform/refusal';
-import { changeEmail, changePassword, confirmPassword } from './credentials';
+import { changeEmail, changePassword } from './credentials';
 import { deleteAccount } from './delete-account';
+import { exportData } from './export-data';
 import {
   acceptInvitation,
   createInvitation,
@@ -44,6 +46,7 @@ const passwordGuarded = [
 export const accounts: Module = {
   handlers: [
     ...passwordGuarded,
+    handle(accountRoutes.exportData, exportData),
     handle(accountRoutes.rename, renameAccount),
     handle(accountRoutes.signOutEverywhere, async (ctx) => {
       await endSessions(ctx, ctx.actor.id);

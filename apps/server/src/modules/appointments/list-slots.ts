@@ -9,6 +9,15 @@ import { fetchSize, pageOf, readCursor, type PageRequest } from '#platform/pagin
 
 const LIVE_APPOINTMENT = sql`appointment a on a.slot_id = s.id and a.state <> 'cancelled'`;
 
+/** Appointments that need a manager: those booked, and attended ID meetings still to be verified. */
+export function openAppointments({ tenantId }: Context): RawBuilder<unknown> {
+  return sql`
+    select id, tenant_id, kind from appointment where tenant_id = ${tenantId} and state = 'booked'
+    union all
+    select a.id, a.tenant_id, a.kind from worker w join appointment a on a.worker_id = w.id
+    where w.tenant_id = ${tenantId} and w.status = 'interview' and a.kind = 'idCheck' and a.state = 'attended'`;
+}
+
 function ownSlots(ctx: Context, kind?: string): RawBuilder<boolean> {
   return sql`s.tenant_id = ${ctx.tenantId} ${kind ? sql`and s.kind = ${kind}` : sql``}`;
 }
@@ -53,7 +62,7 @@ export function listDiary(
           'workerId', w.id, 'workerName', w.name, 'workerStatus', w.status) end as appointment
       from slot s left join ${LIVE_APPOINTMENT} left join worker w on w.id = a.worker_id
       where ${ownSlots(ctx, input.kind)}
-        and ${input.day ? startingWithin(input.day, 1) : sql`a.state = 'booked'`}`,
+        and ${input.day ? startingWithin(input.day, 1) : sql`a.id in (select id from (${openAppointments(ctx)}) open)`}`,
   );
 }
 

@@ -1,4 +1,5 @@
 import type { Seeker } from '@flexshift/contract/workers';
+import { hasPayDetails } from '#modules/pay-details/read-pay-details';
 import type { Context } from '#platform/context';
 import { notFound } from '#platform/refusal';
 
@@ -14,5 +15,5 @@ export async function describeSeeker(ctx: Context, { id }: { id: string }): Prom
     // What is kept of a former user appears only in statutory exports.
     .where('deletedAt', 'is', null)
     .executeTakeFirstOrThrow(() => notFound('seeker'));
-  return { ...seeker, hasPayDetails: false };
+  return { ...seeker, hasPayDetails: await hasPayDetails(ctx, id) };
 }

@@ -1,6 +1,7 @@
 import { FORMER_USER } from '@flexshift/rules/vocabulary';
 import { eraseCaseNotes } from '#modules/attendance/cases';
 import { lockWorkers } from '#modules/bookings/lock-bookings';
+import { forgetQualifications } from '#modules/qualifications/forget-qualifications';
 import type { Context } from '#platform/context';
 import { conflict } from '#platform/refusal';
 import { changeStatus } from './change-status';
@@ -27,6 +28,7 @@ export async function forgetWorker(ctx: Context, id: string): Promise<void> {
     throw conflict('on_shift', 'Check out of your shift first, so that its hours are paid');
   await changeStatus(ctx, id, 'left', { summary: 'Deleted their account' });
   await eraseCaseNotes(ctx, id);
+  await forgetQualifications(ctx, id);
   await updateWorker(ctx, id, {
     name: FORMER_USER,
     phone: null,
