@@ -5,7 +5,7 @@ import { nationNames } from '@flexshift/rules/vocabulary';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { ChoiceField, DateField, MoneyField, SwitchField, TextField } from '@/components/form';
-import { Callout, optionsOf, Row, Sheet, SheetButtons } from '@/components/ui';
+import { Callout, optionsOf, Sheet, SheetButtons } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useToday } from '@/hooks/useNow';
@@ -99,10 +99,10 @@ export function FilterSheet({ criteria, kinds, onApply, onClose }: FilterSheetPr
         hint="A full postcode, or its first part"
         maxLength={20}
       />
-      <Row equal gap="md">
-        <DateField form={form} name="from" label="First date" min={today} />
-        <DateField form={form} name="to" label="Last date" min={draft.from ?? today} />
-      </Row>
+
+      <DateField form={form} name="from" label="First date" min={today} />
+      <DateField form={form} name="to" label="Last date" min={draft.from ?? today} />
+
       <ChoiceField form={form} name="weekdays" label="Days" multiple options={weekdays} />
       <ChoiceField
         form={form}

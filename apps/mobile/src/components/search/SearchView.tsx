@@ -94,7 +94,7 @@ export function SearchView({
       )}
       empty={{
         ...empty,
-        hint: 'New work is posted every day.',
+
         action: <Suggestions criteria={search} onChoose={followSuggestion} />,
       }}
     >
