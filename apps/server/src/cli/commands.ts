@@ -5,6 +5,7 @@ import { email, text } from '@flexshift/contract/core/fields';
 import { createAccount } from '#modules/auth/create-account';
 import { hashPassword } from '#modules/auth/passwords';
 import { modules } from '#modules/index';
+import { importPostcodes } from '#modules/postcodes/import-postcodes';
 import type { Progress } from '#platform/backup/format';
 import { writeBackup } from '#platform/backup/write-backup';
 import type { Context } from '#platform/context';
@@ -16,7 +17,9 @@ export type Options = Record<string, string | undefined>;
 /** Works on a database that may be live, and gives what to print. File paths are absolute. */
 type Command = (ctx: Context, options: Options, progress: Progress) => Promise<string>;
 
-export const commands = {
+export type CommandName = 'createCoordinator' | 'importPostcodes' | 'backup' | 'check';
+
+export const commands: Record<CommandName, Command> = {
   async createCoordinator(ctx, options) {
     const address = email.validateSync(options.email);
     const name = text(120)
@@ -34,6 +37,8 @@ export const commands = {
     return `${address} is now a coordinator.${options.password ? '' : `\nTheir password is ${password}\nChange it in the app, under More.`}`;
   },
 
+  importPostcodes: (ctx, { file = '' }, progress) => importPostcodes(ctx, file, progress),
+
   async backup(ctx, { file = '' }, progress) {
     if (existsSync(file)) throw new SetupError(`${file} already exists. Choose another name.`);
     await writeBackup(ctx.db, file, progress);
@@ -45,6 +50,4 @@ export const commands = {
     if (broken.length > 0) throw new SetupError(broken.join('\n'));
     return `All ${modules.flatMap((module) => module.invariants ?? []).length} invariants hold.`;
   },
-} satisfies Record<string, Command> as Record<'createCoordinator' | 'backup' | 'check', Command>;
-
-export type CommandName = keyof typeof commands;
+};

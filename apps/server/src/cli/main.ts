@@ -57,6 +57,14 @@ program
   );
 
 program
+  .command('import-postcodes')
+  .description('load exact postcodes from a CSV, such as the ONS Postcode Directory')
+  .argument('<file>')
+  .action(async (file: string) =>
+    console.log(await runCommand(settings(), 'importPostcodes', { file: resolve(file) })),
+  );
+
+program
   .command('backup')
   .description('write a consistent backup, even while the server runs')
   .argument('<file>')

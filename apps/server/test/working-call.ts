@@ -1,0 +1,123 @@
+import type { Route } from '@flexshift/contract/core/route';
+import { sql } from 'kysely';
+import { clientFor } from './client';
+import type { Demo } from './open-demo';
+import { sampleInput } from './sample-input';
+
+const LOGINS = [
+  'seeker1',
+  'seeker2',
+  'seeker3',
+  'provider',
+  'coordinator',
+  'admin-a',
+  'employee-a',
+];
+const ROWS_A_TABLE = 12;
+
+type Account = Awaited<ReturnType<Demo['signIn']>>;
+
+export interface Call {
+  route: Route;
+  account: Account;
+  input: Record<string, unknown>;
+  status: number;
+  message?: string;
+}
+
+/** The ids that an account might own, by table. */
+async function idsOf(demo: Demo, account: Account) {
+  const { rows: tables } = await sql<{ name: string; columns: string[] }>`
+    select table_name as name, array_agg(column_name::text) as columns from information_schema.columns where table_schema = 'public'
+    group by table_name having bool_or(column_name = 'id') and bool_or(column_name = 'tenant_id') and table_name <> 'session'`.execute(
+    demo.db,
+  );
+  const isWorker = account.role === 'seeker' || account.role === 'wsEmployee';
+  const owners = {
+    tenant_id: account.tenantId,
+    account_id: account.id,
+    worker_id: isWorker && account.id,
+    provider_id: account.orgId,
+  };
+  const ids = new Map<string, string[]>();
+  for (const { name, columns } of tables) {
+    const owned = Object.entries(owners)
+      .filter(([column, id]) => id && columns.includes(column))
+      .map(([column, id]) => sql`${sql.ref(column)} = ${id}`);
+    // A few rows in each state, so that some row suits each action.
+    const kinds = ['state', 'status', 'kind', 'approved', 'role', 'starts_at > now()'].filter(
+      (it) => columns.includes(it.split(' ')[0]!),
+    );
+    const { rows } = await sql<{ id: string }>`select id::text from (
+      select id, row_number() over (partition by ${sql.raw(['true', ...kinds].join())} order by id desc) as turn
+      from ${sql.table(name)} where ${sql.join(owned, sql` and `)}) ranked order by turn limit ${ROWS_A_TABLE}`.execute(
+      demo.db,
+    );
+    if (rows.length > 0)
+      ids.set(
+        name,
+        rows.map((row) => row.id),
+      );
+  }
+  return ids;
+}
+
+/** Finds, by trying the demo's records, a caller and an input that get as far into each route as any. Changes nothing. */
+export async function createCallFinder(demo: Demo) {
+  const accounts = await Promise.all(LOGINS.map(demo.signIn));
+  const owned = new Map<Account, Map<string, string[]>>();
+  for (const account of accounts) owned.set(account, await idsOf(demo, account));
+
+  const send = ({ route, account, input }: Pick<Call, 'route' | 'account' | 'input'>) =>
+    demo.rolledBack(() => clientFor(demo.app, account.accessToken).send(route, input));
+
+  async function* attempts(route: Route, account: Account, given: object) {
+    const ids = owned.get(account)!;
+    const resembles = (table: string) =>
+      Number(route.path.includes(table.split('_').at(-1)!.slice(0, 5)));
+    const tables = /:id|approve$/.test(route.path)
+      ? [...ids.keys()].sort((a, b) => resembles(b) - resembles(a))
+      : ['worker'];
+    for (const table of tables) {
+      for (const [turn, id] of (ids.get(table) ?? ['']).entries()) {
+        const idFor = (field: string) => {
+          const named = [...ids].find(([name]) => name.endsWith(field.replace(/Ids?$/, '')))?.[1];
+          return /^ids?$/.test(field) || !named ? id : named[turn % named.length]!;
+        };
+        let status = 0;
+        for (const optionals of [false, true]) {
+          const input = {
+            ...sampleInput(route, { now: demo.services.clock.now(), idFor, optionals }),
+            ...given,
+          };
+          const response = await send({ route, account, input });
+          status = response.statusCode;
+          yield {
+            route,
+            account,
+            input,
+            status,
+            message: status === 200 ? undefined : response.json().message,
+          };
+          if (status === 404) break;
+        }
+        if (status === 404 && turn > 0) break;
+      }
+    }
+  }
+
+  async function find(route: Route, given: object = {}): Promise<Call> {
+    const rank = ({ status }: Call) => [404, 403, 422, 409, 200].indexOf(status);
+    let best: Call | undefined;
+    for (const account of accounts.filter(
+      ({ role }) => route.access === 'public' || route.access.includes(role),
+    )) {
+      for await (const call of attempts(route, account, given)) {
+        if (call.status === 200 || call.status >= 500) return call;
+        if (!best || rank(call) > rank(best)) best = call;
+      }
+    }
+    return best!;
+  }
+  return { find, send };
+}
