@@ -22,6 +22,7 @@ import { route } from './core/route';
 import { hirers, newRequest } from './requests';
 import { staffingTerms } from './staffing-terms';
 
+export const MAX_TRAVELLERS_COUNTED = 1000;
 export const MAX_PLANNED_SHIFTS = 120;
 export const MAX_PLANNED_SEEKERS = 300;
 
@@ -29,7 +30,7 @@ const reach = object({
   within10: number,
   within25: number,
   within50: number,
-  /** Anywhere in the UK. */
+  /** Anywhere in the UK, up to `MAX_TRAVELLERS_COUNTED`. */
   wouldTravel: number,
   hardReason: string.nullable(),
   /** Over every place, for pricing an uplift. */

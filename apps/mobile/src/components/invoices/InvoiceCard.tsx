@@ -20,18 +20,17 @@ export function InvoiceCard({ invoice }: { invoice: InvoiceSummary }): ReactNode
   const period = periodOf(invoice);
   return (
     <Card stripe={status.tone} onPress={() => nav.go('Invoice', { id: invoice.id })}>
-      <Row align="flex-start" gap="md">
-        <Stack grow gap="xs">
-          <Text variant="title">{isCustomer ? period : invoice.customerName}</Text>
-          <Text tone="secondary">
-            {isCustomer ? nameOf(invoice) : [invoice.number, period].filter(Boolean).join(' · ')}
+      <Stack gap="xs">
+        <Row align="flex-start" gap="md">
+          <Text grow variant="title">
+            {isCustomer ? period : invoice.customerName}
           </Text>
-        </Stack>
-        <Stack gap="xs" align="flex-end">
           <Text variant="title">{formatPence(invoice.totalPence + invoice.vatPence)}</Text>
-          {invoice.vatPence !== 0 && <Text variant="caption">with VAT</Text>}
-        </Stack>
-      </Row>
+        </Row>
+        <Text tone="secondary">
+          {isCustomer ? nameOf(invoice) : [invoice.number, period].filter(Boolean).join(' · ')}
+        </Text>
+      </Stack>
       <Row spread>
         <Badge {...status} />
         <Text variant="caption">{standingOf(invoice)}</Text>

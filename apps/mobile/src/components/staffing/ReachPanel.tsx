@@ -1,5 +1,5 @@
 import type { RequestInput } from '@flexshift/contract/requests';
-import { staffingRoutes } from '@flexshift/contract/staffing';
+import { MAX_TRAVELLERS_COUNTED, staffingRoutes } from '@flexshift/contract/staffing';
 import { formatCount } from '@flexshift/rules/format';
 import type { ReactNode } from 'react';
 import { useWatch, type FieldValues, type Path } from 'react-hook-form';
@@ -46,7 +46,12 @@ function Reach<Values extends FieldValues>({
                   tone: reach.hardReason ? 'warning' : 'success',
                 },
                 { label: 'within 50 miles', value: formatCount(reach.within50) },
-                { label: 'would go on a Hub trip', value: formatCount(reach.wouldTravel) },
+                {
+                  label: 'would go on a Hub trip',
+                  value:
+                    formatCount(reach.wouldTravel) +
+                    (reach.wouldTravel < MAX_TRAVELLERS_COUNTED ? '' : '+'),
+                },
               ]}
             />
             {!!reach.hardReason && (

@@ -1,6 +1,6 @@
 import type { ReplyOf } from '@flexshift/contract/core/route';
 import { staffingRoutes } from '@flexshift/contract/staffing';
-import { countOf, formatCount, formatDuration } from '@flexshift/rules/format';
+import { countOf, formatCount } from '@flexshift/rules/format';
 import { addDays } from '@flexshift/rules/time/dates';
 import { DAY, HOUR } from '@flexshift/rules/time/instants';
 import { useState, type ReactNode } from 'react';
@@ -30,7 +30,7 @@ function rateOf({ filled, places }: Fill): { value: string; tone: Tone } {
 function waitOf({ minutesToFill: minutes }: Fill): string {
   if (minutes === null) return 'None filled';
   if (minutes >= 2 * DAY) return countOf(Math.round(minutes / DAY), 'day');
-  return formatDuration(minutes < HOUR ? minutes : Math.round(minutes / HOUR) * HOUR);
+  return minutes < HOUR ? 'Under 1 h' : `${Math.round(minutes / HOUR)} h`;
 }
 
 export default function FillReportScreen(): ReactNode {

@@ -22,7 +22,8 @@ const MILES_PER_DEGREE = (EARTH_RADIUS_MILES * Math.PI) / 180;
 
 /** `milesBetween` for `worker w`. */
 export function milesFrom({ lat, lng }: Point): RawBuilder<number> {
-  return sql`${2 * EARTH_RADIUS_MILES}::float8 * sqrt(sind((w.lat - ${lat}) / 2) ^ 2 + cosd(w.lat) * cosd(${lat}) * sind((w.lng - ${lng}) / 2) ^ 2)`;
+  return sql`${2 * EARTH_RADIUS_MILES}::float8 * sqrt(sin(radians(w.lat - ${lat}) / 2) ^ 2
+    + cos(radians(w.lat)) * cos(radians(${lat})) * sin(radians(w.lng - ${lng}) / 2) ^ 2)`;
 }
 
 /** A square that holds the circle, which the index can search. */

@@ -1,6 +1,6 @@
 import type { ReplyOf } from '@flexshift/contract/core/route';
 import type { RequestInput } from '@flexshift/contract/requests';
-import type { staffingRoutes } from '@flexshift/contract/staffing';
+import { MAX_TRAVELLERS_COUNTED, type staffingRoutes } from '@flexshift/contract/staffing';
 import { scheduledMinutes } from '@flexshift/rules/attendance';
 import {
   hardToStaffReason,
@@ -25,13 +25,16 @@ export async function measureReach(ctx: Context, input: RequestInput): Promise<R
   const shifts = planned.shifts.map((shift) => ({ ...shift, breakMinutes }));
   const { chargePence } = await termsFor(ctx, planned);
   const wanted = await loadWanted(ctx, planned);
+  const matching = matches(ctx, wanted, shifts, 'half');
   const { rows } = await sql<Counts>`
     select count(*) filter (where miles <= 10) as within10, count(*) filter (where miles <= ${REACH_MILES}) as within25,
-      count(*) filter (where miles <= ${WIDER_MILES}) as within50, count(*) filter (where travels) as would_travel
+      count(*) filter (where miles <= ${WIDER_MILES}) as within50,
+      (select count(*) from (
+        select from worker w where w.mode <> 'flex' and ${isAdult(input.start)} and ${matching} limit ${MAX_TRAVELLERS_COUNTED}
+      ) travellers) as would_travel
     from (
-      select case when w.mode <> 'hub' and ${roughlyWithin(wanted.site, WIDER_MILES)} then ${milesFrom(wanted.site)} end as miles,
-        w.mode <> 'flex' and ${isAdult(input.start)} as travels
-      from worker w where ${matches(ctx, wanted, shifts, 'half')} offset 0
+      select ${milesFrom(wanted.site)} as miles from worker w
+      where w.mode <> 'hub' and ${roughlyWithin(wanted.site, WIDER_MILES)} and ${matching} offset 0
     ) seekers`.execute(ctx.db);
   const counts = rows[0] as Counts;
   return {

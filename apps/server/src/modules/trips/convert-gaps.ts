@@ -84,7 +84,7 @@ export function convertGaps(ctx: Context, input: Conversion): Promise<{ tripIds:
     for (const run of input.runs) trips.push(await convertRun(tx, vacancy, input, run));
 
     const { id: firstId, shifts } = trips[0] as (typeof trips)[number];
-    const made = countOf(trips.length, `${input.days}-day Hub trip`);
+    const made = `${countOf(trips.length, 'Hub trip')} of ${input.days} days`;
     const seekers = await seekersWhere(
       tx,
       sql`w.mode <> 'flex'`,
