@@ -22,6 +22,8 @@ export interface Route {
   refusals?: readonly string[];
   /** The body is a file's bytes. */
   upload?: true;
+  /** It may rightly take over 10 seconds, so the app waits longer. */
+  slow?: true;
   /** A repeat with the same `Idempotency-Key` header gets the first reply and changes nothing. */
   deduplicated?: true;
 }

@@ -12,7 +12,7 @@ import { followBusinessTime } from '../clock';
 import { ApiError, failures } from './errors';
 
 const TIMEOUT_MS = 10_000;
-const FILE_TIMEOUT_MS = 60_000;
+const SLOW_TIMEOUT_MS = 180_000;
 
 export const apiUrl: string =
   Platform.OS === 'web'
@@ -30,7 +30,7 @@ export async function send<R extends Route>(
   const { method, url, body } = requestFor(route, input);
   const wantsFile = route.reply === 'file';
   const abort = new AbortController();
-  const limit = wantsFile || route.upload ? FILE_TIMEOUT_MS : TIMEOUT_MS;
+  const limit = wantsFile || route.upload || route.slow ? SLOW_TIMEOUT_MS : TIMEOUT_MS;
   const timer = setTimeout(() => abort.abort(), limit);
   let response: AxiosResponse;
   try {
