@@ -42,16 +42,18 @@ create table holiday_account (
 ) with (fillfactor = 70);
 create index on holiday_account (tenant_id);
 
--- The sums of each posting's entries, so that reports need not read the ledgers.
+-- The sums of each posting's entries, so that reports need not read the ledgers. A row for each
+-- posting keeps approvals from queueing on one total, and a sweep merges each day's afterwards.
 create table holiday_movement (
   tenant_id uuid not null,
   posted_on date not null,
   kind text not null,
   pence bigint not null,
   minutes bigint not null,
-  top_up_pence bigint not null
+  top_up_pence bigint not null,
+  is_merged boolean not null default false
 );
-create index on holiday_movement (tenant_id, posted_on);
+create index on holiday_movement (tenant_id, is_merged, posted_on);
 
 create table holiday_week (
   tenant_id uuid not null,

@@ -1,5 +1,6 @@
 import { leaveRoutes, type Leave } from '@flexshift/contract/holiday';
 import { formatDay, formatDuration, formatPence } from '@flexshift/rules/format';
+import type { PlainDate } from '@flexshift/rules/time/dates';
 import type { ReactNode } from 'react';
 import {
   ActionButton,
@@ -13,6 +14,7 @@ import {
   type BadgeProps,
 } from '@/components/ui';
 import { useApiList } from '@/hooks/useApiQuery';
+import { useToday } from '@/hooks/useNow';
 import { formatLeaveDates } from './wording';
 
 const PAGE_SIZE = 3;
@@ -23,6 +25,12 @@ const badges: Record<Leave['state'], BadgeProps> = {
   paid: { label: 'Paid', tone: 'success' },
 };
 
+function badgeOf({ state, prepaid, payday }: Leave, today: PlainDate): BadgeProps {
+  if (state !== 'paid') return badges[state];
+  if (prepaid) return { ...badges.paid, label: 'Taken' };
+  return payday > today ? { label: 'On a payslip', tone: 'warning' } : badges.paid;
+}
+
 function payOf({ prepaid, state, pence, payday }: Leave): string {
   if (prepaid) return 'paid for with earlier wages';
   return state === 'paid'
@@ -32,10 +40,7 @@ function payOf({ prepaid, state, pence, payday }: Leave): string {
 
 function LeaveCard({ leave, workerId }: { leave: Leave; workerId?: string }): ReactNode {
   const dates = formatLeaveDates(leave.dates);
-  const badge =
-    leave.prepaid && leave.state === 'paid'
-      ? { ...badges.paid, label: 'Taken' }
-      : badges[leave.state];
+  const badge = badgeOf(leave, useToday());
   return (
     <Card stripe={badge.tone} gap="sm">
       <Row align="flex-start">

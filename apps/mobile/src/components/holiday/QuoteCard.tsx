@@ -29,6 +29,9 @@ export function QuoteCard({ quote }: { quote: LeaveQuote }): ReactNode {
       <KeyValue
         total
         label="Estimated take-home"
+        hint={
+          quote.takeHomePence > quote.pence ? 'With a tax refund' : 'What it adds, after deductions'
+        }
         value={formatPence(quote.takeHomePence)}
         tone="success"
       />

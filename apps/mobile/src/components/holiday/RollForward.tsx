@@ -26,7 +26,7 @@ export function RollForward({ report, onYear, chart, children }: RollForwardProp
   return (
     <Section
       title={`Leave year ${leaveYear.name}`}
-      hint={`${formatSpan(leaveYear.from, leaveYear.to)}. Nothing lapses when it ends.`}
+      hint={`${formatSpan(leaveYear.from, leaveYear.to)}. Nothing lapses.`}
     >
       {years.length > 1 && (
         <Chips

@@ -1,5 +1,5 @@
 import { leaveRoutes } from '@flexshift/contract/holiday';
-import { formatDuration, formatPence } from '@flexshift/rules/format';
+import { formatDay, formatDuration, formatPence } from '@flexshift/rules/format';
 import type { ReactNode } from 'react';
 import { Input, Labelled } from '@/components/form';
 import { QuoteCard } from '@/components/holiday/QuoteCard';
@@ -111,6 +111,7 @@ function LeaveForm({ options, workerId }: { options: LeaveOptions; workerId?: st
   });
   const refusal = quote.error?.isTemporary === false ? quote.error.message : null;
   const priced = isComplete && !refusal && !quote.isPlaceholderData ? quote.data : undefined;
+  const payday = priced?.weeks.at(-1)?.payday;
 
   return (
     <Screen
@@ -123,7 +124,7 @@ function LeaveForm({ options, workerId }: { options: LeaveOptions; workerId?: st
           ) : (
             <Text variant="label" align="center" aria-live="polite">
               {isComplete
-                ? `${formatDuration(minutes)}: ${formatLeaveDates(dates)}`
+                ? `${formatDuration(minutes)} off: ${formatLeaveDates(dates)}${payday ? `. Paid by ${formatDay(payday)}` : ''}`
                 : dates.length > 0
                   ? 'Enter the hours'
                   : 'Tap the days to take off'}

@@ -17,6 +17,7 @@ import { invariants } from './invariants';
 import { reportYear, setYearStart } from './leave-year';
 import { listEntries } from './list-entries';
 import { listLeave } from './list-leave';
+import { mergeMovements } from './merge-movements';
 import { leaveOptions } from './plan-leave';
 import { quoteLeave } from './quote-leave';
 import { recordLeaver } from './record-leaver';
@@ -54,6 +55,9 @@ export const holiday: Module = {
     handle(absenceRoutes.end, endAbsence),
     handle(absenceRoutes.remove, removeAbsence),
   ],
-  sweeps: [{ name: 'Remind of leave left', run: remindOfLeave }],
+  sweeps: [
+    { name: 'Remind of leave left', run: remindOfLeave },
+    { name: 'Merge holiday movements', run: mergeMovements },
+  ],
   invariants,
 };

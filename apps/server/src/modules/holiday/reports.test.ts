@@ -5,6 +5,7 @@ import { parse } from 'csv-parse/sync';
 import { expect, test } from 'vitest';
 import { giveBalance, payWeek, workDays, type Seeker } from '#test/holiday';
 import { startWorld } from '#test/world';
+import { mergeMovements } from './merge-movements';
 
 const rowsOf = ({ bytes }: { bytes: Uint8Array }) =>
   parse<Record<string, string>>(Buffer.from(bytes), { columns: true, bom: true });
@@ -20,6 +21,7 @@ test('the roll-forward carries over, closes and agrees with payroll', async () =
   await workDays(world, other, '2027-01-21', [8]);
   await payWeek(world, '2027-01-18');
 
+  await mergeMovements(world.context());
   const opening = { pence: 7532, minutes: 360 };
   expect(await call(holidayAdminRoutes.report, {})).toMatchObject({
     leaveYear: { name: '2027/28', from: '2027-01-20', to: '2028-01-19' },

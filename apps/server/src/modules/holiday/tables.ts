@@ -27,6 +27,7 @@ declare module '#platform/database/schema' {
       pence: number;
       minutes: number;
       topUpPence: number;
+      isMerged: Generated<boolean>;
     };
     holidayWeek: OfWorker & Week;
     /** Booked leave. A row blocks claims on its date. */
