@@ -22,9 +22,9 @@ export function ShiftPayCard({ shift }: { shift: ShiftPay }): ReactNode {
       : `${formatHours(paidMinutes)} × ${formatPence(ratePence)}`;
   return (
     <SumCard
-      title={`${formatDay(shift.startsAt)}, ${shift.roleName}`}
+      title={formatDay(shift.startsAt)}
       sum={grossPence === null ? undefined : formatPence(grossPence)}
-      details={[shift.siteName, working, formatPayday(shift)]}
+      details={[shift.roleName, shift.siteName, working, formatPayday(shift)]}
       badge={badges[shift.state]}
       onPress={() =>
         timesheetId ? nav.go('Timesheet', { id: timesheetId }) : nav.go('Booking', { id })

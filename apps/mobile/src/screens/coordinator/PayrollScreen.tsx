@@ -60,7 +60,7 @@ export default function PayrollScreen(): ReactNode {
             <MenuRow
               icon="users"
               title="People"
-              description="Adjustments, tax codes and payslips"
+              description="Adjustments and tax codes"
               onPress={() => nav.go('PayrollPeople')}
             />
             {unsentPayments > 0 && (

@@ -61,7 +61,7 @@ function TableForm({ year, table }: { year: number; table: TaxTable }): ReactNod
         name="standardCode"
         label="Standard tax code"
         end="L"
-        hint="For new starters. Existing codes from a P45 or HMRC stay as they are."
+        hint="For starter statements A and B. Codes from a P45 or HMRC stay as they are."
       />
       {taxRegimes.map((regime) => (
         <Bands key={regime} form={form} regime={regime} />

@@ -6,6 +6,7 @@ import {
   formatHours,
   formatPence,
 } from '@flexshift/rules/format';
+import { paydayOf } from '@flexshift/rules/time/payday';
 import type { ReactNode } from 'react';
 import { PayslipCard } from '@/components/earnings/PayslipCard';
 import { ShiftPayCard } from '@/components/earnings/ShiftPayCard';
@@ -47,6 +48,7 @@ export default function EarningsScreen(): ReactNode {
               </Callout>
             )}
             {latestPayslip && <PayslipCard heading="Latest payslip" payslip={latestPayslip} />}
+            <OnItsWay lastWeek={recentWeeks.at(-2)} latestPayslip={latestPayslip} />
             <ThisWeek week={week} />
             <Holiday holiday={holiday} />
             <RecentShifts />
@@ -70,6 +72,20 @@ export default function EarningsScreen(): ReactNode {
         )}
       </QueryView>
     </Screen>
+  );
+}
+
+/** Last week's pay, until it has a payslip. */
+function OnItsWay({
+  lastWeek,
+  latestPayslip,
+}: Pick<Earnings, 'latestPayslip'> & { lastWeek?: Earnings['recentWeeks'][number] }): ReactNode {
+  if (!lastWeek?.grossPence || latestPayslip?.weekStart === lastWeek.weekStart) return null;
+  return (
+    <Callout icon="clock">
+      Last week's {formatPence(lastWeek.grossPence)}, before tax, is due on{' '}
+      {formatDay(paydayOf(lastWeek.weekStart))}.
+    </Callout>
   );
 }
 
