@@ -68,7 +68,7 @@ export function useApiForm<R extends Route, Values extends FieldValues = InputOf
       if (mutation.isPending) return;
       setProblem(null);
       await mutation.mutateAsync(toInput ? toInput(values) : (values as InputOf<R>)).then(
-        () => form.reset(undefined, { keepValues: true }),
+        () => form.reset(form.getValues(), { keepValues: true }),
         () => {},
       );
     },

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { newPassword } from '@flexshift/contract/auth';
 import { email, text } from '@flexshift/contract/core/fields';
+import { accountByEmail, createResetLink } from '#modules/accounts/reset-password';
 import { createAccount } from '#modules/auth/create-account';
 import { hashPassword } from '#modules/auth/passwords';
 import { modules } from '#modules/index';
@@ -17,7 +18,8 @@ export type Options = Record<string, string | undefined>;
 /** Works on a database that may be live, and gives what to print. File paths are absolute. */
 type Command = (ctx: Context, options: Options, progress: Progress) => Promise<string>;
 
-export type CommandName = 'createCoordinator' | 'importPostcodes' | 'backup' | 'check';
+export type CommandName =
+  'createCoordinator' | 'resetPassword' | 'importPostcodes' | 'backup' | 'check';
 
 export const commands: Record<CommandName, Command> = {
   async createCoordinator(ctx, options) {
@@ -38,6 +40,13 @@ export const commands: Record<CommandName, Command> = {
   },
 
   importPostcodes: (ctx, { file = '' }, progress) => importPostcodes(ctx, file, progress),
+
+  async resetPassword(ctx, options) {
+    const account = await accountByEmail(ctx, email.validateSync(options.email));
+    if (!account) throw new SetupError(`Nobody signs in as ${options.email}`);
+    const { link } = await createResetLink(ctx, account);
+    return `Open this ${link.startsWith('/') ? "path on the server's address" : 'link'} within a day. It works once.\n${link}`;
+  },
 
   async backup(ctx, { file = '' }, progress) {
     if (existsSync(file)) throw new SetupError(`${file} already exists. Choose another name.`);

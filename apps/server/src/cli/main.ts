@@ -65,6 +65,14 @@ program
   );
 
 program
+  .command('reset-password')
+  .description('make a one-time link for someone whom no manager or email can help')
+  .argument('<email>')
+  .action(async (email: string) =>
+    console.log(await runCommand(settings(), 'resetPassword', { email })),
+  );
+
+program
   .command('backup')
   .description('write a consistent backup, even while the server runs')
   .argument('<file>')

@@ -12,7 +12,6 @@ export function ResetLinkButton({ email }: { email: string }): ReactNode {
         input={{ email }}
         label="Reset password"
         accessibilityLabel={`Reset password for ${email}`}
-        icon="key"
         variant="secondary"
         small
         confirm={{

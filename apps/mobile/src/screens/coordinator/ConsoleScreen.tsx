@@ -3,7 +3,9 @@ import { formatCount } from '@flexshift/rules/format';
 import type { ReactNode } from 'react';
 import { Columns } from '@/components/home/Columns';
 import { Destinations } from '@/components/home/Destinations';
+import { SetUpHints } from '@/components/home/SetUpHints';
 import { RecentNotices } from '@/components/notices/RecentNotices';
+import { TaxYearWarning } from '@/components/payroll/TaxYearWarning';
 import { RateWarnings } from '@/components/rates/RateWarnings';
 import { UrgentQueue } from '@/components/staffing/UrgentQueue';
 import { Grid, QueryView, Screen, Section, Stack, Tile, type IconName } from '@/components/ui';
@@ -24,7 +26,7 @@ const tiles: Record<keyof Queues, [title: string, icon: IconName, tone: Tone, pa
   idChecks: ['ID checks', 'shield', 'open', '/appointments?kind=idCheck&view=waiting'],
   toTrain: ['To train or vet', 'book-open', 'open', '/seekers?status=idVerified'],
   toActivate: ['To activate', 'user-check', 'open', '/seekers?status=trained'],
-  providerApprovals: ['Provider approvals', 'briefcase', 'primary', '/providers?view=awaiting'],
+  providerApprovals: ['New providers', 'briefcase', 'primary', '/providers?view=awaiting'],
   draftInvoices: ['Invoices to send', 'send', 'primary', '/invoices?view=draft'],
   overdueInvoices: ['Overdue invoices', 'clock', 'danger', '/invoices?view=overdue'],
 };
@@ -36,6 +38,8 @@ export default function ConsoleScreen(): ReactNode {
   const query = useApiQuery(consoleRoutes.queues, {}, { refetchInterval: REFRESH_MS });
   return (
     <Screen title="Console" subtitle={tenantName} wide>
+      <SetUpHints />
+      <TaxYearWarning />
       {!isDesktop && <UrgentQueue limit={2} />}
       <QueryView query={query} loading="Counting the queues…">
         {(counts) => (

@@ -4,7 +4,7 @@ import { workerStatuses } from '@flexshift/rules/vocabulary';
 import { useState, type ReactNode } from 'react';
 import { SearchBox } from '@/components/form';
 import { PersonLine } from '@/components/seekers/PersonLine';
-import { modeNames, statusBadges } from '@/components/seekers/wording';
+import { statusBadges } from '@/components/seekers/wording';
 import { Card, Chip, ChipScroller, ListScreen } from '@/components/ui';
 import { useApiList } from '@/hooks/useApiQuery';
 import { useDebounced } from '@/hooks/useDebounced';
@@ -53,11 +53,7 @@ export default function SeekersScreen(params: { status?: string }): ReactNode {
           <PersonLine
             name={seeker.name}
             badge={statusBadges[seeker.status]}
-            detail={[
-              seeker.postcode,
-              modeNames[seeker.mode],
-              `applied ${formatDate(seeker.createdAt)}`,
-            ]
+            detail={[seeker.postcode, `applied ${formatDate(seeker.createdAt)}`]
               .filter(Boolean)
               .join(' · ')}
           />

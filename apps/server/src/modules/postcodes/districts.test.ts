@@ -4,7 +4,7 @@ import { milesBetween } from '@flexshift/rules/distance';
 import { describe, expect, test } from 'vitest';
 import { referenceFile } from '../../../../../test/reference-data';
 import { placeByDistrict } from './districts';
-import table from './districts.json';
+import table from './districts.json' with { type: 'json' };
 
 describe('placing a postcode by its district', () => {
   test.each([

@@ -1,6 +1,6 @@
 import type { Point } from '@flexshift/rules/distance';
 import type { Nation } from '@flexshift/rules/vocabulary';
-import table from './districts.json';
+import table from './districts.json' with { type: 'json' };
 import { parsePostcode } from './parse-postcode';
 
 export interface Place extends Point {

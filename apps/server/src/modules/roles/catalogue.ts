@@ -1,5 +1,5 @@
 import type { Qualification } from '@flexshift/rules/vocabulary';
-import roles from './catalogue.json';
+import roles from './catalogue.json' with { type: 'json' };
 
 export interface CatalogueRole {
   id: string;
