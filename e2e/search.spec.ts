@@ -4,7 +4,7 @@ import { searchRoutes } from '@flexshift/contract/search';
 import type { Page } from '@playwright/test';
 import { expect, openTab, press, shown, test, useServer } from './support';
 
-const server = useServer({ now: '2027-01-13T10:00' });
+const server = useServer();
 
 const cards = (page: Page) => page.getByTestId('work').filter({ visible: true });
 

@@ -36,7 +36,8 @@ create table listing (
 create index listing_by_start on listing (starts_at, id, (position -> 1), (position -> 2), (position -> 3)) where is_plain;
 create index listing_by_role on listing (role_id, starts_at, id, (position -> 1), (position -> 2), (position -> 3)) where is_plain;
 create index listing_by_site on listing (site_id, role_id, starts_at) include (is_plain);
-create index listing_others on listing (kind, starts_at) where not is_plain;
+create index listing_others on listing (starts_at, id, (position -> 1), (position -> 2), (position -> 3)) where not is_plain;
+create index listing_urgent on listing (starts_at, (position -> 1), (position -> 2), (position -> 3)) where is_plain and urgent;
 create index listing_by_age on listing (listed_at);
 
 create function listing_kind(kind text, weekly_minutes integer) returns text language sql immutable

@@ -3,6 +3,8 @@ import type { Work, WorkDetail } from '@flexshift/contract/search';
 import { tripRoutes } from '@flexshift/contract/trips';
 import { canBook } from '@flexshift/rules/search';
 import { useState, type ReactNode } from 'react';
+import { OPT_OUT_AGREEMENT } from '@/components/placements/SignOptOutButton';
+import { WaitlistButton } from '@/components/placements/WaitlistButton';
 import { Button, Callout, ConfirmSheet } from '@/components/ui';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useNav } from '@/navigation/useNav';
@@ -58,13 +60,14 @@ export function BookButton({
     return (
       <Button
         label="Apply for this role"
-        onPress={() => nav.openLink(`/long-term/${work.requestId}`)}
+        onPress={() => nav.go('LongTermRole', { id: work.requestId })}
       />
     );
   }
   return (
     <>
       {blocker && <Callout tone="warning">{blocker.message}</Callout>}
+      {blocker?.code === 'shift_full' && !work.trip && <WaitlistButton shiftId={id} />}
       <Button
         needsNetwork
         label={label}
@@ -76,7 +79,7 @@ export function BookButton({
       <ConfirmSheet
         open={isAskingOptOut}
         title="Opt out of the 48-hour week?"
-        message="This takes your average above 48 hours a week, which the law allows only if you agree. By signing, you agree that the limit does not apply to your work through us. It is your choice, and you can withdraw it later under More."
+        message={OPT_OUT_AGREEMENT}
         onClose={() => setAskingOptOut(false)}
         confirm={{
           label: `Sign and ${label.toLowerCase()}`,

@@ -8,6 +8,7 @@ import { BookSheet } from './BookSheet';
 import { filtersOf, paramsOf, type SearchParams } from './criteria';
 import { FilterChips } from './FilterChips';
 import { FilterSheet } from './FilterSheet';
+import { OffersNote } from './OffersNote';
 import { RoleSearch } from './RoleSearch';
 import { Suggestions } from './Suggestions';
 import { useCriteria } from './useCriteria';
@@ -76,7 +77,8 @@ export function SearchView({
         />
       }
       header={
-        <Stack gap="none">
+        <Stack gap="xs">
+          {!kinds && <OffersNote />}
           <Chips
             scroll
             label="Sort by"

@@ -24,7 +24,7 @@ export const WorkCard = memo(function WorkCard({
   const { label } = bookingVerbs(work);
 
   function open(): void {
-    if (isRole) nav.openLink(`/long-term/${work.requestId}`);
+    if (isRole) nav.go('LongTermRole', { id: work.requestId });
     else nav.go(trip ? 'TripDetail' : 'ShiftDetail', { id });
   }
 

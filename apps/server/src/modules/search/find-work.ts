@@ -22,7 +22,7 @@ type ListingRow = WorkRow & { id: string; rank: number; startsAt: Instant };
 
 // "Only what I can take" is decided by the rules, not by SQL, so one call looks at only so many.
 const MAX_EXAMINED = 1000;
-const LATER_BATCH = MAX_COUNT + 1;
+const FULL_BATCH = MAX_COUNT + 1;
 
 // Filters combine into thousands of statements, which must not crowd out the other prepared ones.
 const MAX_PREPARED_SHAPES = 150;
@@ -55,7 +55,7 @@ export async function findWork(
   for (const [index, pass] of plan.passes.entries()) {
     if (from && index < from[0]) continue;
     let after = from?.[0] === index ? (from.slice(1) as SortKey) : null;
-    for (let limit = wanted + 1; ; limit = LATER_BATCH) {
+    for (let limit = wanted + 1; ; limit = Math.min(2 * limit, FULL_BATCH)) {
       const rows = await readBatch(ctx, searcher, pass, { after, limit });
       for (const row of rows) {
         after = [row.rank, row.startsAt, row.id];
@@ -84,7 +84,7 @@ export async function countWork(
   let count = 0;
   for (const pass of plan.passes) {
     count += (
-      await readBatch(ctx, searcher, pass, { after: null, limit: LATER_BATCH, keysOnly: true })
+      await readBatch(ctx, searcher, pass, { after: null, limit: FULL_BATCH, keysOnly: true })
     ).length;
   }
   return { count: Math.min(count, MAX_COUNT), hasMore: count > MAX_COUNT };

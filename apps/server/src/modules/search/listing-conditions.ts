@@ -20,7 +20,7 @@ export class Conditions {
   ) {}
 
   milesTo(position: string): string {
-    return `(${position} <-> ${this.bind(`(${positionOf(this.searcher.origin)})`, 'cube')})`;
+    return `(${position} <-> ${this.origin()})`;
   }
 
   hourlyPence(): string {
@@ -42,12 +42,12 @@ export class Conditions {
   }
 
   site(): string {
-    const { miles } = this.pass;
     const position = 'position_of(t.lat, t.lng)';
-    const box =
+    const { miles } = this.pass;
+    const inBox =
       miles !== undefined &&
-      `${position} <@ cube_enlarge(${this.bind(`(${positionOf(this.searcher.origin)})`, 'cube')}, ${this.bind(miles, 'float8')}, 3)`;
-    return all(box, this.place(position, 't'));
+      `${position} <@ cube_enlarge(${this.origin()}, ${this.bind(miles, 'float8')}, 3)`;
+    return all(inBox, this.place(position, 't'));
   }
 
   startsInDates(table: string): string {
@@ -72,6 +72,10 @@ export class Conditions {
     return all(this.startsInDates('l'), this.inSlots('l.slot', this.pass.slots));
   }
 
+  urgentBefore(): string {
+    return this.bind(addMinutes(this.searcher.now, DAY), 'timestamptz');
+  }
+
   roleIn(roles: string[] | undefined): string | undefined {
     return roles && `l.role_id = any(${this.bind(roles, 'text[]')})`;
   }
@@ -91,10 +95,14 @@ export class Conditions {
       this.place('l.position', 'l'),
       this.inSlots('l.slot', pass.startSlots),
       pass.urgent &&
-        `(l.urgent or l.kind in ('flex', 'hub') and l.starts_at < ${bind(addMinutes(searcher.now, DAY), 'timestamptz')})`,
+        `(l.urgent or l.kind in ('flex', 'hub') and l.starts_at < ${this.urgentBefore()})`,
       pass.minPayPence !== undefined && `${this.hourlyPence()} >= ${bind(pass.minPayPence, 'int')}`,
       pass.listedAfter && `l.listed_at > ${bind(pass.listedAfter, 'timestamptz')}`,
     );
+  }
+
+  private origin(): string {
+    return this.bind(`(${positionOf(this.searcher.origin)})`, 'cube');
   }
 
   private place(position: string, table: string): string {

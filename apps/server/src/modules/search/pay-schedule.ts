@@ -30,3 +30,24 @@ export function payScheduleOf({ now, worker, catalogue }: Searcher): PaySchedule
     ),
   };
 }
+
+interface PayPeriod {
+  role: string;
+  pence: number;
+  since: Instant | undefined;
+  until: Instant | 'infinity';
+}
+
+/** Each stretch of time over which a role's pay does not change. */
+export function payPeriodsOf(
+  { starts, pence }: PaySchedule,
+  roles = Object.keys(pence),
+): PayPeriod[] {
+  return roles.flatMap((role) =>
+    (pence[role] ?? []).flatMap((amount, at, amounts) => {
+      if (amount === amounts[at - 1]) return [];
+      const change = amounts.findIndex((other, later) => later > at && other !== amount);
+      return { role, pence: amount, since: starts[at], until: starts[change] ?? 'infinity' };
+    }),
+  );
+}

@@ -1,6 +1,6 @@
 import { SHIFT_FACTS } from '#modules/bookings/facts';
 import { Conditions, type Bind } from './listing-conditions';
-import { listingSql, type SortKey } from './listing-sql';
+import { ListingSql, type SortKey } from './listing-sql';
 import type { Searcher } from './load-searcher';
 import type { Pass } from './plan-search';
 import { WORK_COLUMNS } from './work-row';
@@ -34,8 +34,15 @@ export function searchStatement(
   { after, limit, keysOnly }: Batch,
 ): { text: string; values: unknown[] } {
   const values: unknown[] = [];
-  const bind: Bind = (value, type) => `$${values.push(value)}::${type}`;
+  const placeholders = new Map<unknown, string>();
+  // A sub-select hides the value from the planner, which would otherwise plan every call afresh.
+  const bind: Bind = (value, type) => {
+    const placeholder = placeholders.get(value) ?? `$${values.push(value)}`;
+    // Numbers are often equal by chance, and sharing them would vary the text.
+    if (typeof value !== 'number') placeholders.set(value, placeholder);
+    return `(select ${placeholder}::${type})::${type}`;
+  };
   const where = new Conditions(searcher, pass, bind);
-  const listings = listingSql(pass, where, bind, after, limit);
+  const listings = new ListingSql(pass, where, bind, after, limit).text();
   return { text: keysOnly ? listings : withWork(listings, where), values };
 }
