@@ -114,9 +114,10 @@ export class ListingSql {
   private walkByDistance(): string {
     const { where, after } = this;
     const miles = where.milesTo('position_of(t.lat, t.lng)');
+    // A limit that it cannot read makes the planner start from the index, and not sort every site.
     const sites = all(where.site(), !!after && `${miles} >= ${this.bind(after[0], 'float8')}`);
     return `${this.select('t.rank')}
-      from (select t.id, ${miles} as rank from site t where ${sites} order by rank offset 0) t, ${this.atSite()}
+      from (select t.id, ${miles} as rank from site t where ${sites} order by rank limit (select null::int)) t, ${this.atSite()}
       where ${this.isWanted('t.rank')} order by rank fetch first ${this.limit} rows with ties`;
   }
 
