@@ -29,6 +29,7 @@ export async function openDemo(database: Database, settings: Settings, firstDay:
     app,
     services,
     timeline,
+    runTasks: () => background.drainTasks(),
     db: database.db,
     routes: modules.flatMap((module) => module.handlers ?? []).map((handler) => handler.route),
     /** A demo account, such as `seeker3`, with a session. */

@@ -9,7 +9,7 @@ import { inTransaction } from '#platform/database/transaction';
 const TIMESHEETS_AT_ONCE = 5000;
 const CONNECTIONS = 3;
 
-/** Gives every worker five approved 8 h timesheets at £13.00, Monday to Friday, written in bulk. */
+/** Gives every Active worker who is free five approved 8 h timesheets at £13.00, Monday to Friday, written in bulk. */
 export async function seedWorkedWeek(ctx: Context, siteId: string, weekStart: string) {
   const shifts = [0, 1, 2, 3, 4].map((day) => ({
     startsAt: ukInstant(addDays(weekStart, day), '09:00'),
@@ -19,7 +19,9 @@ export async function seedWorkedWeek(ctx: Context, siteId: string, weekStart: st
     { ...ctx, now: ukInstant(addDays(weekStart, -7)) },
     { siteId, roleId: 'warehouse-operative', kind: 'oneOff', headcount: 1, shifts },
   );
-  await sql`update shift set (headcount, filled) = (select count(*), count(*) from worker) where request_id = ${id}`.execute(
+  const isFree = sql`w.tenant_id = ${ctx.tenantId} and w.status = 'active' and not exists (select from booking
+    where worker_id = w.id and starts_at between ${shifts[0]!.startsAt}::timestamptz - interval '1 day' and ${shifts[4]!.endsAt})`;
+  await sql`update shift set (headcount, filled) = (select count(*), count(*) from worker w where ${isFree}) where request_id = ${id}`.execute(
     ctx.db,
   );
   const { rows } = await sql<{ id: string }>`
@@ -28,7 +30,7 @@ export async function seedWorkedWeek(ctx: Context, siteId: string, weekStart: st
         blocks_until, break_minutes, claimed_pay_pence, check_in_at, check_out_at, created_at)
       select s.tenant_id, w.id, s.id, 'claim', 'completed', s.request_id, s.role_id, s.starts_at, s.ends_at,
         s.ends_at, 0, 1300, s.starts_at, s.ends_at, s.starts_at
-      from shift s, worker w where s.request_id = ${id} order by s.starts_at, w.id
+      from shift s, worker w where s.request_id = ${id} and ${isFree} order by s.starts_at, w.id
       returning id, worker_id, shift_id
     ), made as (
       insert into timesheet (tenant_id, booking_id, worker_id, shift_id, provider_id, site_id, role_id, work_date,

@@ -29,7 +29,7 @@ export interface Call {
 async function idsOf(demo: Demo, account: Account) {
   const { rows: tables } = await sql<{ name: string; columns: string[] }>`
     select table_name as name, array_agg(column_name::text) as columns from information_schema.columns where table_schema = 'public'
-    group by table_name having bool_or(column_name = 'id') and bool_or(column_name = 'tenant_id') and table_name <> 'session'`.execute(
+    group by table_name having bool_or(column_name = 'id') and bool_or(column_name = 'tenant_id') and table_name not in ('session', 'listing')`.execute(
     demo.db,
   );
   const isWorker = account.role === 'seeker' || account.role === 'wsEmployee';
@@ -44,13 +44,13 @@ async function idsOf(demo: Demo, account: Account) {
     const owned = Object.entries(owners)
       .filter(([column, id]) => id && columns.includes(column))
       .map(([column, id]) => sql`${sql.ref(column)} = ${id}`);
-    // A few rows in each state, so that some row suits each action.
+    // A few rows in each state, so that some row suits each action; but none of a benchmark's bulk rows.
     const kinds = ['state', 'status', 'kind', 'approved', 'role', 'starts_at > now()'].filter(
       (it) => columns.includes(it.split(' ')[0]!),
     );
     const { rows } = await sql<{ id: string }>`select id::text from (
       select id, row_number() over (partition by ${sql.raw(['true', ...kinds].join())} order by id desc) as turn
-      from ${sql.table(name)} where ${sql.join(owned, sql` and `)}) ranked order by turn limit ${ROWS_A_TABLE}`.execute(
+      from ${sql.table(name)} where id::text not like '0000000_-%' and ${sql.join(owned, sql` and `)}) ranked order by turn limit ${ROWS_A_TABLE}`.execute(
       demo.db,
     );
     if (rows.length > 0)
@@ -71,7 +71,7 @@ export async function createCallFinder(demo: Demo) {
   const send = ({ route, account, input }: Pick<Call, 'route' | 'account' | 'input'>) =>
     demo.rolledBack(() => clientFor(demo.app, account.accessToken).send(route, input));
 
-  async function* attempts(route: Route, account: Account, given: object) {
+  async function* attempts(route: Route, account: Account) {
     const ids = owned.get(account)!;
     const resembles = (table: string) =>
       Number(route.path.includes(table.split('_').at(-1)!.slice(0, 5)));
@@ -79,17 +79,15 @@ export async function createCallFinder(demo: Demo) {
       ? [...ids.keys()].sort((a, b) => resembles(b) - resembles(a))
       : ['worker'];
     for (const table of tables) {
-      for (const [turn, id] of (ids.get(table) ?? ['']).entries()) {
+      for (const [turn, id] of (ids.get(table) ?? [account.id]).entries()) {
         const idFor = (field: string) => {
-          const named = [...ids].find(([name]) => name.endsWith(field.replace(/Ids?$/, '')))?.[1];
+          const thing = field.replace(/Ids?$/, '');
+          const named = ids.get(thing) ?? [...ids].find(([name]) => name.endsWith(thing))?.[1];
           return /^ids?$/.test(field) || !named ? id : named[turn % named.length]!;
         };
         let status = 0;
         for (const optionals of [false, true]) {
-          const input = {
-            ...sampleInput(route, { now: demo.services.clock.now(), idFor, optionals }),
-            ...given,
-          };
+          const input = sampleInput(route, { now: demo.services.clock.now(), idFor, optionals });
           const response = await send({ route, account, input });
           status = response.statusCode;
           yield {
@@ -106,18 +104,18 @@ export async function createCallFinder(demo: Demo) {
     }
   }
 
-  async function find(route: Route, given: object = {}): Promise<Call> {
+  async function find(route: Route): Promise<Call> {
     const rank = ({ status }: Call) => [404, 403, 422, 409, 200].indexOf(status);
     let best: Call | undefined;
     for (const account of accounts.filter(
       ({ role }) => route.access === 'public' || route.access.includes(role),
     )) {
-      for await (const call of attempts(route, account, given)) {
+      for await (const call of attempts(route, account)) {
         if (call.status === 200 || call.status >= 500) return call;
         if (!best || rank(call) > rank(best)) best = call;
       }
     }
     return best!;
   }
-  return { find, send };
+  return { accounts, find, send };
 }
