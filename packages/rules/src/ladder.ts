@@ -18,11 +18,8 @@ export function seekersNeededFor(headcount: number): number {
 /** Why so few seekers make a request hard to staff, or null if they are enough. */
 export function hardToStaffReason(withinReach: number, headcount: number): string | null {
   if (withinReach >= seekersNeededFor(headcount)) return null;
-  const found =
-    withinReach === 0
-      ? 'No qualified, free seekers'
-      : `Only ${countOf(withinReach, 'qualified, free seeker')}`;
-  return `${found} within ${REACH_MILES} miles. Filling ${countOf(headcount, 'place')} usually takes ${seekersNeededFor(headcount)}.`;
+  if (withinReach === 0) return `No qualified, free seekers within ${REACH_MILES} miles.`;
+  return `Only ${countOf(withinReach, 'qualified, free seeker')} within ${REACH_MILES} miles, which is fewer than ${SEEKERS_PER_PLACE} for each place.`;
 }
 
 export const ladderSteps = [

@@ -13,6 +13,8 @@ import { HOUR, ukDateOf } from './time/instants';
 // A plan asks less than the law allows, since it has to last for months.
 const SHIFTS_A_WEEK = 5;
 const HOURS_A_WEEK = { young: 40, usual: 48, optedOut: 60 };
+// If the freest seekers, up to this many choices of shift, cover every place, the rest need no solving.
+const CHOICES_TRIED_FIRST = 8000;
 const SHORTLIST_EXTRAS = 12;
 
 export interface Candidate {
@@ -86,7 +88,7 @@ export function optionsFor(
 
 /**
  * Covers the most places, then with the fewest people, then with the least travel. A relaxed model
- * over everybody gives the bound and a shortlist, from which the team and its rota are chosen.
+ * gives the bound and a shortlist, from which the team and its rota are chosen.
  * Null if the solver ran out of time.
  */
 export async function planTeam<Seeker extends Candidate>(
@@ -102,8 +104,6 @@ export async function planTeam<Seeker extends Candidate>(
   if (options.length === 0) return { members: [], upperBound: 0 };
   const places = shifts.map((shift) => shift.placesLeft);
 
-  const relaxed = await solve(writeTeamModel({ options, places, stage: 'cover' }), 20);
-  if (!relaxed) return null;
   const coverOf = (solution: Record<string, number>): number =>
     Math.floor(
       0.01 +
@@ -111,11 +111,21 @@ export async function planTeam<Seeker extends Candidate>(
           sumOf(shiftsOf(option), (shift) => solution[shiftVariable(option.seeker, shift)] ?? 0),
         ),
     );
+  const capacityOf = (option: Option): number => sumOf(option.weeks, (week) => week.limit);
+  const freest = options.toSorted((a, b) => capacityOf(b) - capacityOf(a) || a.miles - b.miles);
+
+  let choices = 0;
+  const tried = freest.filter(
+    (option) => (choices += shiftsOf(option).length) <= CHOICES_TRIED_FIRST,
+  );
+  let relaxed = await solve(writeTeamModel({ options: tried, places, stage: 'cover' }), 20);
+  if (relaxed && options.length > tried.length && coverOf(relaxed) < sumOf(places, Number)) {
+    relaxed = await solve(writeTeamModel({ options, places, stage: 'cover' }), 20);
+  }
+  if (!relaxed) return null;
   const upperBound = coverOf(relaxed);
 
   const used = options.filter(({ seeker }) => relaxed[teamVariable(seeker)]);
-  const capacityOf = (option: Option): number => sumOf(option.weeks, (week) => week.limit);
-  const freest = options.toSorted((a, b) => capacityOf(b) - capacityOf(a) || a.miles - b.miles);
   const shortlist = [...new Set([...used, ...freest.slice(0, SHORTLIST_EXTRAS)])];
   const chosen = await solve(writeTeamModel({ options: shortlist, places, stage: 'team' }), 1.5);
   const team =

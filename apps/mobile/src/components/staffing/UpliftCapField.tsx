@@ -1,4 +1,4 @@
-import { formatPence } from '@flexshift/rules/format';
+import { formatHours, formatPence } from '@flexshift/rules/format';
 import { UPLIFT_DAYS_AHEAD } from '@flexshift/rules/ladder';
 import { chargeForPayRise, upliftCost } from '@flexshift/rules/uplift';
 import type { ReactNode } from 'react';
@@ -40,7 +40,7 @@ export function UpliftCapField<Values extends FieldValues>({
           />
           <KeyValue
             label="Extra cost before VAT"
-            hint="If every shift needs it"
+            hint={`If all ${formatHours(minutes)} need it`}
             value={`up to ${formatPence(upliftCost(minutes, capPence))}`}
           />
         </>

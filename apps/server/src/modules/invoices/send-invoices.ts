@@ -66,7 +66,7 @@ async function issue(tx: Context, draft: InvoiceRow): Promise<void> {
   await tx.db
     .updateTable('invoice')
     .set({
-      state: 'sent',
+      state: totalPence === 0 ? 'credited' : 'sent',
       serial,
       vatPercent,
       vatPence,

@@ -49,7 +49,7 @@ test('before posting, a provider sees counts of qualified, free seekers, and why
     ...{ start: '2027-01-12T09:00', end: '2027-01-12T17:00', headcount: 1 },
   };
   const hardReason =
-    'Only 2 qualified, free seekers within 25 miles. Filling 1 place usually takes 3.';
+    'Only 2 qualified, free seekers within 25 miles, which is fewer than 3 for each place.';
   expect(await world.provider.call(staffingRoutes.reach, request)).toEqual({
     ...{ within10: 1, within25: 2, within50: 3, wouldTravel: 2 },
     ...{ hardReason, minutes: 480, ratePence: 1950 },

@@ -4,7 +4,7 @@ import type { staffingRoutes } from '@flexshift/contract/staffing';
 import { checkShift } from '@flexshift/rules/eligibility/check';
 import { countOf, formatDay, formatTimes } from '@flexshift/rules/format';
 import { WIDER_MILES } from '@flexshift/rules/ladder';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { recordAudit } from '#modules/audit/record-audit';
 import { bookShifts } from '#modules/bookings/book-shifts';
 import { loadShiftFacts, loadWorkerFacts, type KnownShift } from '#modules/bookings/facts';
@@ -14,9 +14,50 @@ import { findRequest, findShift, titleOf } from '#modules/requests/own-request';
 import type { Context } from '#platform/context';
 import { inTransaction } from '#platform/database/transaction';
 import { isFavourite, matches, milesFrom, wouldCommute } from './matching';
-import { loadVacancy, loadWanted, recordEvent, requireNotTrip } from './vacancy';
+import { loadVacancy, loadWanted, recordEvent, requireNotTrip, type Wanted } from './vacancy';
 
 type Candidates = ReplyOf<typeof staffingRoutes.candidates>;
+
+type Seeker = Omit<Candidates['items'][number], 'reason'>;
+
+const MOST_LISTED = 30;
+
+async function findSeekers(
+  ctx: Context,
+  wanted: Wanted,
+  shift: KnownShift,
+  name?: string,
+): Promise<Seeker[]> {
+  const { site, providerId } = wanted;
+  async function nearest(among: RawBuilder<unknown>): Promise<Seeker[]> {
+    const { rows } = await sql<Seeker>`
+      select id, name, phone, round(${milesFrom(site)} * 10) / 10 as miles, ${isFavourite(providerId)} as favourite,
+        id in (select worker_id from offer where request_id = ${shift.requestId} and ${shift.shiftId} = any(shift_ids)
+          and state = 'open' and expires_at > ${ctx.now}) as invited
+      from worker w where ${among} order by favourite desc, miles, id limit ${MOST_LISTED}`.execute(
+      ctx.db,
+    );
+    return rows;
+  }
+  if (name)
+    return nearest(
+      sql`w.tenant_id = ${ctx.tenantId} and w.status = 'active' and strpos(lower(w.name), lower(${name})) > 0`,
+    );
+
+  const matching = matches(ctx, wanted, [shift], 'any');
+  const favourites = await nearest(
+    sql`${isFavourite(providerId)} and ${wouldCommute(site, WIDER_MILES)} and ${matching}`,
+  );
+  // In a city the nearest live close by, and there is no need to rank thousands.
+  let others: Seeker[] = [];
+  for (const miles of [5, 15, WIDER_MILES]) {
+    others = await nearest(
+      sql`${wouldCommute(site, miles)} and ${matching} and not ${isFavourite(providerId)}`,
+    );
+    if (others.length === MOST_LISTED) break;
+  }
+  return [...favourites, ...others].slice(0, MOST_LISTED);
+}
 
 /** Those who can take the shift come first, favourites and then the nearest. */
 export async function listCandidates(
@@ -28,16 +69,7 @@ export async function listCandidates(
   const wanted = await loadWanted(ctx, request);
   const [shift] = (await loadShiftFacts(ctx, [id])) as [KnownShift];
   const placesLeft = shift.cancelled || shift.endsAt <= ctx.now ? 0 : shift.placesLeft;
-  const among = q
-    ? sql`w.tenant_id = ${ctx.tenantId} and w.status = 'active' and strpos(lower(w.name), lower(${q})) > 0`
-    : sql`${wouldCommute(wanted.site, WIDER_MILES)} and ${matches(ctx, wanted, [shift], 'any')}`;
-  const { rows } = await sql<Omit<Candidates['items'][number], 'reason'>>`
-    select id, name, phone, round(${milesFrom(wanted.site)} * 10) / 10 as miles, ${isFavourite(wanted.providerId)} as favourite,
-      id in (select worker_id from offer where request_id = ${requestId} and ${id} = any(shift_ids)
-        and state = 'open' and expires_at > ${ctx.now}) as invited
-    from worker w where ${among} order by favourite desc, miles, id limit ${placesLeft > 0 ? 30 : 0}`.execute(
-    ctx.db,
-  );
+  const rows = placesLeft > 0 ? await findSeekers(ctx, wanted, shift, q) : [];
 
   const workers = await loadWorkerFacts(
     ctx,
