@@ -24,7 +24,10 @@ export function useServer(options?: ServerOptions) {
     client.url = server.url;
   });
   test.afterAll(() => server?.stop());
-  return Object.assign(client, { output: () => server?.output() ?? '' });
+  return Object.assign(client, {
+    output: () => server?.output() ?? '',
+    restart: () => server?.restart(),
+  });
 }
 
 /** Text on the screen in front. Covered screens stay in the page, hidden. */

@@ -32,13 +32,18 @@ export interface ServerOptions {
 export async function startServer({ now = '2027-01-13T10:00', empty, env }: ServerOptions = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'flexshift-e2e-'));
   if (!empty) await copyDemo(now, folder);
-  const server = await startServerProcess([empty ? 'serve' : 'demo'], {
-    FLEXSHIFT_DATA: folder,
-    ...env,
-  });
+  const start = (PORT?: string) =>
+    startServerProcess([empty ? 'serve' : 'demo'], { FLEXSHIFT_DATA: folder, PORT, ...env });
+  let server = await start();
   return {
     ...server,
     folder,
+    output: () => server.output(),
+    /** Kills it, and starts it again on the same port and data. */
+    async restart() {
+      await server.stop('SIGKILL');
+      server = await start(server.port);
+    },
     async stop() {
       await server.stop('SIGKILL');
       rmSync(folder, { recursive: true, force: true });

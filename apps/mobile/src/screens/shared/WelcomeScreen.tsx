@@ -51,6 +51,12 @@ export default function WelcomeScreen(): ReactNode {
           />
         ))}
       </Menu>
+      <Button
+        label="Apply with a code"
+        variant="link"
+        small
+        onPress={() => nav.go('ApplicationCode')}
+      />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { formatDate, formatHours, formatPence } from '@flexshift/rules/format';
 import type { ReactNode } from 'react';
 import { ResetLinkButton } from '@/components/accounts/ResetLinkButton';
 import { FormButton } from '@/components/form';
+import { QualificationsPanel } from '@/components/qualifications/QualificationsPanel';
 import {
   ActionButton,
   Badge,
@@ -127,6 +128,7 @@ export default function EmployeeScreen({ id }: { id: string }): ReactNode {
               />
             </Menu>
             {!employee.leftOn && <Onboarding employee={employee} />}
+            {!employee.leftOn && <QualificationsPanel workerId={id} />}
             <Notes personId={id} notes={employee.notes} />
             {!employee.leftOn && <Access employee={employee} />}
           </>

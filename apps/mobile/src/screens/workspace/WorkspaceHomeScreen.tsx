@@ -2,6 +2,7 @@ import type { ReplyOf } from '@flexshift/contract/core/route';
 import { rotaRoutes } from '@flexshift/contract/rota';
 import type { ReactNode } from 'react';
 import { RecentNotices } from '@/components/notices/RecentNotices';
+import { TaxYearWarning } from '@/components/payroll/TaxYearWarning';
 import {
   Grid,
   Menu,
@@ -68,6 +69,7 @@ export default function WorkspaceHomeScreen(): ReactNode {
   const { open, sheet } = useShiftOpener(query.data?.today);
   return (
     <Screen title="Home" subtitle={useMe().tenantName} wide>
+      <TaxYearWarning />
       <QueryView query={query} loading="Loading your workspace…">
         {(home) => (
           <>
