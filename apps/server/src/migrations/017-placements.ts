@@ -13,6 +13,7 @@ create table placement (
 );
 create unique index on placement (request_id, worker_id) where state in ('applied', 'active');
 create index on placement (worker_id, created_at);
+create index on placement (tenant_id) where state = 'applied';
 create index on placement (tenant_id) where state = 'active' and rolled_to is not null;
 
 create table offer (

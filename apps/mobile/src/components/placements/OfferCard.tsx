@@ -63,17 +63,12 @@ export function OfferCard({ offer }: { offer: Offer }): ReactNode {
         (isPicking ? (
           <DateCalendar {...choice} />
         ) : (
-          <Button
-            label="See and choose dates"
-            variant="link"
-            small
-            onPress={() => setPicking(true)}
-          />
+          <Button label="See these dates" variant="link" small onPress={() => setPicking(true)} />
         ))
       )}
-      {isPicking && requestKind === 'longTerm' && (
+      {dates.length > 1 && requestKind === 'longTerm' && (
         <Button
-          label="Take a rota line or weekdays instead"
+          label="Choose a rota line or weekdays"
           variant="link"
           small
           onPress={() => nav.go('LongTermRole', { id: requestId })}

@@ -11,7 +11,7 @@ import {
   SwitchField,
   TimeField,
 } from '@/components/form';
-import { ActionButton, Menu, MenuRow, Row, Text } from '@/components/ui';
+import { ActionButton, Button, Menu, MenuRow, Row, Sheet, Text } from '@/components/ui';
 import type { ApiForm } from '@/hooks/useApiForm';
 import { useToday } from '@/hooks/useNow';
 import { describeEnd, weekdayOptions } from './wording';
@@ -38,9 +38,9 @@ export function TimesFields<Values extends Times>({ form }: { form: ApiForm<Valu
   );
 }
 
-type Change = 'times' | 'headcount' | 'days' | 'end' | 'pause';
+type Change = 'menu' | 'times' | 'headcount' | 'days' | 'end' | 'pause';
 
-/** Each change has its own sheet, so that it leaves everything else as it is. */
+/** A button that opens the ways to change a request. Each has its own sheet, so that it leaves everything else as it is. */
 export function ChangeMenu({ request }: { request: RequestDetail }): ReactNode {
   const { id, kind, schedule, startsAt, endsAt, headcount, shifts, shiftCount } = request;
   const [change, setChange] = useState<Change | null>(null);
@@ -56,44 +56,55 @@ export function ChangeMenu({ request }: { request: RequestDetail }): ReactNode {
   };
   return (
     <>
-      <Menu title="Change">
-        {kind !== 'hub' && (
-          <MenuRow icon="clock" title="Times" onPress={() => setChange('times')} />
-        )}
-        <MenuRow icon="users" title="People needed" onPress={() => setChange('headcount')} />
-        {schedule && (
-          <MenuRow
-            icon="calendar"
-            title="Days"
-            description={schedule.days}
-            onPress={() => setChange('days')}
-          />
-        )}
-        {schedule && (
-          <MenuRow
-            icon="flag"
-            title="Extend or end"
-            description={describeEnd(schedule)}
-            onPress={() => setChange('end')}
-          />
-        )}
-        {schedule && (
-          <MenuRow icon="pause" title="Pause or resume" onPress={() => setChange('pause')} />
-        )}
-      </Menu>
-      <ActionButton
-        route={requestRoutes.cancel}
-        input={{ id }}
-        label="Cancel request"
-        variant="dangerTinted"
-        confirm={{
-          title: 'Cancel this request?',
-          message:
-            'Every shift that has not started is cancelled, and those booked are told. Worked shifts stay as they are.',
-          cancelLabel: 'Keep it',
-        }}
-        success="Request cancelled"
+      <Button
+        label="Change"
+        icon="edit-2"
+        variant="tinted"
+        small
+        onPress={() => setChange('menu')}
       />
+      <Sheet open={change === 'menu'} title="Change this request" onClose={sheet.onClose}>
+        <Menu>
+          {kind !== 'hub' && (
+            <MenuRow icon="clock" title="Times" onPress={() => setChange('times')} />
+          )}
+          <MenuRow icon="users" title="People needed" onPress={() => setChange('headcount')} />
+          {schedule && (
+            <MenuRow
+              icon="calendar"
+              title="Days"
+              description={schedule.days}
+              onPress={() => setChange('days')}
+            />
+          )}
+          {schedule && (
+            <MenuRow
+              icon="flag"
+              title="Extend or end"
+              description={describeEnd(schedule)}
+              onPress={() => setChange('end')}
+            />
+          )}
+          {schedule && (
+            <MenuRow icon="pause" title="Pause or resume" onPress={() => setChange('pause')} />
+          )}
+        </Menu>
+        <ActionButton
+          route={requestRoutes.cancel}
+          input={{ id }}
+          label="Cancel request"
+          variant="dangerTinted"
+          confirm={{
+            title: 'Cancel this request?',
+            message:
+              'Every shift that has not started is cancelled, and those booked are told. Worked shifts stay as they are.',
+            label: 'Yes, cancel it',
+            cancelLabel: 'Keep it',
+          }}
+          success="Request cancelled"
+          onSuccess={sheet.onClose}
+        />
+      </Sheet>
 
       {(change === 'times' || change === 'headcount' || change === 'days') && (
         <FormSheet

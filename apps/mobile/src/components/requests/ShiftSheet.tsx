@@ -70,6 +70,7 @@ export function ShiftSheet({ shift, kind, onClose }: ShiftSheetProps): ReactNode
         confirm={{
           title: `Cancel ${formatDay(startsAt)}?`,
           message: 'Anyone who is booked on it will be told.',
+          label: 'Yes, cancel it',
           cancelLabel: 'Keep it',
         }}
         success="Shift cancelled"

@@ -39,8 +39,11 @@ import { useNow } from '@/hooks/useNow';
 
 export default function RequestScreen({ id }: { id: string }): ReactNode {
   const query = useApiQuery(requestRoutes.get, { id });
+  const { data } = query;
+  // Long-term work with no shifts left can still be resumed or extended.
+  const canChange = data && (!!data.schedule || !['completed', 'cancelled'].includes(data.state));
   return (
-    <Screen title="Request">
+    <Screen title="Request" action={canChange && <ChangeMenu request={data} />}>
       <QueryView query={query} loading="Loading the request…">
         {(request) => <Request request={request} />}
       </QueryView>
@@ -82,7 +85,7 @@ function Request({ request }: { request: RequestDetail }): ReactNode {
             },
             { label: 'In the team', value: formatCount(teamSize) },
             {
-              label: 'Worked by regulars',
+              label: 'Continuity',
               value: continuityPercent === null ? '–' : `${continuityPercent}%`,
             },
           ]}
@@ -135,7 +138,10 @@ function Request({ request }: { request: RequestDetail }): ReactNode {
         )}
       </Section>
       {isLongTerm && team.length > 0 && (
-        <Section title="Team" hint="A regular has four or more shifts here.">
+        <Section
+          title="Team"
+          hint="Continuity is the share of booked places held by people with four or more shifts here."
+        >
           <Menu>
             {team.map((person) => (
               <MenuRow
@@ -149,7 +155,6 @@ function Request({ request }: { request: RequestDetail }): ReactNode {
         </Section>
       )}
       <StaffingPanel requestId={id} />
-      {(toCome.length > 0 || request.schedule?.until === null) && <ChangeMenu request={request} />}
       {openShift && (
         <ShiftSheet shift={openShift} kind={kind} onClose={() => setOpenShiftId(null)} />
       )}

@@ -18,7 +18,13 @@ export default function RequestUploadScreen(): ReactNode {
   return (
     <Screen title="Upload requests">
       <Text>{`Post up to ${formatCount(MAX_UPLOAD_ROWS)} shifts at once, one to a row. A row that you have already posted this way is never posted twice.`}</Text>
-      <CsvImport route={requestRoutes.upload} noun="request" columns={columns} />
+      <CsvImport
+        route={requestRoutes.upload}
+        noun="request"
+        columns={columns}
+        allOrNothing
+        verb={{ do: 'Post', done: 'Posted' }}
+      />
       <ActionButton
         route={requestRoutes.template}
         input={{}}

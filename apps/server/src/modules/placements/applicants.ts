@@ -78,3 +78,21 @@ export function decideApplication(
     return { shiftCount: shiftIds.length };
   });
 }
+
+/** Nobody is left waiting on a role that has ended or been cancelled. */
+export function closeStaleApplications(ctx: Context): Promise<void> {
+  return inTransaction(ctx, async (tx) => {
+    const { rows } = await sql<{ workerId: string; requestId: string }>`
+      update placement p set state = 'ended' from request q
+      where p.tenant_id = ${tx.tenantId} and p.state = 'applied' and q.id = p.request_id and q.ends_at <= ${tx.now}
+      returning p.worker_id, p.request_id`.execute(tx.db);
+    for (const { workerId, requestId } of rows) {
+      await notify(tx, [workerId], {
+        kind: 'offer',
+        title: `Closed: ${titleOf(await findRequest(tx, requestId))}`,
+        body: 'The role that you applied for is no longer available.',
+        link: '/shifts',
+      });
+    }
+  });
+}

@@ -153,3 +153,16 @@ test('where the provider picks, nothing is booked until they do', async () => {
     1,
   );
 });
+
+test('an applicant is told when the role is cancelled', async () => {
+  const world = await startWorld();
+  const [{ id }, seeker] = [
+    await postLongTerm(world, { byApplication: true }),
+    await world.seeker(),
+  ];
+  await seeker.call(commit, { id });
+  await world.provider.call(requestRoutes.cancel, { id });
+  await world.sweep();
+  expect(await inboxOf(world, seeker, 'no longer available')).toHaveLength(1);
+  expect((await seeker.call(list)).items).toEqual([]);
+});

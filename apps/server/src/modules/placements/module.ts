@@ -1,6 +1,6 @@
 import { offerRoutes, placementRoutes } from '@flexshift/contract/placements';
 import { handle, type Module } from '#platform/module';
-import { decideApplication, listApplicants } from './applicants';
+import { closeStaleApplications, decideApplication, listApplicants } from './applicants';
 import { commitToRole, describeRole } from './long-term-role';
 import { acceptOffer, declineOffer, listOffers } from './offers';
 import { giveNotice, listPlacements } from './own-placements';
@@ -26,6 +26,11 @@ export const placements: Module = {
     handle(offerRoutes.setWaiting, setWaiting),
   ],
   sweeps: [
+    {
+      name: 'Close applications for roles that have ended',
+      agencyOnly: true,
+      run: closeStaleApplications,
+    },
     { name: 'Book ongoing placements ahead', agencyOnly: true, run: rollPlacements },
     { name: 'Offer freed places to waitlists', agencyOnly: true, run: advanceWaitlists },
   ],

@@ -8,6 +8,7 @@ import type { Context } from '#platform/context';
 import { insertMany } from '#platform/database/insert-many';
 import { inTransaction } from '#platform/database/transaction';
 import { checkTimes } from './check-times';
+import { insertShifts } from './insert-shifts';
 import { loadTerms } from './terms';
 
 export interface ShiftTimes {
@@ -52,46 +53,55 @@ export async function createRequests(
 ): Promise<CreatedRequest[]> {
   const termsOf = await loadTerms(ctx, requests);
   const made = requests.map((wanted) => {
-    const { siteId, roleId, kind, headcount, shifts, breakMinutes = 0, pattern } = wanted;
-    const { kit, safetyNotes, qualifications, byApplication, favouritesUntil } = wanted;
+    const { kind, breakMinutes = 0, pattern } = wanted;
     const { providerId, chargePence, compensatoryRest } = termsOf(wanted);
-    for (const shift of shifts) checkTimes(ctx.now, { ...shift, breakMinutes });
-    const common = { tenantId: ctx.tenantId, providerId, siteId, roleId, kind, headcount };
-    const id = randomUUID();
-    return {
-      request: {
-        ...common,
-        ...{ id, kit, safetyNotes, qualifications, byApplication, favouritesUntil },
-        urgent: isUrgent(ctx.now, wanted),
-        tripDays: kind === 'hub' ? shifts.length : undefined,
-        pattern: pattern && JSON.stringify(pattern),
-        weeklyMinutes: pattern && personalWeekOf(pattern, compensatoryRest),
-        gapsCheckedOn: pattern && ukDateOf(ctx.now),
-        laidTo: wanted.laidTo,
-        uploadKey: wanted.uploadKey,
-        endsAt: shifts.at(-1)?.endsAt ?? ctx.now,
-        createdBy: ctx.actor?.id,
-        createdAt: ctx.now,
-      },
-      shifts: shifts.map(({ startsAt, endsAt, blocksUntil = endsAt }) => ({
-        ...common,
-        ...{ startsAt, endsAt, blocksUntil, breakMinutes, chargePence },
-        id: randomUUID(),
-        requestId: id,
-      })),
+    const requestId = randomUUID();
+    const shifts = wanted.shifts.map(({ startsAt, endsAt, blocksUntil }) => ({
+      id: randomUUID(),
+      requestId,
+      startsAt,
+      endsAt,
+      blocksUntil,
+      breakMinutes,
+      chargePence,
+    }));
+    for (const shift of shifts) checkTimes(ctx.now, shift);
+    const request = {
+      id: requestId,
+      tenantId: ctx.tenantId,
+      providerId,
+      siteId: wanted.siteId,
+      roleId: wanted.roleId,
+      kind,
+      headcount: wanted.headcount,
+      urgent: isUrgent(ctx.now, wanted),
+      kit: wanted.kit,
+      safetyNotes: wanted.safetyNotes,
+      qualifications: wanted.qualifications,
+      byApplication: wanted.byApplication,
+      favouritesUntil: wanted.favouritesUntil,
+      tripDays: kind === 'hub' ? shifts.length : undefined,
+      pattern: pattern && JSON.stringify(pattern),
+      weeklyMinutes: pattern && personalWeekOf(pattern, compensatoryRest),
+      gapsCheckedOn: pattern && ukDateOf(ctx.now),
+      laidTo: wanted.laidTo,
+      uploadKey: wanted.uploadKey,
+      endsAt: shifts.at(-1)?.endsAt ?? ctx.now,
+      createdBy: ctx.actor?.id,
+      createdAt: ctx.now,
     };
+    return { request, shifts };
   });
 
-  await inTransaction(ctx, async ({ db }) => {
+  await inTransaction(ctx, async (tx) => {
     await insertMany(
-      db,
+      tx.db,
       'request',
-      made.map((one) => one.request),
+      made.map(({ request }) => request),
     );
-    await insertMany(
-      db,
-      'shift',
-      made.flatMap((one) => one.shifts),
+    await insertShifts(
+      tx,
+      made.flatMap(({ shifts }) => shifts),
     );
   });
   return made.map(({ request, shifts }) => ({

@@ -20,8 +20,9 @@ async function coverOf(
   const { rows } = await sql<CoverShift & { chargePence: number }>`
     select id, starts_at, ends_at, break_minutes, headcount, filled, moved_places, charge_pence,
       cancelled_at is not null as cancelled,
-      case when filled = 0 then '{}' else array(select w.name from booking b join worker w on w.id = b.worker_id
-        where b.shift_id = s.id and b.state <> 'cancelled' order by w.name limit 3) end as names
+      case when filled = 0 then '{}' else array(select (select name from worker where id = first.worker_id) from (
+        select worker_id from booking where shift_id = s.id and state <> 'cancelled' order by created_at, worker_id limit 3
+      ) first order by 1) end as names
     from (
       select distinct on (starts_at) * from shift where request_id = ${id}
       order by starts_at desc, cancelled_at desc nulls first limit ${MAX_SHIFTS}
@@ -37,17 +38,10 @@ export async function describeRequest(
     await findRequest(ctx, id);
   const role = await requireRole(ctx, roleId);
   const shifts = await coverOf(ctx, id);
-  const team = await ctx.db
-    .selectFrom('shift')
-    .innerJoin('booking', 'booking.shiftId', 'shift.id')
-    .innerJoin('worker', 'worker.id', 'booking.workerId')
-    .select((row) => ['worker.id', 'worker.name', row.fn.countAll<number>().as('shiftCount')])
-    .where('shift.requestId', '=', id)
-    .where('booking.state', '<>', 'cancelled')
-    .groupBy('worker.id')
-    .orderBy('shiftCount', 'desc')
-    .orderBy('worker.name')
-    .execute();
+  const { rows: team } = await sql<RequestDetail['team'][number]>`
+    select worker_id as id, (select name from worker where id = worker_id), count(*) as shift_count from booking
+    where shift_id = any(array(select id from shift where request_id = ${id})) and state <> 'cancelled'
+    group by worker_id order by shift_count desc, name`.execute(ctx.db);
   const booked = sumOf(team, ({ shiftCount }) => shiftCount);
   const byRegulars = sumOf(team, ({ shiftCount }) =>
     shiftCount >= SHIFTS_OF_A_REGULAR ? shiftCount : 0,

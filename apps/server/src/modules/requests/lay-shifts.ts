@@ -2,10 +2,10 @@ import { datesOf, ONGOING_DAYS_AHEAD, shiftOn, type Pattern } from '@flexshift/r
 import { addDays, type PlainDate } from '@flexshift/rules/time/dates';
 import { ukDateOf, ukInstant } from '@flexshift/rules/time/instants';
 import type { Context } from '#platform/context';
-import { insertMany } from '#platform/database/insert-many';
 import { inTransaction } from '#platform/database/transaction';
 import { refreshEnds } from './change-shifts';
 import { checkTimes } from './check-times';
+import { insertShifts } from './insert-shifts';
 import { lockRequest, type RequestRow } from './own-request';
 import { termsFor } from './terms';
 
@@ -33,12 +33,9 @@ export async function layShifts(
 
   for (const shift of shifts) checkTimes(ctx.now, shift);
   const { chargePence } = await termsFor(ctx, request);
-  const { id: requestId, tenantId, providerId, siteId, roleId, kind, headcount } = request;
-  const common = { requestId, tenantId, providerId, siteId, roleId, kind, headcount, chargePence };
-  await insertMany(
-    ctx.db,
-    'shift',
-    shifts.map((shift) => ({ ...common, ...shift, blocksUntil: shift.endsAt })),
+  await insertShifts(
+    ctx,
+    shifts.map((shift) => ({ ...shift, requestId: request.id, chargePence })),
   );
   return shifts.length;
 }

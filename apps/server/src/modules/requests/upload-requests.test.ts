@@ -90,6 +90,18 @@ test("each row's fault is named, and another provider's site is unknown", async 
   ).toContain('more than 5,000 rows');
 });
 
+test('a break written in hours is refused, not read as minutes', async () => {
+  const world = await startWorld();
+  const { rows } = await world.provider.call(
+    upload,
+    csv(`${HEADER},Break`, `${night('03/02/2027')},1`, `${night('04/02/2027')},30 mins`),
+  );
+  expect(rows.map((row) => row.summary)).toEqual([
+    'Break minutes "1" is not a number of minutes, like 30',
+    expect.stringContaining('£448.50'),
+  ]);
+});
+
 test('the template uploads as it is', async () => {
   const world = await startWorld();
   const { bytes } = await world.provider.call(template);

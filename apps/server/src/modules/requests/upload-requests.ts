@@ -7,8 +7,8 @@ import {
   workNotes,
   type requestRoutes,
 } from '@flexshift/contract/requests';
-import { scheduledMinutes } from '@flexshift/rules/attendance';
-import { countOf, formatAs, formatPence, formatTimes } from '@flexshift/rules/format';
+import { scheduledMinutes, type Scheduled } from '@flexshift/rules/attendance';
+import { countOf, formatAs, formatPence } from '@flexshift/rules/format';
 import { payFor } from '@flexshift/rules/money';
 import { shiftOn } from '@flexshift/rules/pattern';
 import { addDays } from '@flexshift/rules/time/dates';
@@ -18,7 +18,7 @@ import { ValidationError } from 'yup';
 import { startStaffing } from '#modules/staffing/start-staffing';
 import type { SignedIn } from '#platform/context';
 import { inTransaction, lockNamed } from '#platform/database/transaction';
-import { cells } from '#platform/files/cells';
+import { cells, type CellReader } from '#platform/files/cells';
 import {
   importReplyOf,
   readCsv,
@@ -29,9 +29,18 @@ import {
 import { writeCsv } from '#platform/files/write-csv';
 import { Refusal } from '#platform/refusal';
 import { checkTimes } from './check-times';
-import { createRequests, type NewRequest, type ShiftTimes } from './create-request';
+import { createRequests, type NewRequest } from './create-request';
 import { loadTerms } from './terms';
 import { loadNames, type Names } from './upload-names';
+
+// A break of 1 surely means an hour, and must not pass as a minute.
+const breakCell: CellReader<number> = {
+  expects: 'a number of minutes, like 30',
+  read(text) {
+    const minutes = cells.count.read(text.replace(/ ?min(ute)?s?$/i, ''));
+    return minutes === 0 || (minutes && minutes >= 5) ? minutes : undefined;
+  },
+};
 
 const columns = {
   site: { names: ['Site', 'Site name', 'Location', 'Postcode'], read: cells.text },
@@ -42,7 +51,7 @@ const columns = {
   headcount: { names: ['Headcount', 'People', 'Staff', 'Places', 'Quantity'], read: cells.count },
   breakMinutes: {
     names: ['Break minutes', 'Unpaid break', 'Break'],
-    read: cells.count,
+    read: breakCell,
     optional: true,
   },
   urgent: { names: ['Urgent'], read: cells.yesNo, optional: true },
@@ -50,43 +59,51 @@ const columns = {
   safetyNotes: { names: ['Safety notes', 'Safety'], read: cells.text, optional: true },
 } satisfies Record<string, Column>;
 
-interface Planned extends Pick<ImportRow, 'row' | 'line'> {
+type Place = Pick<ImportRow, 'row' | 'line'>;
+
+interface Planned {
+  place: Place;
+  /** What, where and when, in words. */
   title: string;
-  request: NewRequest & { shifts: [ShiftTimes]; breakMinutes: number; uploadKey: string };
+  request: NewRequest & { shifts: [Scheduled]; uploadKey: string };
 }
 
 function planRows(sheet: Sheet<typeof columns>, names: Names): Planned[] {
   const seen = new Map<string, number>();
-  const plan = (values: ValuesOf<typeof columns>): Omit<Planned, 'row' | 'line'> => {
+  const dayNames = new Map<string, string>();
+  const plan = (place: Place, values: ValuesOf<typeof columns>): Planned => {
     const [site, role] = [names.site(values.site), names.role(values.role)];
-    const shift = shiftOn(values.date, values);
-    const request = {
-      siteId: site.id,
-      roleId: role.id,
-      headcount: headcount.validateSync(values.headcount),
-      breakMinutes: breakMinutes.validateSync(values.breakMinutes ?? 0),
-      kit: values.kit && workNotes.kit.validateSync(values.kit),
-      safetyNotes: values.safetyNotes && workNotes.safetyNotes.validateSync(values.safetyNotes),
-      urgent: values.urgent,
-    };
+    const { date, startTime, endTime } = values;
+    const { startsAt, endsAt } = shiftOn(date, values);
     // Two like rows in one file are two requests, and each is known again by its turn.
-    const same = [site.id, role.id, shift.startsAt, shift.endsAt, request.headcount].join();
+    const same = [site.id, role.id, startsAt, endsAt, values.headcount].join();
     seen.set(same, (seen.get(same) ?? 0) + 1);
-    const uploadKey = `${same},${seen.get(same)}`;
+    if (!dayNames.has(date)) dayNames.set(date, formatAs(date, 'ccc d LLL yyyy'));
+    const unpaid = values.breakMinutes ? breakMinutes.validateSync(values.breakMinutes) : 0;
     return {
-      title: `${role.name} at ${site.name}`,
-      request: { ...request, kind: 'oneOff', shifts: [shift], uploadKey },
+      place,
+      title: `${role.name} at ${site.name}. ${dayNames.get(date)}, ${startTime}–${endTime}${endTime < startTime ? ' next day' : ''}`,
+      request: {
+        siteId: site.id,
+        roleId: role.id,
+        kind: 'oneOff',
+        shifts: [{ startsAt, endsAt, breakMinutes: unpaid }],
+        headcount: headcount.validateSync(values.headcount),
+        breakMinutes: unpaid,
+        kit: values.kit && workNotes.kit.validateSync(values.kit),
+        safetyNotes: values.safetyNotes && workNotes.safetyNotes.validateSync(values.safetyNotes),
+        urgent: values.urgent,
+        uploadKey: `${same},${seen.get(same)}`,
+      },
     };
   };
-  return sheet.rows.flatMap(({ values, ...place }) =>
-    unlessFaulty(sheet, place, () => ({ ...place, ...plan(values) })),
-  );
+  return sheet.rows.flatMap((row) => unlessFaulty(sheet, row, () => plan(row, row.values)));
 }
 
 /** A row's refusal becomes one of the sheet's errors. */
 function unlessFaulty<Result>(
   sheet: Sheet<typeof columns>,
-  { row, line }: Pick<ImportRow, 'row' | 'line'>,
+  { row, line }: Place,
   work: () => Result,
 ): Result[] {
   try {
@@ -125,21 +142,15 @@ export async function uploadRequests(
   return inTransaction(ctx, async (tx) => {
     await lockNamed(tx, `upload ${tx.actor.orgId}`);
     const posted = await keysPosted(tx, planned);
-    const outcomes = planned.flatMap(({ request, title, ...place }) => {
+    const outcomes = planned.flatMap(({ place, title, request }) => {
       const { chargePence } = termsOf(request);
-      const shift = { ...request.shifts[0], breakMinutes: request.breakMinutes };
-      const isNew = !posted.has(request.uploadKey);
+      const [shift] = request.shifts;
+      const state = posted.has(request.uploadKey) ? ('skipped' as const) : ('ready' as const);
       return unlessFaulty(sheet, place, () => {
-        if (isNew) checkTimes(tx.now, shift);
+        if (state === 'ready') checkTimes(tx.now, shift);
         const cost = formatPence(payFor(scheduledMinutes(shift) * request.headcount, chargePence));
-        const when = `${formatAs(shift.startsAt, 'ccc d LLL yyyy')}, ${formatTimes(shift.startsAt, shift.endsAt)}`;
-        const summary = `${title}. ${when}. ${countOf(request.headcount, 'person', 'people')}, ${cost}`;
-        return {
-          ...place,
-          request,
-          summary,
-          state: isNew ? ('ready' as const) : ('skipped' as const),
-        };
+        const summary = `${title}. ${countOf(request.headcount, 'person', 'people')}, ${cost}`;
+        return { row: place.row, line: place.line, state, summary, request };
       });
     });
     const fresh = outcomes.filter(({ state }) => state === 'ready').map(({ request }) => request);
