@@ -1,8 +1,9 @@
-import type { PlainDate } from '../time/dates';
+import { addMonths, type PlainDate } from '../time/dates';
 import { grossToNet, type NetPay } from './gross-to-net';
 import { niCategoryOn, type NiCategory } from './national-insurance';
 import {
   pensionFor,
+  type Assessment,
   type Contributions,
   type PensionScheme,
   type PensionStanding,
@@ -13,12 +14,9 @@ import type { TaxBasis } from './tax-code';
 import { tableFor, taxWeekOf, taxYearOf, type StudentLoanPlan, type TaxTable } from './tax-year';
 
 /** What is the same for everyone who is paid on one day. */
-export interface Payday {
-  payDate: PlainDate;
+export interface Payday extends Assessment {
   taxYear: number;
   taxWeek: number;
-  table: TaxTable;
-  scheme: PensionScheme;
 }
 
 export interface Payee extends TaxPosition, Saver {
@@ -45,6 +43,7 @@ export function paydayOn(payDate: PlainDate, tables: TaxTable[], scheme: Pension
     taxWeek: taxWeekOf(payDate),
     table: tableFor(tables, taxYear),
     scheme,
+    postponedUntil: addMonths(payDate, scheme.postponementMonths),
   };
 }
 
@@ -55,7 +54,7 @@ export function deductionsFor(payday: Payday, payee: Payee, grossPence: number):
   const { taxCode, week1 } = taxBasisFor(table, payee, taxYear);
   const earlierJob = earlierJobIn(payee.starter, taxYear);
   const niCategory = niCategoryOn(payee.dob, payee.isApprentice, payDate);
-  const pension = pensionFor(table, scheme, payee, payDate, grossPence);
+  const pension = pensionFor(payday, payee, grossPence);
   const net = grossToNet(table, {
     grossPence,
     taxCode,

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { paydayOn } from './deductions';
 import { pensionFor, type Saver } from './pension';
 import { publishedTables } from './published-tables';
 
@@ -18,10 +19,8 @@ const assess = (
 ) =>
   Object.values(
     pensionFor(
-      publishedTables[0]!,
-      { pensionMethod: 'reliefAtSource', postponementMonths },
+      paydayOn(payDate, publishedTables, { pensionMethod: 'reliefAtSource', postponementMonths }),
       { ...newcomer, ...saver },
-      payDate,
       grossPence,
     ),
   );

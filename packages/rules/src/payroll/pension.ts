@@ -18,6 +18,15 @@ export interface PensionScheme {
   postponementMonths: number;
 }
 
+/** What is the same for everyone who is assessed on one payday. */
+export interface Assessment {
+  payDate: PlainDate;
+  table: TaxTable;
+  scheme: PensionScheme;
+  /** When a postponement that starts on this payday ends. */
+  postponedUntil: PlainDate;
+}
+
 export interface PensionStanding {
   pensionStatus: PensionStatus;
   /** When that status began. While postponed, when the postponement ends. */
@@ -49,10 +58,8 @@ export function refundDeadline(enrolledOn: PlainDate): PlainDate {
 }
 
 function standingOn(
-  table: TaxTable,
-  scheme: PensionScheme,
+  { payDate, table, postponedUntil }: Assessment,
   saver: Saver,
-  payDate: PlainDate,
   grossPence: number,
 ): PensionStanding {
   const { dob, pensionStatus, pensionDate, pensionChoice, pensionChosenOn } = saver;
@@ -74,9 +81,9 @@ function standingOn(
     grossPence > table.pension.triggerPence && age >= 22 && !isOverStatePensionAge(dob, payDate);
   if (!mustBeEnrolled) return unchanged;
   if (pensionStatus === 'none') {
-    return scheme.postponementMonths === 0
-      ? enrolled
-      : { pensionStatus: 'postponed', pensionDate: addMonths(payDate, scheme.postponementMonths) };
+    return postponedUntil > payDate
+      ? { pensionStatus: 'postponed', pensionDate: postponedUntil }
+      : enrolled;
   }
   const dueOn =
     pensionStatus === 'optedOut'
@@ -87,13 +94,12 @@ function standingOn(
 
 /** Assesses a worker for auto-enrolment on a payday. Contributions are negative for a refund. */
 export function pensionFor(
-  table: TaxTable,
-  scheme: PensionScheme,
+  assessment: Assessment,
   saver: Saver,
-  payDate: PlainDate,
   grossPence: number,
 ): PensionStanding & Contributions {
-  const { pensionStatus, pensionDate } = standingOn(table, scheme, saver, payDate, grossPence);
+  const { payDate, table, scheme } = assessment;
+  const { pensionStatus, pensionDate } = standingOn(assessment, saver, grossPence);
   if (pensionStatus === 'member') {
     const { lowerPence, upperPence } = table.pension;
     const qualifying = Math.max(Math.min(grossPence, upperPence) - lowerPence, 0);

@@ -4,7 +4,7 @@ import { addDays, weekStartOf, type PlainDate } from '@flexshift/rules/time/date
 import { ukDateOf } from '@flexshift/rules/time/instants';
 import { paydayOf } from '@flexshift/rules/time/payday';
 import { sql } from 'kysely';
-import { latestRun } from '#modules/payroll/runs';
+import { blocksNextRun, latestRun } from '#modules/payroll/runs';
 import type { SignedIn } from '#platform/context';
 import { fetchSize, pageOf, readCursor, type PageRequest } from '#platform/paging';
 import { PAYSLIP_STATE } from './payslips';
@@ -41,7 +41,7 @@ export async function listShiftPay(ctx: SignedIn, input: PageRequest): Promise<P
     left join pay_line l on (l.worker_id, l.week_start) = (b.worker_id, r.week_start)
     order by b.starts_at desc`.execute(ctx.db);
   const latest = await latestRun(ctx);
-  const firstOpen = latest ? addDays(latest.weekStart, latest.approvedAt ? 7 : 0) : '';
+  const firstOpen = latest ? addDays(latest.weekStart, blocksNextRun(latest) ? 0 : 7) : '';
   const shifts = rows.map((row): ShiftPay => {
     const { isApproved, runWeek, payslipState, ...shift } = row;
     const ownWeek = weekStartOf(ukDateOf(row.startsAt));

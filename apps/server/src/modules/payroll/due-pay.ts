@@ -3,6 +3,7 @@ import type { PlainDate } from '@flexshift/rules/time/dates';
 import { sql, type RawBuilder } from 'kysely';
 import { workersOwedHoliday } from '#modules/holiday/run-holiday';
 import type { Context } from '#platform/context';
+import { arrayOf, readFound } from './bulk-sql';
 import type { RunRow } from './tables';
 
 // What a run has to pay. A draft only reads it. Approval claims it in the statement that reads
@@ -53,28 +54,30 @@ function unpaid(
 }
 
 /** A row for each worker and pay week. Only a week before the run's own can have been paid in part. */
-export async function loadDueWork(
+export function loadDueWork(
   ctx: Context,
   run: RunRow,
   workerIds: string[],
   purpose: Purpose,
 ): Promise<DueWork[]> {
-  const wanted = sql`worker_id = any(${workerIds}) and week_start <= ${run.weekStart}`;
-  const { rows } = await sql<DueWork>`
-    with due as (${unpaid('work_entry', run, purpose, wanted)})
-    select weeks.*, coalesce(earlier.work, 0) as earlier_work_pence,
-      coalesce(earlier.minimum, 0) as earlier_minimum_pence_minutes
-    from (
-      select worker_id, week_start, sum(paid_minutes) as paid_minutes, sum(real_minutes) as real_minutes,
-        sum(gross_pence) as work_pence, sum(holiday_pence) as holiday_pence,
-        sum(real_minutes * (minimum_wage_pence + 1)) as minimum_pence_minutes
+  const wanted = sql`worker_id = any(${arrayOf('uuid', workerIds)}) and week_start <= ${run.weekStart}`;
+  return readFound(
+    ctx.db,
+    sql`
+    with due as (${unpaid('work_entry', run, purpose, wanted)}), weeks as (
+      select worker_id as "workerId", week_start as "weekStart", sum(paid_minutes) as "paidMinutes",
+        sum(real_minutes) as "realMinutes", sum(gross_pence) as "workPence", sum(holiday_pence) as "holidayPence",
+        sum(real_minutes * (minimum_wage_pence + 1)) as "minimumPenceMinutes"
       from due group by worker_id, week_start
-    ) weeks, lateral (
-      select sum(gross_pence) as work, sum(real_minutes * (minimum_wage_pence + 1)) as minimum from work_entry
-      where weeks.week_start < ${run.weekStart} and worker_id = weeks.worker_id and week_start = weeks.week_start
-        and payroll_run_id is not null
-    ) earlier`.execute(ctx.db);
-  return rows;
+    ), found as (
+      select * from weeks, lateral (
+        select coalesce(sum(gross_pence), 0) as "earlierWorkPence",
+          coalesce(sum(real_minutes * (minimum_wage_pence + 1)), 0) as "earlierMinimumPenceMinutes"
+        from work_entry where "weekStart" < ${run.weekStart}
+          and worker_id = "workerId" and week_start = "weekStart" and payroll_run_id is not null
+      ) earlier
+    )`,
+  );
 }
 
 export async function loadDueAdjustments(
@@ -84,7 +87,7 @@ export async function loadDueAdjustments(
   purpose: Purpose,
 ): Promise<DueAdjustment[]> {
   const { rows } = await sql<DueAdjustment>`
-    with due as (${unpaid('pay_adjustment', run, purpose, sql`worker_id = any(${workerIds})`)})
+    with due as (${unpaid('pay_adjustment', run, purpose, sql`worker_id = any(${arrayOf('uuid', workerIds)})`)})
     select id, worker_id, kind, pence from due order by created_at, id`.execute(ctx.db);
   return rows;
 }

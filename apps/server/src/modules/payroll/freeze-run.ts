@@ -2,7 +2,6 @@ import { formatDate, formatDay, formatPence } from '@flexshift/rules/format';
 import { concernBits } from '@flexshift/rules/payroll/concerns';
 import type { Payday } from '@flexshift/rules/payroll/deductions';
 import { refundDeadline } from '@flexshift/rules/payroll/pension';
-import { addMonths } from '@flexshift/rules/time/dates';
 import { paydayOf } from '@flexshift/rules/time/payday';
 import { notify } from '#modules/notices/notify';
 import { settleTimesheets } from '#modules/timesheets/approve-timesheets';
@@ -39,7 +38,7 @@ async function tellWorkers(
     if (audience.length > 0) await notify(ctx, audience, { kind: 'pay', title, body, link });
   };
   const pay = `Your pay for the week of ${formatDate(run.weekStart)}`;
-  const postponedUntil = addMonths(payday.payDate, payday.scheme.postponementMonths);
+  const { postponedUntil } = payday;
   await tell(
     () => true,
     'Your payslip is ready',
@@ -74,14 +73,12 @@ async function freeze(ctx: Context, run: RunRow): Promise<void> {
     await insertMany(
       ctx.db,
       'unsentPayment',
-      lines
-        .filter(isHeld)
-        .map(({ workerId }) => ({
-          tenantId: run.tenantId,
-          runId: run.id,
-          workerId,
-          raisedAt: ctx.now,
-        })),
+      lines.filter(isHeld).map(({ workerId }) => ({
+        tenantId: run.tenantId,
+        runId: run.id,
+        workerId,
+        raisedAt: ctx.now,
+      })),
     );
     await tellWorkers(ctx, run, payday, lines);
   }

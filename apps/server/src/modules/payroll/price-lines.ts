@@ -11,6 +11,7 @@ import {
   type RunHoliday,
 } from '#modules/holiday/run-holiday';
 import type { Context } from '#platform/context';
+import { withinBatch } from './bulk-sql';
 import {
   loadDueAdjustments,
   loadDueWork,
@@ -46,7 +47,36 @@ function lineFor(payday: Payday, payee: KnownPayee, due: Due): PayLine | null {
   const deductions = deductionsFor(payday, payee, gross.grossPence);
   const hasPay = weeks.length + adjustments.length + holiday.paidPence > 0;
   if (!hasPay && deductions.pensionPence === 0) return null;
-  return Object.assign(deductions, gross, {
+  // Spreading this many fields would make each line a slow, dictionary-backed object.
+  return {
+    workPence: gross.workPence,
+    minimumPence: gross.minimumPence,
+    topUpPence: gross.topUpPence,
+    adjustmentPence: gross.adjustmentPence,
+    holidayPaidPence: gross.holidayPaidPence,
+    carriedPence: gross.carriedPence,
+    grossPence: gross.grossPence,
+    owedPence: gross.owedPence,
+    taxCode: deductions.taxCode,
+    week1: deductions.week1,
+    taxablePence: deductions.taxablePence,
+    taxPence: deductions.taxPence,
+    taxableToDatePence: deductions.taxableToDatePence,
+    taxToDatePence: deductions.taxToDatePence,
+    niCategory: deductions.niCategory,
+    employeeNiPence: deductions.employeeNiPence,
+    employerNiPence: deductions.employerNiPence,
+    atLowerLimitPence: deductions.atLowerLimitPence,
+    toThresholdPence: deductions.toThresholdPence,
+    toUpperLimitPence: deductions.toUpperLimitPence,
+    studentLoanPlan: deductions.studentLoanPlan,
+    studentLoanPence: deductions.studentLoanPence,
+    postgraduateLoanPence: deductions.postgraduateLoanPence,
+    pensionStatus: deductions.pensionStatus,
+    pensionDate: deductions.pensionDate,
+    pensionPence: deductions.pensionPence,
+    employerPensionPence: deductions.employerPensionPence,
+    netPence: deductions.netPence,
     workerId: payee.workerId,
     paidMinutes: sumOf(weeks, (week) => week.paidMinutes),
     realMinutes: sumOf(weeks, (week) => week.realMinutes),
@@ -65,7 +95,7 @@ function lineFor(payday: Payday, payee: KnownPayee, due: Due): PayLine | null {
       owing: gross.owedPence > 0,
       noStarter: !payee.starter && !payee.notice,
     }),
-  });
+  };
 }
 
 /** Pay for work that no timesheet has accrued holiday on. */
@@ -88,7 +118,7 @@ async function loadUnchecked(
 ): Promise<Map<string, Unchecked>> {
   const { rows } = await sql<Unchecked>`
     select worker_id, bool_or(auto_approved) as auto_approved, bool_or(flag is not null) as flagged
-    from timesheet where worker_id = any(${workerIds}) and week_start = ${run.weekStart}
+    from timesheet where ${withinBatch(workerIds)} and week_start = ${run.weekStart}
       and (auto_approved or flag is not null)
     group by worker_id`.execute(ctx.db);
   return new Map(rows.map((row) => [row.workerId, row]));

@@ -62,6 +62,11 @@ export async function openRun(ctx: Context, weekStart: PlainDate): Promise<RunRo
     .executeTakeFirstOrThrow();
 }
 
+export async function refreshRun(ctx: Context, run: RunRow): Promise<void> {
+  await restartDraft(ctx, run);
+  await queueTask(ctx, advanceRun, {});
+}
+
 async function startDraft(ctx: Context, weekStart: PlainDate): Promise<RunRow> {
   const frozen = await ctx.db
     .selectFrom('payrollRun')
@@ -75,9 +80,7 @@ async function startDraft(ctx: Context, weekStart: PlainDate): Promise<RunRow> {
     throw conflict('run_frozen', 'That week is closed. Anything new is paid in the next run.');
   const latest = await latestRun(ctx);
   if (latest?.weekStart === weekStart) {
-    if (isAtWork(latest)) return latest;
-    await restartDraft(ctx, latest);
-    await queueTask(ctx, advanceRun, {});
+    if (!isAtWork(latest)) await refreshRun(ctx, latest);
     return latest;
   }
   if (latest && blocksNextRun(latest)) {

@@ -165,6 +165,30 @@ test('sick pay alone makes a payslip, and an overpayment waits for pay above the
   ]);
 });
 
+test('an empty draft takes in pay that arrives by Tuesday, and otherwise gives way to the next', async () => {
+  const world = await startWorld('2027-01-11T12:00');
+  const { id: workerId } = await world.seeker();
+  await world.sweep();
+  world.setTime('2027-01-18T12:00');
+  await world.sweep();
+  expect(await runsOf(world)).toMatchObject([
+    { weekStart: '2027-01-11', totals: { lineCount: 0 } },
+  ]);
+  expect(await noticesOf(world, world.coordinator)).toEqual([]);
+
+  await world.coordinator.call(adjustmentRoutes.add, {
+    workerId,
+    kind: 'sickPay',
+    amountPence: 24_65,
+    reason: 'One day',
+  });
+  await world.sweep();
+  expect(await runsOf(world)).toMatchObject([
+    { weekStart: '2027-01-11', totals: { grossPence: 24_65 } },
+  ]);
+  expect(await noticesOf(world, world.coordinator)).toEqual(['Payroll is ready to check']);
+});
+
 test('after weeks of downtime, each week gets its own run, in order', async () => {
   const world = await startWorld();
   await workDays(world, await world.seeker(), '2027-01-12', '2027-01-19');

@@ -2,6 +2,7 @@ import { concernBits, concerns } from '@flexshift/rules/payroll/concerns';
 import { sql } from 'kysely';
 import type { Context } from '#platform/context';
 import type { Tables } from '#platform/database/schema';
+import { arrayOf, withinBatch } from './bulk-sql';
 import type { PayLine, RunRow } from './tables';
 
 const COLUMN_TYPES: Record<keyof PayLine, 'int' | 'text' | 'uuid' | 'date' | 'boolean'> = {
@@ -51,9 +52,8 @@ const MONEY = ['grossPence', 'netPence', 'employerNiPence', 'employerPensionPenc
 async function insertLines(ctx: Context, run: RunRow, lines: PayLine[]): Promise<void> {
   const arrays = COLUMNS.map((column) => {
     const values = lines.map((line) => line[column]);
-    // The driver quotes every element of an array, which costs more than the insert does.
-    const literal = COLUMN_TYPES[column] === 'int' ? `{${values.join()}}` : values;
-    return sql`${literal}::${sql.raw(COLUMN_TYPES[column])}[]`;
+    const type = COLUMN_TYPES[column];
+    return type === 'text' ? sql`${values}::text[]` : arrayOf(type, values);
   });
   await sql`
     insert into pay_line (tenant_id, run_id, week_start, ${sql.join(COLUMNS.map((column) => sql.ref(column)))})
@@ -73,7 +73,7 @@ export async function storeLines(
     .selectFrom('payLine')
     .select(COLUMNS)
     .where('runId', '=', run.id)
-    .where('workerId', '=', sql<string>`any(${workerIds})`)
+    .where(withinBatch(workerIds))
     .execute();
   const before = new Map(stored.map((line) => [line.workerId, line]));
   const after = new Map(lines.map((line) => [line.workerId, line]));

@@ -1,28 +1,46 @@
 import { formatDate, formatDay } from '@flexshift/rules/format';
 import { approvalDayOf, lastWeekDue } from '@flexshift/rules/payroll/calendar';
-import type { PlainDate } from '@flexshift/rules/time/dates';
 import { ukDateOf, ukInstant } from '@flexshift/rules/time/instants';
 import { paydayOf } from '@flexshift/rules/time/payday';
+import { sql } from 'kysely';
 import { notify } from '#modules/notices/notify';
 import type { Context } from '#platform/context';
 import { queueTask } from '#platform/jobs';
 import { nextWeekToDraft } from './next-week';
-import { advanceRun, isAtWork, openRun } from './run-operations';
+import { advanceRun, isAtWork, openRun, refreshRun } from './run-operations';
 import { latestRun, withRunsLocked } from './runs';
+import type { RunRow } from './tables';
 
 const CHASE_TIME = '09:00';
+
+/** Nobody is chased to open an empty draft, so pay that arrives in time for it must refresh it. */
+async function hasLatePay(ctx: Context, run: RunRow): Promise<boolean> {
+  const isEmptyDraft = run.state === 'draft' && run.lineCount === 0;
+  if (!isEmptyDraft || ukDateOf(ctx.now) > approvalDayOf(run.weekStart)) return false;
+  const { rows } = await sql`
+    select 1 from work_entry
+    where tenant_id = ${ctx.tenantId} and payroll_run_id is null and week_start <= ${run.weekStart}
+    union all select 1 from pay_adjustment where tenant_id = ${ctx.tenantId} and payroll_run_id is null
+    limit 1`.execute(ctx.db);
+  return rows.length > 0;
+}
 
 export async function draftDueRun(ctx: Context): Promise<void> {
   const latest = await latestRun(ctx);
   // The queue takes many minutes to notice that a job died with its server.
   if (isAtWork(latest)) return queueTask(ctx, advanceRun, {});
   const weekStart = await nextWeekToDraft(ctx, latest, lastWeekDue(ctx.now));
-  if (!weekStart) return;
+  if (!weekStart && !(latest && (await hasLatePay(ctx, latest)))) return;
   await withRunsLocked(ctx, async (tx) => {
     const now = await latestRun(tx);
-    const isUntouched =
-      now?.id === latest?.id && now?.revision === latest?.revision && !isAtWork(now);
-    if (isUntouched) await openRun(tx, weekStart);
+    if (
+      now?.id !== latest?.id ||
+      now?.revision !== latest?.revision ||
+      now?.state !== latest?.state
+    )
+      return;
+    if (weekStart) await openRun(tx, weekStart);
+    else if (now) await refreshRun(tx, now);
   });
 }
 
@@ -39,7 +57,7 @@ export async function chaseRuns(ctx: Context): Promise<void> {
     .execute();
   for (const { id, state, weekStart } of waiting) {
     const payday = paydayOf(weekStart);
-    const dueOn: PlainDate = state === 'draft' ? approvalDayOf(weekStart) : payday;
+    const dueOn = state === 'draft' ? approvalDayOf(weekStart) : payday;
     if (today < dueOn) continue;
     const [task, next] =
       state === 'draft'
