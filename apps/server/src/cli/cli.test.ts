@@ -39,6 +39,9 @@ test('a new agency is empty, takes commands while it runs, and moves to another 
     }),
   ).toMatchObject({ ok: true });
   const { accessToken } = (await server.send('POST', '/auth/login', '', boss)).body;
+  expect((await flexshift(['reset-password', boss.email], old)).output).toContain(
+    '/app/reset-password?token=',
+  );
   const file = join(scratchFolder(), 'agency.backup');
   expect(await flexshift(['backup', file], old)).toMatchObject({ ok: true });
   expect((await flexshift(['backup', file], old)).output).toContain('already exists');

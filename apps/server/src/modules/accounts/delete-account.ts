@@ -5,6 +5,7 @@ import { forgetStaff } from '#modules/workspaces/forget-staff';
 import type { Actor, Context } from '#platform/context';
 import { inTransaction } from '#platform/database/transaction';
 import { conflict } from '#platform/refusal';
+import { lockAccount } from './lock-account';
 import { removeAccount } from './remove-account';
 
 type Leaver = Pick<Actor, 'id' | 'role' | 'orgId'>;
@@ -29,6 +30,7 @@ async function requireAnotherManager(ctx: Context, { id, role }: Leaver): Promis
 export function deleteAccount(ctx: Context, account: Leaver): Promise<void> {
   const { id, role, orgId } = account;
   return inTransaction(ctx, async (tx) => {
+    if (role === 'seeker' || orgId) await lockAccount(tx, id);
     if (orgId) await closeProvider(tx, orgId);
     else if (role === 'seeker' || role === 'wsEmployee') await forgetWorker(tx, id);
     else {

@@ -4,7 +4,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { exportPay } from '#modules/earnings/export-pay';
 import { exportHoliday } from '#modules/holiday/export-holiday';
 import { listSavedSearches } from '#modules/search/saved-searches';
-import type { SignedIn } from '#platform/context';
+import { AGENCY_ID, type SignedIn } from '#platform/context';
 
 type Queries = Record<string, RawBuilder<unknown>>;
 
@@ -14,6 +14,14 @@ function accountQueries(id: string): Queries {
   return {
     notices: sql`select title, body, created_at, read_at from notice where account_id = ${id} order by id`,
     changesMade: sql`select subject, summary, at from audit_entry where actor_id = ${id} order by id`,
+  };
+}
+
+function workspaceQueries(id: string): Queries {
+  return {
+    staffFile: sql`select email, position, steps_done from staff_file where worker_id = ${id}`,
+    messages: sql`select c.name as channel, body, sent_at from message m join channel c on c.id = m.channel_id
+      where sender_id = ${id} order by sent_at`,
   };
 }
 
@@ -64,6 +72,7 @@ export async function exportData(ctx: SignedIn): Promise<FileReply> {
   const queries = {
     ...(profile ? workerQueries(id) : {}),
     ...(orgId && providerQueries(orgId)),
+    ...(ctx.tenantId !== AGENCY_ID && workspaceQueries(id)),
     ...accountQueries(id),
   };
   for (const [name, query] of Object.entries(queries)) data[name] = await rowsOf(query);

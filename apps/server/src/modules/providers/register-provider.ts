@@ -1,9 +1,10 @@
 import type { InputOf } from '@flexshift/contract/core/route';
 import type { Provider, providerRoutes } from '@flexshift/contract/providers';
+import { lockAccount } from '#modules/accounts/lock-account';
 import { notify } from '#modules/notices/notify';
 import { resolvePostcode } from '#modules/postcodes/resolve-postcode';
 import type { Context, SignedIn } from '#platform/context';
-import { inTransaction, lockNamed } from '#platform/database/transaction';
+import { inTransaction } from '#platform/database/transaction';
 import { conflict } from '#platform/refusal';
 import { addSite } from './add-site';
 import { createProvider } from './create-provider';
@@ -16,7 +17,7 @@ export function onboardProvider(
 ): Promise<Provider> {
   const id = ctx.actor.orgId as string;
   return inTransaction(ctx, async (tx) => {
-    await lockNamed(tx, `onboard ${id}`);
+    await lockAccount(tx, tx.actor.id);
     if (await tx.db.selectFrom('provider').select('id').where('id', '=', id).executeTakeFirst())
       throw conflict('already_registered', 'Your business is already registered');
     await createProvider(tx, { ...business, id });

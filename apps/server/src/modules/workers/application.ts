@@ -1,5 +1,6 @@
 import type { InputOf } from '@flexshift/contract/core/route';
 import type { applicationRoutes, Seeker } from '@flexshift/contract/workers';
+import { lockAccount } from '#modules/accounts/lock-account';
 import { recordAudit } from '#modules/audit/record-audit';
 import { requireRole } from '#modules/roles/require-role';
 import type { Context, SignedIn } from '#platform/context';
@@ -24,6 +25,7 @@ export function submitApplication(
   const { id } = ctx.actor;
   checkAge(ctx, input.dob);
   return inTransaction(ctx, async (tx) => {
+    await lockAccount(tx, id);
     await tx.db.updateTable('account').set({ name: input.name }).where('id', '=', id).execute();
     if (await tx.db.selectFrom('worker').select('id').where('id', '=', id).executeTakeFirst())
       throw conflict('already_applied', 'You have already applied');

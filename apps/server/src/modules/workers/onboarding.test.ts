@@ -207,7 +207,9 @@ test('a coordinator finds seekers by status, any part of a name, or an email', a
 
   expect(await names({ q: 'SMITH' })).toEqual(['Ann Smith', 'Bob Smithson']);
   expect(await names({ q: 'smith ann' })).toEqual(['Ann Smith']);
-  expect(await names({ q: '%' })).toEqual(['Cy 100%']);
+  expect(await names({ q: '00%' })).toEqual(['Cy 100%']);
+  expect(await names({ q: '%' })).toEqual([]);
+  expect(await names({ q: 'b sm' })).toEqual(['Bob Smithson']);
   expect(await names({ q: ann.email.toUpperCase() })).toEqual(['Ann Smith']);
   expect(await names({ status: ['submitted'] })).toEqual(['Bob Smithson']);
   const { nextCursor } = await world.coordinator.call(seekerRoutes.list, { limit: 2 });
