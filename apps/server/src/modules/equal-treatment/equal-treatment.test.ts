@@ -1,5 +1,5 @@
 import { equalTreatmentRoutes } from '@flexshift/contract/equal-treatment';
-import { absenceRoutes } from '@flexshift/contract/.ts';
+import { absenceRoutes } from '@flexshift/contract/holiday-admin';
 import { timesheetRoutes } from '@flexshift/contract/timesheets';
 import { addDays } from '@flexshift/rules/time/dates';
 import { expect, test } from 'vitest';

@@ -40,8 +40,11 @@ export function decideApplication(
   return inTransaction(ctx, async (tx) => {
     const query = tx.db
       .selectFrom('placement')
-      .selectAll()
-      .where((row) => row.and({ id, tenantId: tx.tenantId }));
+      .innerJoin('request', 'request.id', 'placement.requestId')
+      .selectAll('placement')
+      .where('placement.id', '=', id)
+      .where('placement.tenantId', '=', tx.tenantId)
+      .where((row) => row.and(tx.actor?.orgId ? { providerId: tx.actor.orgId } : {}));
     const { workerId, requestId } = await query.executeTakeFirstOrThrow(() =>
       notFound('application'),
     );

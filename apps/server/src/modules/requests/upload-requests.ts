@@ -65,7 +65,7 @@ interface Planned {
   place: Place;
   /** What, where and when, in words. */
   title: string;
-  request: NewRequest & { shifts: [Scheduled]; uploadKey: string };
+  request: Omit<NewRequest, 'shifts'> & { shifts: [Scheduled]; uploadKey: string };
 }
 
 function planRows(sheet: Sheet<typeof columns>, names: Names): Planned[] {
