@@ -30,6 +30,28 @@ test("Acceptance check 11: workspace A's Employees shows nobody from workspace B
   await expect(shown(page, "We couldn't find that employee")).toBeVisible();
 });
 
+test('an admin copies a week, publishes it, and changes it within the rest rules', async ({
+  page,
+}) => {
+  await server.signIn(page, 'admin-a', '/rota?week=2027-01-25');
+  await press(page, 'Copy the week before');
+  await press(page, 'Publish 7 shifts');
+  await press(page, 'Publish');
+  await expect(shown(page, '7 shifts published')).toBeVisible();
+
+  await shown(page, 'Farah Example').click();
+  await choose(page, 'Employee', 'Eli Sample');
+  await fill(page, { Start: '15:00', End: '23:00' });
+  await press(page, 'Save and publish');
+  await expect(shown(page, 'Leaves less than 11 hours of rest')).toBeVisible();
+  await fill(page, { End: '21:00' });
+  await press(page, 'Save and publish');
+  await shown(page, /^15:00–21:00$/).click();
+  await press(page, 'Remove shift');
+  await press(page, 'Remove shift');
+  await expect(page.getByText('15:00–21:00')).toHaveCount(0);
+});
+
 test('a candidate applies, and is interviewed, hired, rostered, paid and invoiced', async ({
   page: admin,
   browser,

@@ -29,12 +29,12 @@ create table rota_draft (
   id uuid primary key default gen_random_uuid(),
   tenant_id uuid not null,
   worker_id uuid references worker,
-  site_id uuid not null references site on delete cascade,
+  site_id uuid not null references site,
   role_id text not null,
   starts_at timestamptz not null,
   ends_at timestamptz not null check (ends_at > starts_at),
   break_minutes integer not null,
-  foreign key (tenant_id, role_id) references role on delete cascade
+  foreign key (tenant_id, role_id) references role
 );
 create index on rota_draft (tenant_id, starts_at);
 create index on rota_draft (worker_id);

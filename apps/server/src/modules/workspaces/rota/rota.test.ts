@@ -53,7 +53,8 @@ test('drafts meet the clash and rest checks, against each other and published sh
   const refusal = async (...args: Parameters<typeof shift>) =>
     (await admin.refusal(rotaRoutes.add, shift(...args))).code;
   await add('2027-01-12', { startTime: '20:00', endTime: '06:00' });
-  for (const _ of ['as a draft', 'once published']) {
+  for (const state of ['draft', 'booked']) {
+    expect(await shifts()).toMatchObject([{ state }]);
     expect(await refusal('2027-01-13', { startTime: '05:00', endTime: '08:00' })).toBe('overlap');
     expect(await refusal('2027-01-13')).toBe('daily_rest');
     await publish();
