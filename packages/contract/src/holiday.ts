@@ -9,7 +9,6 @@ import {
   done,
   flag,
   hourlyPence,
-  id,
   list,
   number,
   object,
@@ -19,11 +18,8 @@ import {
   string,
   wholeNumber,
 } from './core/fields';
-import { managers, route, workers } from './core/route';
-
-/** A worker reads their own holiday. A manager names the worker. */
-const whose = { workerId: id.optional() };
-const workersAndManagers = [...workers, ...managers] as const;
+import { route, workers } from './core/route';
+import { whose, workersAndManagers } from './pay-details';
 
 export const MAX_LEAVE_DATES = 31;
 export const absenceKind = oneOf(Object.keys(absenceNames) as AbsenceKind[]);

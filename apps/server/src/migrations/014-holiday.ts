@@ -27,6 +27,7 @@ create table holiday_entry (
 );
 create index on holiday_entry (worker_id, id);
 create index on holiday_entry (tenant_id, posted_on, id);
+create index on holiday_entry (worker_id, run_id) where kind = 'leave';
 create unique index on holiday_entry (worker_id) where kind = 'opening';
 create trigger append_only before update or delete on holiday_entry
   for each row execute function refuse_change();
@@ -72,6 +73,9 @@ create table holiday_week (
   primary key (worker_id, week_start)
 );
 create index on holiday_week (worker_id) where pending_pence > 0 or pending_minutes > 0;
+
+-- For the holiday that is still to come.
+create index on timesheet (worker_id) where approved_at is null;
 
 create table leave_day (
   tenant_id uuid not null,

@@ -1,6 +1,6 @@
 import type { ReplyOf } from '@flexshift/contract/core/route';
 import type { holidayRoutes } from '@flexshift/contract/holiday';
-import { formatAs, formatPence } from '@flexshift/rules/format';
+import { formatAs, formatDuration, formatPence } from '@flexshift/rules/format';
 import type { ReactNode } from 'react';
 import { BarChart, Card, Chips, KeyValue, Section, Text } from '@/components/ui';
 import { useToday } from '@/hooks/useNow';
@@ -54,7 +54,12 @@ export function RollForward({ report, onYear, chart, children }: RollForwardProp
           hint={topUpPence > 0 ? `Top-ups added ${formatPence(topUpPence)} more` : undefined}
           value={formatAmounts(report.paid)}
         />
-        <KeyValue total label="Balance" value={formatAmounts(report.closing)} />
+        <KeyValue
+          total
+          label="Balance"
+          hint={`${formatDuration(report.closing.minutes)} of leave`}
+          value={formatPence(report.closing.pence)}
+        />
         {children}
       </Card>
     </Section>

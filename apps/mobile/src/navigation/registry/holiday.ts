@@ -1,7 +1,6 @@
 import { managers, workers } from '@flexshift/contract/core/route';
+import { workersAndManagers } from '@flexshift/contract/pay-details';
 import { screen } from '../screen';
-
-const workersAndManagers = [...workers, ...managers];
 
 export const holidayScreens = {
   Holiday: screen({

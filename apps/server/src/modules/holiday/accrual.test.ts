@@ -8,6 +8,7 @@ import { seekerRoutes } from '@flexshift/contract/workers';
 import { expect, test } from 'vitest';
 import { giveBalance, payWeek, workDays, type Seeker } from '#test/holiday';
 import { PASSWORD, startWorld } from '#test/world';
+import { planHoliday, settleHoliday } from './run-holiday';
 
 const balanceOf = async (seeker: Seeker) => (await seeker.call(holidayRoutes.summary, {})).balance;
 const entriesOf = async (seeker: Seeker) => (await seeker.call(holidayRoutes.entries, {})).items;
@@ -183,4 +184,17 @@ test('sick and family leave keep accruing, and days recorded by mistake are take
   expect((await balanceOf(sick)).availableMinutes).toBe(before.availableMinutes + 181);
   await call(absenceRoutes.remove, { id });
   expect(await balanceOf(sick)).toEqual(before);
+});
+
+test("a draft and its approval agree, and neither releases a later week's holiday", async () => {
+  const world = await startWorld();
+  const [steady, starter] = [await world.seeker(), await world.seeker()];
+  await workDays(world, steady, '2027-01-17', [8, 10]);
+  await workDays(world, starter, '2027-01-18', [8]);
+  const [ids, weekStart] = [[steady.id, starter.id], '2027-01-11'];
+  const drafted = await planHoliday(world.context(), weekStart, ids, []);
+  expect(ids.map((id) => drafted.get(id)?.balancePence)).toEqual([1255, 0]);
+  expect(await settleHoliday(world.context(), { id: steady.id, weekStart }, ids, [])).toEqual(
+    drafted,
+  );
 });

@@ -4,12 +4,15 @@ import type { ExpectedWork } from '@flexshift/rules/holiday/outlook';
 import type { PayHistory } from '@flexshift/rules/holiday/weekly-run';
 import { bookedPayFor } from '@flexshift/rules/pay-rate';
 import { weekStartOf, type PlainDate } from '@flexshift/rules/time/dates';
-import { ukDateOf } from '@flexshift/rules/time/instants';
+import { addMinutes, DAY, ukDateOf } from '@flexshift/rules/time/instants';
 import { loadPayTables } from '#modules/rates/pay-tables';
 import type { Context } from '#platform/context';
 import { booksOf, loadBooks } from './books';
 import type { Holder } from './holder';
 import { loadPayHistory } from './pay-history';
+
+// A booking is closed within hours of its end, so years of older ones need not be read.
+const LONGEST_OPEN_MINUTES = 7 * DAY;
 
 /** Where one worker's holiday stands, which every estimate starts from. */
 export interface Position {
@@ -48,6 +51,7 @@ export async function loadExpectedWork(ctx: Context, holder: Holder): Promise<Ex
     ])
     .where('workerId', '=', holder.id)
     .where('state', 'in', ['booked', 'checkedIn'])
+    .where('b.startsAt', '>', addMinutes(ctx.now, -LONGEST_OPEN_MINUTES))
     .execute();
   if (bookings.length === 0) return unapproved;
 

@@ -6,6 +6,7 @@ import { addDays } from '@flexshift/rules/time/dates';
 import { ukInstant } from '@flexshift/rules/time/instants';
 import { sql } from 'kysely';
 import type { Context } from '#platform/context';
+import { containing } from '#platform/database/containing';
 import { fetchSize, pageOf, readCursor } from '#platform/paging';
 import { LEAVER_STATUSES } from './holder';
 import { reportYear } from './leave-year';
@@ -53,7 +54,7 @@ export async function listBalances(
   const source = input.q
     ? sql`select w.id, coalesce(a.pence, 0) as pence, coalesce(a.minutes, 0) as minutes, coalesce(a.rolled_up, false) as rolled_up
         from worker w left join holiday_account a on a.worker_id = w.id
-        where w.tenant_id = ${ctx.tenantId} and strpos(lower(w.name), lower(${input.q})) > 0`
+        where w.tenant_id = ${ctx.tenantId} and w.name ilike ${containing(input.q)}`
     : sql`select worker_id as id, pence, minutes, rolled_up from holiday_account
         where tenant_id = ${ctx.tenantId} and (pence > 0 or minutes > 0)`;
   const { rows } = await sql<Balances['items'][number]>`

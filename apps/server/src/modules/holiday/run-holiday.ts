@@ -99,6 +99,36 @@ function runAll(
   return results;
 }
 
+/** A draft's short cut for most workers, whose week only becomes available. Anyone with money to be paid is left out. */
+async function planReleases(
+  ctx: Context,
+  weekStart: PlainDate,
+  workerIds: string[],
+): Promise<Map<string, RunHoliday>> {
+  const { rows } = await sql<{ id: string; pence: number; minutes: number }>`
+    select worker_id as id, a.pence - coalesce(held.pence, 0) as pence, a.minutes - coalesce(held.minutes, 0) as minutes
+    from holiday_account a left join (
+      select worker_id, sum(pending_pence) as pence, sum(pending_minutes) as minutes, bool_or(rolled_up) as rolled_up
+      from holiday_week where worker_id = any(${workerIds}) and (pending_pence > 0 or pending_minutes > 0)
+        and (week_start > ${weekStart} or rolled_up)
+      group by worker_id
+    ) held using (worker_id)
+    where a.worker_id = any(${workerIds}) and a.tenant_id = ${ctx.tenantId}
+      and held.rolled_up is not true and a.minutes > coalesce(held.minutes, 0)`.execute(ctx.db);
+  return new Map(
+    rows.map(({ id, pence, minutes }) => [
+      id,
+      {
+        items: [],
+        paidPence: 0,
+        extraAccruedPence: 0,
+        balancePence: pence,
+        balanceMinutes: minutes,
+      },
+    ]),
+  );
+}
+
 /** What the run would pay and accrue for each of a batch of workers. It writes nothing. */
 export async function planHoliday(
   ctx: Context,
@@ -106,8 +136,20 @@ export async function planHoliday(
   workerIds: string[],
   extras: ExtraPay[],
 ): Promise<Map<string, RunHoliday>> {
-  const all = await loadBooks(ctx, workerIds, extras);
-  return runAll(all, weekStart, extras, await loadOwed(ctx, weekStart, workerIds));
+  const owed = await loadOwed(ctx, weekStart, workerIds);
+  const withExtras = new Set(extras.map((extra) => extra.workerId));
+  const results = await planReleases(
+    ctx,
+    weekStart,
+    workerIds.filter((id) => !owed.has(id) && !withExtras.has(id)),
+  );
+  const rest = await loadBooks(
+    ctx,
+    workerIds.filter((id) => !results.has(id)),
+    extras,
+  );
+  for (const [id, result] of runAll(rest, weekStart, extras, owed)) results.set(id, result);
+  return results;
 }
 
 /** Works the same figures out under locks and posts them. Call it once for each worker, in the transaction that approves the run. */
