@@ -10,7 +10,7 @@ const { values, positionals } = parseArgs({
   options: {
     port: { type: 'string', default: process.env.PORT ?? '4000' },
     size: { type: 'string', default: '390x844' },
-    out: { type: 'string', default: '.data/screenshots' },
+    out: { type: 'string', default: 'node_modules/.cache/screenshots' },
   },
 });
 const [account = 'nobody', ...visits] = positionals;

@@ -61,7 +61,7 @@ async function copyDemo(now: string, folder: string) {
 
 /** The demo's history is slow to make, so it is kept until the server's source changes. */
 async function madeDemo(now: string) {
-  const kept = join(root, '.data/e2e');
+  const kept = join(root, 'node_modules/.cache/flexshift-e2e');
   const version = sourceHash();
   const made = join(kept, version, now.replace(/\W/g, ''));
   if (existsSync(made)) return made;
