@@ -4,7 +4,7 @@ import { clientFor } from './client';
 import type { Demo } from './open-demo';
 import { sampleInput } from './sample-input';
 
-const LOGINS = [
+const LOGINS = ['seeker1', 'seeker2', 'seeker3', 'carer1', 'provider', 'provider-care', 'coordinator', 'admin-a', 'employee-a'];
   'seeker1',
   'seeker2',
   'seeker3',

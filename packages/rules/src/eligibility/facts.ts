@@ -33,13 +33,12 @@ export interface WorkerFacts {
   qualifications: { code: Qualification; expiresOn: PlainDate | null }[];
   /** By provider id. */
   standings: Record<string, 'favourite' | 'blocked'>;
-  /** Live bookings within `LOOK_AROUND_WEEKS` of the shifts to be checked. */
+  /** Live bookings within `AVERAGING_WEEKS` of the shifts to be checked. */
   bookings: Work[];
   leaveDates: PlainDate[];
 }
 
 export const AVERAGING_WEEKS = 17;
-export const LOOK_AROUND_WEEKS = AVERAGING_WEEKS;
 
 /** In the order that they are checked. */
 export const ineligibleCodes = [

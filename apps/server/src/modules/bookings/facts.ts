@@ -1,5 +1,5 @@
 import {
-  LOOK_AROUND_WEEKS,
+  AVERAGING_WEEKS,
   type ShiftFacts,
   type WorkerFacts,
 } from '@flexshift/rules/eligibility/facts';
@@ -30,7 +30,7 @@ function workFields(table: string): string {
 
 /** SQL for the `KnownWorker` of `worker w`, good for shifts that start between two SQL instants. */
 export function workerFactsSql(from: string, to: string): string {
-  const margin = `interval '${LOOK_AROUND_WEEKS} weeks'`;
+  const margin = `interval '${AVERAGING_WEEKS} weeks'`;
   return `json_build_object(
     'id', w.id, 'version', w.version, 'status', w.status, 'dob', w.dob, 'ownPayPence', w.own_pay_pence,
     'rtwExpiresOn', w.rtw_expires_on, 'weeklyCapMinutes', w.weekly_cap_minutes, 'optedOut', w.opted_out_at is not null,
