@@ -127,7 +127,7 @@ test('filters are counted, shown as chips, carried in the address and remembered
   const criteria = { role: 'warehouse-operative', postcode: 'ls1', miles: 10 };
   const { count } = await (await server.as('seeker16'))(searchRoutes.count, criteria);
   await press(page, `Show ${count} results`);
-  await expect(shown(page, `${count} open · miles from LS1`)).toBeVisible();
+  await expect(shown(page, `${count} open · distances from LS1`)).toBeVisible();
   await expect(page).toHaveURL(/miles=10/);
 
   await expect

@@ -21,10 +21,7 @@ interface RoleSelectProps {
 }
 
 /** One role from the catalogue, searched as people type it. */
-export function RoleSelect({
-  placeholder = 'Choose a role',
-  ...select
-}: RoleSelectProps): ReactNode {
+function RoleSelect({ placeholder = 'Choose a role', ...select }: RoleSelectProps): ReactNode {
   const [text, setText] = useState('');
   const q = useDebounced(text.trim(), 120);
   const { data } = useApiQuery(roleRoutes.list, q ? { q } : {}, { keepPrevious: true });

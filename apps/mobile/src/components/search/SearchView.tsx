@@ -60,7 +60,7 @@ export function SearchView({
     <ListScreen
       title={title}
       subtitle={
-        origin && tally.data ? `${formatTally(tally.data)} open · miles from ${origin}` : ' '
+        origin && tally.data ? `${formatTally(tally.data)} open · distances from ${origin}` : ' '
       }
       toolbar={
         <RoleSearch
