@@ -124,6 +124,7 @@ const coverShift = object({
 export type CoverShift = InferType<typeof coverShift>;
 
 const requestDetail = requestSummary.shape({
+  /** As posted, before any uplift. */
   chargePence: number,
   qualifications: list(oneOf(qualifications)),
   kit: string,

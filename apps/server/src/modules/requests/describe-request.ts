@@ -1,6 +1,7 @@
 import type { ReplyOf } from '@flexshift/contract/core/route';
 import type { CoverShift, RequestDetail, requestRoutes } from '@flexshift/contract/requests';
 import { sumOf } from '@flexshift/rules/money';
+import { chargeForPayRise } from '@flexshift/rules/uplift';
 import { sql } from 'kysely';
 import { requireRole } from '#modules/roles/require-role';
 import type { Context } from '#platform/context';
@@ -12,13 +13,12 @@ const MAX_SHIFTS = 460;
 const MAX_TEAM_SHOWN = 30;
 const SHIFTS_OF_A_REGULAR = 4;
 
+type PricedShift = CoverShift & { chargePence: number; upliftPence: number };
+
 /** In date order. A cancelled shift is left out once another has been posted for its time. */
-async function coverOf(
-  ctx: Context,
-  id: string,
-): Promise<(CoverShift & { chargePence: number })[]> {
-  const { rows } = await sql<CoverShift & { chargePence: number }>`
-    select id, starts_at, ends_at, break_minutes, headcount, filled, moved_places, charge_pence,
+async function coverOf(ctx: Context, id: string): Promise<PricedShift[]> {
+  const { rows } = await sql<PricedShift>`
+    select id, starts_at, ends_at, break_minutes, headcount, filled, moved_places, charge_pence, uplift_pence,
       cancelled_at is not null as cancelled,
       case when filled = 0 then '{}' else array(select (select name from worker where id = first.worker_id) from (
         select worker_id from booking where shift_id = s.id and state <> 'cancelled' order by created_at, worker_id limit 3
@@ -50,9 +50,9 @@ export async function describeRequest(
   return {
     ...(await summariseRequest(ctx, id)),
     ...{ kit, safetyNotes, byApplication, favouritesUntil },
-    chargePence: next?.chargePence ?? 0,
+    chargePence: next ? next.chargePence - chargeForPayRise(next.upliftPence) : 0,
     qualifications: [...new Set([...role.qualifications, ...qualifications])],
-    shifts: shifts.map(({ chargePence, ...shift }) => shift),
+    shifts: shifts.map(({ chargePence, upliftPence, ...shift }) => shift),
     team: team.slice(0, MAX_TEAM_SHOWN),
     teamSize: team.length,
     continuityPercent: booked > 0 ? Math.floor((100 * byRegulars) / booked) : null,
