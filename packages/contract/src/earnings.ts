@@ -73,8 +73,14 @@ const earnings = object({
     paidMinutes: number,
     grossPence: number,
     holidayAccruedPence: number,
+    /** With the gross, these three give the estimated take-home. */
+    rolledUpPence: number,
+    taxRefundPence: number,
+    deductedPence: number,
     takeHomePence: number,
   }),
+  /** Last week's pay for work, until it has a payslip. */
+  lastWeek: object({ grossPence: number, payday: string }).nullable(),
   holiday: object({ balancePence: number, balanceMinutes: number, availableMinutes: number }),
   /** Pay for work in the last eight weeks, oldest first. */
   recentWeeks: list(object({ weekStart: string, grossPence: number })),

@@ -6,7 +6,6 @@ import {
   formatHours,
   formatPence,
 } from '@flexshift/rules/format';
-import { paydayOf } from '@flexshift/rules/time/payday';
 import type { ReactNode } from 'react';
 import { PayslipCard } from '@/components/earnings/PayslipCard';
 import { ShiftPayCard } from '@/components/earnings/ShiftPayCard';
@@ -34,7 +33,7 @@ export default function EarningsScreen(): ReactNode {
   return (
     <Screen title="Earnings">
       <QueryView query={query} loading="Adding up your pay…">
-        {({ week, holiday, recentWeeks, latestPayslip, hasPayDetails }) => (
+        {({ week, lastWeek, holiday, recentWeeks, latestPayslip, hasPayDetails }) => (
           <>
             {!hasPayDetails && (
               <Callout
@@ -48,7 +47,12 @@ export default function EarningsScreen(): ReactNode {
               </Callout>
             )}
             {latestPayslip && <PayslipCard heading="Latest payslip" payslip={latestPayslip} />}
-            <OnItsWay lastWeek={recentWeeks.at(-2)} latestPayslip={latestPayslip} />
+            {lastWeek && (
+              <Callout icon="clock">
+                Last week's {formatPence(lastWeek.grossPence)}, before tax, is due on{' '}
+                {formatDay(lastWeek.payday)}.
+              </Callout>
+            )}
             <ThisWeek week={week} />
             <Holiday holiday={holiday} />
             <RecentShifts />
@@ -75,20 +79,6 @@ export default function EarningsScreen(): ReactNode {
   );
 }
 
-/** Last week's pay, until it has a payslip. */
-function OnItsWay({
-  lastWeek,
-  latestPayslip,
-}: Pick<Earnings, 'latestPayslip'> & { lastWeek?: Earnings['recentWeeks'][number] }): ReactNode {
-  if (!lastWeek?.grossPence || latestPayslip?.weekStart === lastWeek.weekStart) return null;
-  return (
-    <Callout icon="clock">
-      Last week's {formatPence(lastWeek.grossPence)}, before tax, is due on{' '}
-      {formatDay(paydayOf(lastWeek.weekStart))}.
-    </Callout>
-  );
-}
-
 function ThisWeek({ week }: Pick<Earnings, 'week'>): ReactNode {
   return (
     <Card testID="this-week">
@@ -99,6 +89,19 @@ function ThisWeek({ week }: Pick<Earnings, 'week'>): ReactNode {
       </Stack>
       <KeyValue label="Hours this week" value={formatHours(week.paidMinutes)} />
       <KeyValue label="Gross pay" value={formatPence(week.grossPence)} />
+      {week.rolledUpPence > 0 && (
+        <KeyValue label="Rolled-up holiday pay" value={`+${formatPence(week.rolledUpPence)}`} />
+      )}
+      {week.taxRefundPence > 0 && (
+        <KeyValue
+          label="Tax refund"
+          hint="You have paid more tax this year than is due so far. It shrinks as you earn more."
+          value={`+${formatPence(week.taxRefundPence)}`}
+        />
+      )}
+      {week.deductedPence > 0 && (
+        <KeyValue label="Tax and other deductions" value={formatPence(-week.deductedPence)} />
+      )}
       <KeyValue label="Holiday accrued" value={formatPence(week.holidayAccruedPence)} />
     </Card>
   );

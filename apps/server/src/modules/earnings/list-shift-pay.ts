@@ -1,10 +1,10 @@
 import { instant, type Page } from '@flexshift/contract/core/fields';
 import type { PayslipState, ShiftPay } from '@flexshift/contract/earnings';
-import { addDays, weekStartOf, type PlainDate } from '@flexshift/rules/time/dates';
+import { weekStartOf, type PlainDate } from '@flexshift/rules/time/dates';
 import { ukDateOf } from '@flexshift/rules/time/instants';
 import { paydayOf } from '@flexshift/rules/time/payday';
 import { sql } from 'kysely';
-import { blocksNextRun, latestRun } from '#modules/payroll/runs';
+import { latestRun, runWeekFor } from '#modules/payroll/runs';
 import type { SignedIn } from '#platform/context';
 import { fetchSize, pageOf, readCursor, type PageRequest } from '#platform/paging';
 import { PAYSLIP_STATE } from './payslips';
@@ -41,11 +41,9 @@ export async function listShiftPay(ctx: SignedIn, input: PageRequest): Promise<P
     left join pay_line l on (l.worker_id, l.week_start) = (b.worker_id, r.week_start)
     order by b.starts_at desc`.execute(ctx.db);
   const latest = await latestRun(ctx);
-  const firstOpen = latest ? addDays(latest.weekStart, blocksNextRun(latest) ? 0 : 7) : '';
   const shifts = rows.map((row): ShiftPay => {
     const { isApproved, runWeek, payslipState, ...shift } = row;
-    const ownWeek = weekStartOf(ukDateOf(row.startsAt));
-    const paidWith = runWeek ?? (ownWeek > firstOpen ? ownWeek : firstOpen);
+    const paidWith = runWeek ?? runWeekFor(weekStartOf(ukDateOf(row.startsAt)), latest);
     return { ...shift, state: stateOf(row), payday: paydayOf(paidWith) };
   });
   return pageOf(shifts, input, (shift) => [shift.startsAt]);

@@ -16,7 +16,7 @@ function tableOf(title: string, items: Explained[], ...totals: [string, number][
       ],
       rows: items.map(({ label, working, pence }) => [
         label,
-        working.join('\n'),
+        working.join(' · '),
         formatPence(pence),
       ]),
       totals: totals.map(([label, pence]) => [label, '', formatPence(pence)]),

@@ -7,7 +7,8 @@ import { sql } from 'kysely';
 import { holidayBalance } from '#modules/holiday/holiday-balance';
 import { hasPayDetails } from '#modules/pay-details/read-pay-details';
 import { whosePay } from '#modules/pay-details/whose-pay';
-import { estimateTakeHome } from '#modules/payroll/take-home';
+import { latestRun, runWeekFor } from '#modules/payroll/runs';
+import { estimateNetPay } from '#modules/payroll/take-home';
 import type { SignedIn } from '#platform/context';
 import { loadPayslips, summaryOf } from './payslips';
 
@@ -45,7 +46,17 @@ export async function summariseEarnings(ctx: SignedIn): Promise<Earnings> {
   const holidayAccruedPence = thisWeek?.holidayPence ?? 0;
   const holiday = await holidayBalance(ctx, id);
   const rolledUpPence = holiday.rolledUp ? holidayAccruedPence : 0;
+  const { taxPence, netPence } = await estimateNetPay(
+    ctx,
+    id,
+    weekStart,
+    grossPence + rolledUpPence,
+  );
+  const taxRefundPence = Math.max(-taxPence, 0);
   const [latest] = await loadPayslips(ctx, id, 1);
+  const lastWeek = addDays(weekStart, -7);
+  const waitingPence = latest?.weekStart === lastWeek ? 0 : grossOf(worked.get(lastWeek));
+  const waitingPayday = paydayOf(runWeekFor(lastWeek, await latestRun(ctx)));
   return {
     week: {
       weekStart,
@@ -53,8 +64,12 @@ export async function summariseEarnings(ctx: SignedIn): Promise<Earnings> {
       paidMinutes: thisWeek?.paidMinutes ?? 0,
       grossPence,
       holidayAccruedPence,
-      takeHomePence: await estimateTakeHome(ctx, id, weekStart, grossPence + rolledUpPence),
+      rolledUpPence,
+      taxRefundPence,
+      deductedPence: grossPence + rolledUpPence + taxRefundPence - netPence,
+      takeHomePence: netPence,
     },
+    lastWeek: waitingPence > 0 ? { grossPence: waitingPence, payday: waitingPayday } : null,
     holiday: {
       balancePence: holiday.totalPence,
       balanceMinutes: holiday.totalMinutes,

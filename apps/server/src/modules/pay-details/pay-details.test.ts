@@ -1,4 +1,4 @@
-import { payslipRoutes } from '@flexshift/contract/earnings';
+import { earningsRoutes, payslipRoutes } from '@flexshift/contract/earnings';
 import { payDetailRoutes } from '@flexshift/contract/pay-details';
 import { payrollSettingRoutes } from '@flexshift/contract/payroll';
 import { datesThrough } from '@flexshift/rules/time/dates';
@@ -96,6 +96,12 @@ test("tax follows the P45, refunds a gap, and then follows HMRC's new code from 
   const workerId = seeker.id;
   await seeker.call(setStarter, p45);
   await workDays(world, seeker, ...datesThrough('2027-01-11', '2027-01-15'));
+  await world.sweep();
+  expect((await seeker.call(earningsRoutes.summary)).week).toMatchObject({
+    taxRefundPence: 137_80,
+    deductedPence: 22_24,
+    takeHomePence: 635_56,
+  });
   // £15,520.00 less 42 × £241.92 is £5,359.36, which is taxed £1,071.80.
   const first = await runPayroll(world, '2027-01-11');
   expect((await seeker.call(payslipRoutes.get, { id: first.run.id })).deductions[0]).toEqual({

@@ -29,6 +29,10 @@ test('a week goes from Monday noon to Friday, and each shift shows where its mon
     payday: '2027-01-22',
     grossPence: 104_00,
   });
+  expect((await seeker.call(earningsRoutes.summary)).lastWeek).toEqual({
+    grossPence: 520_00,
+    payday: '2027-01-22',
+  });
   world.setTime('2027-01-18T12:00');
   await world.sweep();
   const [run, ...others] = await runsOf(world);

@@ -63,6 +63,12 @@ export function firstOpenWeek(ctx: Context, latest: RunRow | undefined): PlainDa
     : lastWeek;
 }
 
+/** The week of the run that will take a week's unpaid work: its own, unless that has closed. */
+export function runWeekFor(workWeek: PlainDate, latest: RunRow | undefined): PlainDate {
+  const firstOpen = latest ? addDays(latest.weekStart, blocksNextRun(latest) ? 0 : 7) : workWeek;
+  return workWeek > firstOpen ? workWeek : firstOpen;
+}
+
 export function auditRun(ctx: Context, run: RunRow, verb: string, detail = ''): Promise<void> {
   const summary = `${verb} the run for the week of ${formatDate(run.weekStart)}${detail}`;
   return recordAudit(ctx, { subject: 'run', subjectId: run.id, summary });

@@ -81,6 +81,9 @@ test('Earnings keeps one week across the new year', async () => {
     paidMinutes: 16 * 60,
     grossPence: 208_00,
     holidayAccruedPence: 25_10,
+    rolledUpPence: 0,
+    taxRefundPence: 0,
+    deductedPence: 0,
     takeHomePence: 208_00,
   });
 });
