@@ -48,7 +48,7 @@ test('an admin copies a week, publishes it, and changes it within the rest rules
   await press(page, 'Save and publish');
   await shown(page, /^15:00–21:00$/).click();
   await press(page, 'Remove shift');
-  await press(page, 'Remove shift');
+  await press(page, 'Remove');
   await expect(page.getByText('15:00–21:00')).toHaveCount(0);
 });
 

@@ -142,6 +142,7 @@ export function EditShiftSheet({
             variant="dangerTinted"
             confirm={{
               title: 'Remove this shift?',
+              label: 'Remove',
               message: isBooked ? `${shift.employeeName} will be told.` : undefined,
             }}
             onSuccess={onClose}
