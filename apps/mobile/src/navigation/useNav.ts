@@ -11,7 +11,7 @@ import type { screens } from './registry';
 import type { ScreenDefinition } from './screen';
 
 type Screens = typeof screens;
-export type ScreenName = keyof Screens;
+type ScreenName = keyof Screens;
 
 type ParamsOf<Name extends ScreenName> =
   Screens[Name] extends ScreenDefinition<infer Params> ? Params : never;

@@ -6,7 +6,7 @@ import { queryKeyOf } from './api/query-cache';
 const POLL_MS = 8000;
 
 /** Whatever delivers notices to this device. One that is not delivered is still in the inbox. */
-export interface PushGateway {
+interface PushGateway {
   /** Starts delivery, and gives the function that stops it. */
   register: (deviceToken: string) => () => void;
   onMessage: (handler: (notice: InboxNotice) => void) => void;

@@ -1,6 +1,6 @@
 import { createStore } from './store';
 
-export interface Toast {
+interface Toast {
   message: string;
   /** A confirmation by default. */
   kind?: 'error' | 'notice';

@@ -14,7 +14,7 @@ export function account(fields: Partial<Me> = {}): Me {
     email: `${role}@example.com`,
     name: 'Sam Example',
     role,
-    orgId: null,
+    orgId: role === 'provider' ? 'id-of-business' : null,
     workspaceId: null,
     tenantName: 'Flexshift',
     workerStatus: ['seeker', 'wsEmployee'].includes(role) ? 'active' : null,

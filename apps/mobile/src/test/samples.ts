@@ -5,7 +5,7 @@ import type { Schema } from 'yup';
 const ANY_TEXT = '2027-01-14';
 
 /** A value with a schema's shape and no meaning: one item in each list, the first of each choice. */
-export function sampleOf(schema: Schema, name = ''): unknown {
+function sampleOf(schema: Schema, name = ''): unknown {
   const [choice] = schema.describe().oneOf;
   if (choice !== undefined) return choice;
   if (name === 'nextCursor') return null;

@@ -8,7 +8,7 @@ import { Text } from './Text';
 
 export const InSheetContext = createContext(false);
 
-export interface SheetProps extends Omit<SheetSurfaceProps, 'heading'> {
+interface SheetProps extends Omit<SheetSurfaceProps, 'heading'> {
   /** True by default, so a sheet can also be shown by mounting it. */
   open?: boolean;
 }
@@ -53,7 +53,7 @@ export function SheetButtons({
   );
 }
 
-export interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
+interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
   message?: string;
   cancelLabel?: string;
   confirm: ButtonProps;
