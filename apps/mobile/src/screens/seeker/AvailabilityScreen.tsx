@@ -5,7 +5,7 @@ import { EVERY_DAY, weekdayName } from '@flexshift/rules/pattern';
 import { dayPartNames } from '@flexshift/rules/search';
 import type { ReactNode } from 'react';
 import { Field, FormScreen, NumberField } from '@/components/form';
-import { Card, Chip, QueryView, Row, Screen, Text } from '@/components/ui';
+import { Chip, QueryView, Row, Screen, Stack, Text } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiQuery } from '@/hooks/useApiQuery';
 
@@ -62,9 +62,9 @@ function AvailabilityForm({
         hint="Choose none for any time. Morning is from 05:00, afternoon from 12:00 and night from 18:00."
       >
         {({ value, onChange }) => (
-          <Card gap="none">
+          <Stack gap="none">
             <WeekGrid slots={value ?? 0} onChange={onChange} />
-          </Card>
+          </Stack>
         )}
       </Field>
     </FormScreen>
