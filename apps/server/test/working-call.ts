@@ -4,11 +4,13 @@ import { clientFor } from './client';
 import type { Demo } from './open-demo';
 import { sampleInput } from './sample-input';
 
-const LOGINS = ['seeker1', 'seeker2', 'seeker3', 'carer1', 'provider', 'provider-care', 'coordinator', 'admin-a', 'employee-a'];
+const LOGINS = [
   'seeker1',
   'seeker2',
   'seeker3',
+  'carer1',
   'provider',
+  'provider-care',
   'coordinator',
   'admin-a',
   'employee-a',
