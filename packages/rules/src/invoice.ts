@@ -1,7 +1,7 @@
 import { formatHours } from './format';
 import { groupBy } from './group';
 import { divideRounded, payFor, sumOf } from './money';
-import { addDays, weekStartOf, type PlainDate } from './time/dates';
+import { addDays } from './time/dates';
 import { ukDateOf, ukInstant, ukTimeOf, type Instant } from './time/instants';
 
 export const STANDARD_VAT_PERCENT = 20;
@@ -34,16 +34,6 @@ export function amountFor(quantity: number, ratePence: number): number {
 
 export function dueAtOf(sentAt: Instant): Instant {
   return ukInstant(addDays(ukDateOf(sentAt), DAYS_TO_PAY), ukTimeOf(sentAt));
-}
-
-export function lastEndedWeek(now: Instant): PlainDate {
-  return addDays(weekStartOf(ukDateOf(now)), -7);
-}
-
-/** A week's invoices draft themselves with its payroll, on Monday at 12:00. */
-export function lastWeekDueToBill(now: Instant): PlainDate {
-  const week = lastEndedWeek(now);
-  return now >= ukInstant(addDays(week, 7), '12:00') ? week : addDays(week, -7);
 }
 
 interface Charge {

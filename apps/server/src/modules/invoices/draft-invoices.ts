@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { formatDate } from '@flexshift/rules/format';
-import { lastEndedWeek, lastWeekDueToBill, linesFor } from '@flexshift/rules/invoice';
+import { linesFor, type InvoiceLine } from '@flexshift/rules/invoice';
 import { sumOf } from '@flexshift/rules/money';
+import { lastEndedWeek, lastWeekDue } from '@flexshift/rules/payroll/calendar';
 import type { PlainDate } from '@flexshift/rules/time/dates';
 import { sql } from 'kysely';
 import type { Context } from '#platform/context';
@@ -13,8 +14,8 @@ interface Unbilled {
   weekStart: PlainDate;
   description: string;
   entries: { id: number; minutes: number; ratePence: number }[];
-  /** The last sent invoice that charged for the timesheet. */
-  lastInvoiceId: string | null;
+  /** The sent invoice that charged most for the timesheet. */
+  mainInvoiceId: string | null;
   weekIsSent: boolean;
 }
 
@@ -35,7 +36,8 @@ async function loadUnbilled(
   const { rows } = await sql<Unbilled>`
     select t.week_start, s.name || ': ' || r.name as description, fresh.entries,
       (select i.id from work_entry e join invoice i on i.id = e.invoice_id
-        where e.timesheet_id = t.id and i.kind = 'invoice' and i.state <> 'draft' order by i.serial desc limit 1) as last_invoice_id,
+        where e.timesheet_id = t.id and i.kind = 'invoice' and i.state <> 'draft'
+        group by i.id order by sum(e.paid_minutes * e.charge_pence) desc, i.serial limit 1) as main_invoice_id,
       exists (select from invoice where provider_id = t.provider_id and week_start = t.week_start and state <> 'draft') as week_is_sent
     from (
       select timesheet_id, json_agg(json_build_object('id', id, 'minutes', paid_minutes, 'ratePence', charge_pence)) as entries
@@ -55,7 +57,7 @@ function sortIntoDrafts(unbilled: Unbilled[], nextWeek: PlainDate | null): Draft
   const drafts = new Map<string, Draft>();
   for (const work of unbilled) {
     const isCredit = sumOf(work.entries, (entry) => entry.minutes * entry.ratePence) < 0;
-    const creditsInvoiceId = isCredit ? work.lastInvoiceId : null;
+    const creditsInvoiceId = isCredit ? work.mainInvoiceId : null;
     const weekStart = isCredit ? null : work.weekIsSent ? nextWeek : work.weekStart;
     const key = creditsInvoiceId ?? weekStart;
     if (!key) continue;
@@ -64,6 +66,31 @@ function sortIntoDrafts(unbilled: Unbilled[], nextWeek: PlainDate | null): Draft
     drafts.set(key, draft);
   }
   return [...drafts.values()];
+}
+
+/** Where a cut in hours would credit more than is left of an invoice, typed credit counts towards it. */
+async function lessCreditGiven(
+  tx: Context,
+  invoiceId: string,
+  cut: InvoiceLine[],
+): Promise<InvoiceLine[]> {
+  const sent = await tx.db
+    .selectFrom('invoice')
+    .select(['kind', 'lines', 'totalPence'])
+    .where((row) => row.or({ id: invoiceId, creditsInvoiceId: invoiceId }))
+    .where('state', '<>', 'draft')
+    .execute();
+  const leftPence = sumOf(sent, (invoice) => invoice.totalPence);
+  const excessPence = -sumOf(cut, (line) => line.amountPence) - leftPence;
+  // Typed credit is negative, and whatever earlier cuts have used of it is positive.
+  const givenPence = -sumOf(
+    sent.flatMap(({ kind, lines }) => (kind === 'creditNote' ? lines : [])),
+    (line) => (line.unit === 'item' ? line.amountPence : 0),
+  );
+  const pence = Math.min(excessPence, givenPence);
+  if (pence <= 0) return [];
+  const description = 'Less credit already given';
+  return [{ description, quantity: 1, unit: 'item', ratePence: pence, amountPence: pence }];
 }
 
 /** Gives the ids of the work entries that it bills: none, if they come to nothing. */
@@ -81,6 +108,7 @@ async function writeDraft(
   });
   const lines = linesFor(charges);
   if (lines.length === 0) return [];
+  if (creditsInvoiceId) lines.push(...(await lessCreditGiven(tx, creditsInvoiceId, lines)));
 
   const sums = {
     lines: JSON.stringify(lines),
@@ -170,5 +198,5 @@ export function draftInvoices(ctx: Context): Promise<void> {
 
 /** Looks a little before the last drafting, for hours whose approval had not committed by then. */
 export function draftDueInvoices(ctx: Context): Promise<void> {
-  return draftThrough(ctx, lastWeekDueToBill(ctx.now), true);
+  return draftThrough(ctx, lastWeekDue(ctx.now), true);
 }

@@ -174,6 +174,49 @@ describe('weekly invoices', () => {
     });
   });
 
+  test('a cut in hours after a typed credit gives back no more than was billed', async () => {
+    const world = await startWorld();
+    const { coordinator } = world;
+    const { timesheet, invoice } = await sentWeek(world);
+    await coordinator.call(invoiceRoutes.credit, {
+      id: invoice.id,
+      amountPence: 10000,
+      reason: 'Left early',
+    });
+    for (const time of ['15:00', '11:00', '09:00']) {
+      await coordinator.call(timesheetRoutes.changeHours, {
+        id: timesheet.id,
+        ...until(time),
+        reason: 'Gate log',
+      });
+      await world.sweep();
+      expect(await coordinator.call(invoiceRoutes.sendAll)).toEqual({ sent: 1 });
+    }
+
+    const all = (await list(world)).sort((a, b) => a.number!.localeCompare(b.number!));
+    expect(all.map((item) => item.totalPence)).toEqual([-10000, -3900, -1700, 0, 15600]);
+    for (const item of all) expect(item).toMatchObject({ state: 'credited', duePence: 0 });
+  });
+
+  test('a cut in hours is credited to the invoice that charged most for them', async () => {
+    const world = await startWorld();
+    const { coordinator } = world;
+    const { timesheet, invoice } = await sentWeek(world);
+    await monday(world, '2027-01-25');
+    for (const time of ['18:00', '11:00']) {
+      await coordinator.call(timesheetRoutes.changeHours, {
+        id: timesheet.id,
+        ...until(time),
+        reason: 'Gate log',
+      });
+      await world.sweep();
+      expect(await coordinator.call(invoiceRoutes.sendAll)).toEqual({ sent: 1 });
+    }
+
+    expect((await coordinator.call(invoiceRoutes.get, invoice)).offsetPence).toBe(7 * 1950);
+    expect((await world.provider.call(invoiceRoutes.summary)).duePence).toBe(2 * 1950);
+  });
+
   test('a draft follows its timesheets until it is sent, and goes if they come to nothing', async () => {
     const world = await startWorld();
     const { id } = await world.work(await world.seeker(), '2027-01-12T09:00', '2027-01-12T17:00');

@@ -47,7 +47,8 @@ export const invoices: Module = {
     {
       name: 'An invoice bills exactly the hours of its work entries',
       query: `select count(*) as broken from invoice i where not typed
-        and (select round(sum((line->>'quantity')::numeric) * 60) from jsonb_array_elements(lines) line)
+        and (select round(sum((line->>'quantity')::numeric) * 60) from jsonb_array_elements(lines) line
+            where line->>'unit' = 'hour')
           is distinct from (select sum(paid_minutes) from work_entry where invoice_id = i.id)`,
     },
     {

@@ -1,12 +1,7 @@
 import type { Invoice } from '@flexshift/contract/invoices';
 import { formatDate, formatPence } from '@flexshift/rules/format';
-import {
-  dueAtOf,
-  invoiceKindNames,
-  invoiceNumber,
-  lastWeekDueToBill,
-  vatOn,
-} from '@flexshift/rules/invoice';
+import { dueAtOf, invoiceKindNames, invoiceNumber, vatOn } from '@flexshift/rules/invoice';
+import { lastWeekDue } from '@flexshift/rules/payroll/calendar';
 import { sql } from 'kysely';
 import { recordAudit } from '#modules/audit/record-audit';
 import { notify } from '#modules/notices/notify';
@@ -105,7 +100,7 @@ function sendDraft(ctx: Context, id: string): Promise<boolean> {
   return inTransaction(ctx, async (tx) => {
     const { state, typed, providerId } = await lockInvoice(tx, id);
     if (state !== 'draft') return true;
-    if (!typed) await redraft(tx, providerId, lastWeekDueToBill(tx.now));
+    if (!typed) await redraft(tx, providerId, lastWeekDue(tx.now));
     const remains = await visibleInvoices(tx).select('id').where('id', '=', id).executeTakeFirst();
     if (remains) await issue(tx, await findInvoice(tx, id));
     return !!remains;
