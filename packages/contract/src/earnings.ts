@@ -1,7 +1,6 @@
 import type { InferType } from 'yup';
-import { flag, id, list, number, object, oneOf, page, paging, string } from './core/fields';
-import { route, workers } from './core/route';
-import { whose, workersAndManagers } from './pay-details';
+import { flag, id, list, number, object, oneOf, page, paging, string, whose } from './core/fields';
+import { route, workers, workersAndManagers } from './core/route';
 import { taxYear } from './tax';
 
 /** Only a manager sees a `draft`. Pay is `held` for want of bank details. */

@@ -17,9 +17,9 @@ import {
   paging,
   string,
   wholeNumber,
+  whose,
 } from './core/fields';
-import { route, workers } from './core/route';
-import { whose, workersAndManagers } from './pay-details';
+import { route, workers, workersAndManagers } from './core/route';
 
 export const MAX_LEAVE_DATES = 31;
 export const absenceKind = oneOf(Object.keys(absenceNames) as AbsenceKind[]);

@@ -18,13 +18,9 @@ import {
   text,
   tidy,
   wholeNumber,
+  whose,
 } from './core/fields';
-import { managers, route, workers } from './core/route';
-
-export const workersAndManagers = [...workers, ...managers] as const;
-
-/** A manager names the worker. A worker leaves it out, and sees only their own. */
-export const whose = { workerId: id.label('Worker').optional() };
+import { managers, route, workersAndManagers } from './core/route';
 
 export const taxCode = text(20)
   .label('Tax code')

@@ -1,6 +1,6 @@
 import { qualifications } from '@flexshift/rules/vocabulary';
 import { date, done, id, object, oneOf, page, string } from './core/fields';
-import { managers, route, workers } from './core/route';
+import { managers, route, workersAndManagers } from './core/route';
 
 const code = oneOf(qualifications).label('Qualification');
 
@@ -9,7 +9,7 @@ export const qualificationRoutes = {
     method: 'GET',
     path: '/workers/:workerId/qualifications',
     summary: "Somebody's checks, licences and training. A worker sees only their own",
-    access: [...workers, ...managers],
+    access: workersAndManagers,
     input: object({ workerId: id }),
     reply: page(object({ code, expiresOn: string.nullable() })),
   }),

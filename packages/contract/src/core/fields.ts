@@ -101,6 +101,9 @@ export const hourlyPence: Numeric = wholeNumber(1, 100_000);
 
 export const byId = object({ id });
 
+/** A manager names the worker. A worker leaves it out, and sees only their own. */
+export const whose = { workerId: id.label('Worker').optional() };
+
 export const MAX_PAGE_SIZE = 200;
 
 /** Spread into the input of a route that replies with a `page`. */

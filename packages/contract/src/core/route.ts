@@ -7,6 +7,7 @@ export type AccountRole = (typeof accountRoles)[number];
 export const workers = ['seeker', 'wsEmployee'] as const;
 /** Those who run a tenant: the agency, or one workspace. */
 export const managers = ['coordinator', 'wsAdmin'] as const;
+export const workersAndManagers = [...workers, ...managers] as const;
 
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE';

@@ -1,5 +1,4 @@
-import { managers, workers } from '@flexshift/contract/core/route';
-import { workersAndManagers } from '@flexshift/contract/pay-details';
+import { managers, workers, workersAndManagers } from '@flexshift/contract/core/route';
 import { screen } from '../screen';
 
 export const holidayScreens = {

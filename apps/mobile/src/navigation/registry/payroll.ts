@@ -1,4 +1,4 @@
-import { managers, workers } from '@flexshift/contract/core/route';
+import { managers, workers, workersAndManagers } from '@flexshift/contract/core/route';
 import { screen } from '../screen';
 
 export const payrollScreens = {
@@ -14,7 +14,7 @@ export const payrollScreens = {
   }),
   Payslips: screen({
     path: 'payslips',
-    access: [...workers, ...managers],
+    access: workersAndManagers,
     load: () => import('@/screens/shared/PayslipsScreen'),
     more: {
       group: 'Pay',
@@ -26,7 +26,7 @@ export const payrollScreens = {
   }),
   Payslip: screen({
     path: 'payslips/:id',
-    access: [...workers, ...managers],
+    access: workersAndManagers,
     load: () => import('@/screens/shared/PayslipScreen'),
   }),
   PayDetails: screen({
