@@ -11,12 +11,15 @@ test.runIf(onPostgres())('search reads a streaming replica', async () => {
   const world = await startWorld();
   const primaryUrl = world.database.url!;
   const standby = await startPostgres(['max_connections=300'], primaryUrl);
-  const settings = testSettings({ DATABASE_REPLICA_URL: standby.urlOf(new URL(primaryUrl).pathname.slice(1)) });
+  const settings = testSettings({
+    DATABASE_REPLICA_URL: standby.urlOf(new URL(primaryUrl).pathname.slice(1)),
+  });
   const { replica, close } = await openPostgres(primaryUrl, settings, world.services.log);
   onTestFinished(() => close().finally(standby.stop));
   world.services.replica = replica;
   const seeker = await world.seeker();
-  const found = async () => (await seeker.call(searchRoutes.search, {})).items.map((item) => item.id);
+  const found = async () =>
+    (await seeker.call(searchRoutes.search, {})).items.map((item) => item.id);
 
   const first = await world.shift('2027-01-12T09:00', '2027-01-12T17:00');
   await expect.poll(found, { timeout: 60_000 }).toEqual([first]);
