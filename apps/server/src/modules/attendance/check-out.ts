@@ -1,7 +1,14 @@
 import type { attendanceRoutes } from '@flexshift/contract/attendance';
 import type { Booking } from '@flexshift/contract/bookings';
 import type { InputOf } from '@flexshift/contract/core/route';
-import { dropSeconds, latest, type Instant } from '@flexshift/rules/time/instants';
+import { CHECK_OUT_CAP_MINUTES } from '@flexshift/rules/attendance';
+import {
+  addMinutes,
+  dropSeconds,
+  earliest,
+  latest,
+  type Instant,
+} from '@flexshift/rules/time/instants';
 import { bookingReply, lockOwnBooking, type BookingRow } from '#modules/bookings/own-booking';
 import { createTimesheets } from '#modules/timesheets/create-timesheets';
 import type { SignedIn } from '#platform/context';
@@ -40,7 +47,10 @@ export function checkOut(
     }
     // No minute is paid on two shifts.
     const movedOnAt = await nextShiftBegan(tx, booking);
-    const finish = movedOnAt && movedOnAt < (finishedAt ?? tx.now) ? movedOnAt : finishedAt;
+    // A stated finish lifts the cap on real minutes, so moving on stands in for one only within the cap.
+    const claimedTo =
+      finishedAt ?? earliest(tx.now, addMinutes(booking.endsAt, CHECK_OUT_CAP_MINUTES));
+    const finish = movedOnAt && movedOnAt < claimedTo ? movedOnAt : finishedAt;
     await tx.db
       .updateTable('booking')
       .set({ state: 'completed', checkOutAt: dropSeconds(tx.now), finishedAt: finish })

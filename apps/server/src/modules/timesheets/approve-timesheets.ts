@@ -85,6 +85,8 @@ async function payWhatIsCertain(ctx: Context, weekStart: PlainDate): Promise<voi
     where tenant_id = ${ctx.tenantId} and state = 'open' and kind = 'dispute' and not exists (
       select from attendance_case where booking_id = c.booking_id and kind <> 'cantAttend' and state <> 'open'))`;
   for (const booking of await due.where('b.id', 'in', firstDisputes).execute()) {
+    // Hours that a manager recorded have no clocked time to fall back on.
+    if (!booking.checkInAt) continue;
     const clocked = timeWithinSchedule(booking, clockingsOf(booking));
     if (clocked.paidMinutes <= booking.paidMinutes) continue;
     await setHours(
