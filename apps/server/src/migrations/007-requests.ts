@@ -27,6 +27,7 @@ create table request (
   foreign key (tenant_id, role_id) references role
 );
 create index on request (provider_id, ends_at, id);
+create index on request (site_id);
 create index on request (tenant_id, ends_at, id);
 create index on request (tenant_id, ends_at, id) where kind = 'longTerm';
 create index on request (tenant_id, laid_to) where laid_to is not null;
