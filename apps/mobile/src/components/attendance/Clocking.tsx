@@ -16,7 +16,20 @@ interface ClockingProps {
 /** The one button that a booking needs now: check in, or check out. */
 export function Clocking({ booking }: ClockingProps): ReactNode {
   const now = useNow();
-  if (booking.state === 'checkedIn') return <CheckOut booking={booking} />;
+  const isOnline = useOnline();
+  if (booking.state === 'checkedIn') {
+    return (
+      <Stack gap="sm">
+        <CheckOut booking={booking} />
+        {!isOnline && (
+          <Text variant="caption" align="center">
+            No signal? Check out when you have one. If the shift has ended, we ask when you
+            finished.
+          </Text>
+        )}
+      </Stack>
+    );
+  }
   if (canCheckIn(booking, now)) return <CheckIn key={booking.id} booking={booking} />;
   if (booking.state !== 'booked' || now >= booking.endsAt) return null;
   return (
@@ -72,13 +85,16 @@ const checkedOut = {
   haptic: true,
 };
 
-function CheckOut({ booking: { id, endsAt } }: ClockingProps): ReactNode {
+function CheckOut({ booking: { id, startsAt, endsAt } }: ClockingProps): ReactNode {
   const now = dropSeconds(useNow());
   const button = { label: 'Check out', icon: 'log-out' } as const;
   if (now <= endsAt) {
     const question = {
       title: 'Check out early?',
-      message: `Your shift has ${formatDuration(minutesBetween(now, endsAt))} to go. Your pay stops now, and you cannot check in again.`,
+      message:
+        now < startsAt
+          ? `Your shift does not start until ${ukTimeOf(startsAt)}. Checking out now gives up the shift and its pay, and you cannot check in again.`
+          : `Your shift has ${formatDuration(minutesBetween(now, endsAt))} to go. Your pay stops now, and you cannot check in again.`,
       cancelLabel: 'Stay',
     };
     const isEarly = minutesBetween(now, endsAt) > 5;

@@ -5,8 +5,13 @@ import { Input } from './Input';
 import { readDate, readTime, writeDate } from '@flexshift/rules/notation';
 
 const notations = {
-  date: { read: readDate, write: writeDate, placeholder: 'DD/MM/YYYY', example: '28/02/2027' },
-  time: { read: readTime, write: String, placeholder: 'HH:MM', example: '20:00' },
+  date: {
+    read: readDate,
+    write: writeDate,
+    placeholder: 'DD/MM/YYYY',
+    advice: 'Enter a real date with its full year, like 28/02/2027',
+  },
+  time: { read: readTime, write: String, placeholder: 'HH:MM', advice: 'Enter a time, like 20:00' },
 };
 
 // A browser's own date input follows the browser's language, and may put the month first.
@@ -19,7 +24,7 @@ export function CalendarInput({
   max,
   invalid,
 }: CalendarInputProps): ReactNode {
-  const { read, write, placeholder, example } = notations[mode];
+  const { read, write, placeholder, advice } = notations[mode];
   const [typed, setTyped] = useState('');
   const [isTyping, setTyping] = useState(false);
   const [isPicking, setPicking] = useState(false);
@@ -54,7 +59,7 @@ export function CalendarInput({
       />
       {isUnreadable && (
         <Text variant="caption" weight="medium" tone="danger">
-          {`Enter a real ${mode}, like ${example}`}
+          {advice}
         </Text>
       )}
       <Sheet open={isPicking} title={label} onClose={() => setPicking(false)}>

@@ -18,8 +18,8 @@ export function Balances({ summary }: { summary: HolidaySummary }): ReactNode {
         </Stack>
         {worthPence > balance.availablePence && (
           <Text tone="success">
-            Taken now, it would be topped up to {formatPence(worthPence)}, which is that time at
-            average hourly pay.
+            Taken now, this leave would pay {formatPence(worthPence)}: it is topped up to average
+            hourly pay.
           </Text>
         )}
         <Divider />

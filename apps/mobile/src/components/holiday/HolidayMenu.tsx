@@ -25,7 +25,7 @@ export function HolidayMenu({
         <MenuRow
           icon="list"
           title="Ledger"
-          description="Every entry, with its sum"
+          description="All holiday earned and taken"
           onPress={() => nav.go('HolidayLedger', whose)}
         />
         <MenuRow

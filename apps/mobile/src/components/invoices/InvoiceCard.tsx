@@ -1,7 +1,7 @@
 import type { InvoiceSummary } from '@flexshift/contract/invoices';
 import { formatDate, formatPence } from '@flexshift/rules/format';
 import type { ReactNode } from 'react';
-import { Badge, Card, Row, Stack, Text } from '@/components/ui';
+import { Badge, Button, Card, Row, Stack, Text } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { useNav } from '@/navigation/useNav';
 import { nameOf, periodOf, statusOf } from './wording';
@@ -18,8 +18,18 @@ export function InvoiceCard({ invoice }: { invoice: InvoiceSummary }): ReactNode
   const isCustomer = useMe().role === 'provider';
   const status = statusOf(invoice);
   const period = periodOf(invoice);
+  const open = (): void => nav.go('Invoice', { id: invoice.id });
+  const payButton = isCustomer && invoice.duePence > 0 && (
+    <Button
+      label="Review and pay"
+      accessibilityLabel={`Review and pay ${nameOf(invoice)}`}
+      variant="tinted"
+      small
+      onPress={open}
+    />
+  );
   return (
-    <Card stripe={status.tone} onPress={() => nav.go('Invoice', { id: invoice.id })}>
+    <Card stripe={status.tone} onPress={open} footer={payButton}>
       <Stack gap="xs">
         <Row align="flex-start" gap="md">
           <Text grow variant="title">

@@ -44,9 +44,7 @@ export function FilterChips({
       >
         {(form) => (
           <>
-            <Text>
-              We will tell your inbox about new matches that you can take, once an hour at most.
-            </Text>
+            <Text>New matches that you can take go to your inbox, once an hour at most.</Text>
             <TextField form={form} name="name" label="Name" />
           </>
         )}

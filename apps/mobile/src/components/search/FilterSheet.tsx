@@ -54,7 +54,7 @@ export function FilterSheet({ criteria, kinds, onApply, onClose }: FilterSheetPr
   const isPayUnreadable =
     filters.minPayPence != null && filters.minPayPence !== 0 && !draft.minPayPence;
   const problem = isPayUnreadable
-    ? 'Enter the least pay in pounds, like 12.50'
+    ? 'Enter the hourly pay in pounds, like 12.50'
     : error?.status === 422 && error.message;
   const label = tally
     ? `Show ${formatTally(tally)} ${tally.count === 1 ? 'result' : 'results'}`
@@ -113,7 +113,7 @@ export function FilterSheet({ criteria, kinds, onApply, onClose }: FilterSheetPr
         options={optionsOf(dayPartNames)}
       />
       <ChoiceField form={form} name="nation" label="Nation" options={nations} />
-      <MoneyField form={form} name="minPayPence" label="Least pay an hour" />
+      <MoneyField form={form} name="minPayPence" label="Minimum hourly pay" />
       <SwitchField form={form} name="urgent" label="Only urgent work" />
       <SwitchField
         form={form}

@@ -25,7 +25,8 @@ export function WorkPay({ work }: { work: WorkDetail }): ReactNode {
       {paydays.map(({ date, grossPence: share }) => (
         <KeyValue
           key={date}
-          label={paydays.length > 1 ? `Payday for ${formatPence(share)}` : 'Payday'}
+          label="Payday"
+          hint={paydays.length > 1 ? `For ${formatPence(share)}, before tax` : undefined}
           value={formatDay(date)}
         />
       ))}

@@ -15,13 +15,14 @@ interface Figure {
 /** Headline numbers on one card: up to three across, or else two to a row. */
 export function Figures({ items }: { items: Figure[] }): ReactNode {
   const styles = useStyles();
-  const flexBasis = items.length === 3 ? '28%' : '40%';
+  // A least width, so that a long amount moves to the next row whole and is never split.
+  const minWidth = items.length === 3 ? '28%' : '40%';
   const isTight = items.length === 3 && items.some(({ value }) => value.length > 6);
   return (
     <Card>
       <Row wrap align="flex-start" style={{ rowGap: space.lg }}>
         {items.map(({ label, value, tone }) => (
-          <View key={label} accessible style={[styles.figure, { flexBasis }]}>
+          <View key={label} accessible style={[styles.figure, { minWidth }]}>
             <Text variant={isTight ? 'title' : 'figure'} weight="bold" tone={tone} align="center">
               {value}
             </Text>
@@ -141,7 +142,7 @@ export function ProgressBar({ label, value, max, tone = 'primary' }: ProgressBar
 }
 
 const useStyles = makeStyles(({ colours }) => ({
-  figure: { flexGrow: 1, gap: 2 },
+  figure: { flexGrow: 1, maxWidth: '100%', gap: 2 },
   value: { maxWidth: '62%', fontVariant: ['tabular-nums'] },
   callout: { padding: space.md, borderRadius: radius.card },
   track: { borderRadius: radius.small, backgroundColor: colours.inset },

@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
 import { space, useIsDesktop, useTheme, type Space } from '@/theme';
 import { Text } from './Text';
 
@@ -36,9 +36,13 @@ export function Row({ spread, wrap, equal, style, children, ...props }: RowProps
   );
 }
 
-/** Two columns on a phone, and four on a desktop. */
+const LARGE_TEXT_SCALE = 1.3;
+
+/** Two columns on a phone and four on a desktop, or half as many with large text. */
 export function Grid({ children }: { children: ReactNode }): ReactNode {
-  const cell = { width: useIsDesktop() ? '25%' : '50%', padding: space.md / 2 } as const;
+  const isTextLarge = useWindowDimensions().fontScale >= LARGE_TEXT_SCALE;
+  const columns = (useIsDesktop() ? 4 : 2) / (isTextLarge ? 2 : 1);
+  const cell = { width: `${100 / columns}%`, padding: space.md / 2 } as const;
   return (
     <View style={{ flexDirection: 'row', flexWrap: 'wrap', margin: -cell.padding }}>
       {Children.map(children, (child) => child && <View style={cell}>{child}</View>)}

@@ -58,7 +58,7 @@ export const placementsScreens = {
     more: {
       group: 'Pay',
       title: 'Equal pay after 12 weeks',
-      description: 'How far each clock has run',
+      description: 'Weeks counted so far in each job',
       icon: 'trending-up',
     },
   }),

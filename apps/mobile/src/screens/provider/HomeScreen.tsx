@@ -123,7 +123,7 @@ function Overview(): ReactNode {
               onPress={() => nav.openLink('/invoices')}
             />
             <Tile
-              title="Upload shifts"
+              title="Upload requests"
               description="From a spreadsheet"
               icon="upload"
               tone="open"

@@ -30,7 +30,7 @@ function DraftButtons({ drafts }: { drafts: number }): ReactNode {
       <ActionButton
         route={invoiceRoutes.draft}
         input={{}}
-        label="Draft now"
+        label="Draft invoices"
         busyLabel="Drafting…"
         variant="tinted"
         small

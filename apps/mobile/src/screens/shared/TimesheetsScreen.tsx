@@ -42,7 +42,9 @@ export default function TimesheetsScreen(): ReactNode {
       header={
         state === 'pending' &&
         items.length > 0 && (
-          <Text tone="secondary">Any unanswered at noon on Monday are approved as clocked.</Text>
+          <Text tone="secondary">
+            Timesheets still waiting at noon on Monday are approved as clocked.
+          </Text>
         )
       }
       footer={
