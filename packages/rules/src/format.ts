@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { remembered } from './remembered';
 import type { PlainDate } from './time/dates';
 import { ukDateOf, ukTimeOf, type Instant } from './time/instants';
 import { ukZone } from './time/uk-zone';
@@ -9,14 +10,10 @@ export function formatAs(when: PlainDate | Instant, tokens: string): string {
 }
 
 /** `Wed 6 Jan` */
-export function formatDay(when: PlainDate | Instant): string {
-  return formatAs(when, 'ccc d LLL');
-}
+export const formatDay = remembered((when: PlainDate | Instant) => formatAs(when, 'ccc d LLL'));
 
 /** `6 Jan 2027` */
-export function formatDate(when: PlainDate | Instant): string {
-  return formatAs(when, 'd LLL yyyy');
-}
+export const formatDate = remembered((when: PlainDate | Instant) => formatAs(when, 'd LLL yyyy'));
 
 /** `Wed 6 Jan, 20:00` */
 export function formatDayTime(instant: Instant): string {

@@ -5,7 +5,7 @@ import { qualificationNames } from '../vocabulary';
 import { ineligibleCodes, type Ineligible, type ShiftFacts, type WorkerFacts } from './facts';
 import { averagesOver48Hours, minutesInWeek, youngWorkerLimit } from './hours';
 import { crowdsSevenDayTrip, hasFortnightlyRest, missingDailyRestHours } from './rest';
-import { spanOf } from './span';
+import { diaryOf, spanOf } from './span';
 
 export interface Attempt {
   now: Instant;
@@ -83,7 +83,7 @@ function checkClash(worker: WorkerFacts, shift: ShiftFacts): Ineligible | null {
 
 function checkWorkingTime(worker: WorkerFacts, shift: ShiftFacts): Ineligible | null {
   const wanted = spanOf(shift);
-  const diary = [...worker.bookings.map(spanOf), wanted].sort((a, b) => a.start - b.start);
+  const diary = diaryOf(worker.bookings, wanted);
   const young = ageOn(worker.dob, ukDateOf(shift.startsAt)) < 18;
 
   const restHours = missingDailyRestHours(diary, wanted, young);

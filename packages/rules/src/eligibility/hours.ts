@@ -20,8 +20,14 @@ export function averagesOver48Hours(
       ? (diary.find((day) => day.work.requestId === span.work.requestId) ?? span).week
       : span.week;
   const totals = new Map<number, number>();
-  for (const span of diary)
-    totals.set(weekOf(span), (totals.get(weekOf(span)) ?? 0) + span.minutes);
+  let busiest = 0;
+  for (const span of diary) {
+    const week = weekOf(span);
+    const total = (totals.get(week) ?? 0) + span.minutes;
+    totals.set(week, total);
+    busiest = Math.max(busiest, total);
+  }
+  if (busiest <= 48 * HOUR) return false;
 
   const startedInWeek = firstWorkAt
     ? weekOfDay(Math.floor(wallMinutesOf(firstWorkAt) / DAY))

@@ -33,37 +33,37 @@ export function missingDailyRestHours(diary: Span[], wanted: Span, young: boolea
   return length > dayHours * HOUR ? restHours : null;
 }
 
-/** Whether every run of `days` days around the shift has enough rest. A rest across its edge counts whole. */
-function everyPeriodRests(
-  diary: Span[],
-  wanted: Span,
-  days: number,
-  enough: (restLengths: number[]) => boolean,
-): boolean {
-  const rests = [...diary, null]
-    .map((next, index) => ({
-      from: diary[index - 1]?.end ?? -Infinity,
-      to: next?.start ?? Infinity,
-    }))
-    .filter(({ from, to }) => to - from >= DAY);
+/**
+ * Whether every run of `days` days around the shift has two full days of rest, in at most `parts`
+ * stretches. A rest across its edge counts whole.
+ */
+function everyPeriodRests(diary: Span[], wanted: Span, days: number, parts: 1 | 2): boolean {
+  const rests: { from: number; to: number }[] = [];
+  let from = -Infinity;
+  for (const { start, end } of diary) {
+    if (start - from >= (2 * DAY) / parts) rests.push({ from, to: start });
+    from = end;
+  }
+  rests.push({ from, to: Infinity });
   // A shift just outside a run can cut short the rest across its edge.
   for (let day = wanted.day - days - 2; day * DAY < wanted.end + 2 * DAY; day++) {
-    const within = rests.filter(({ from, to }) => to > day * DAY && from < (day + days) * DAY);
-    if (!enough(within.map(({ from, to }) => to - from))) return false;
+    let fullDays = 0;
+    for (const rest of rests) {
+      if (rest.to > day * DAY && rest.from < (day + days) * DAY)
+        fullDays += rest.to - rest.from >= 2 * DAY ? 2 : 1;
+      if (fullDays >= 2) break;
+    }
+    if (fullDays < 2) return false;
   }
   return true;
 }
 
-function hasTwoDayRest(restLengths: number[]): boolean {
-  return restLengths.some((length) => length >= 2 * DAY);
-}
-
 export function hasFortnightlyRest(diary: Span[], wanted: Span): boolean {
-  return everyPeriodRests(diary, wanted, 14, (rests) => rests.length >= 2 || hasTwoDayRest(rests));
+  return everyPeriodRests(diary, wanted, 14, 2);
 }
 
 export function hasYoungWeeklyRest(diary: Span[], wanted: Span): boolean {
-  return everyPeriodRests(diary, wanted, 7, hasTwoDayRest);
+  return everyPeriodRests(diary, wanted, 7, 1);
 }
 
 export function crowdsSevenDayTrip(diary: Span[], wanted: Span): boolean {

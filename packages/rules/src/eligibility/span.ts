@@ -12,28 +12,30 @@ export interface Span {
   minutes: number;
 }
 
-// The board checks one diary against a page of shifts, and a team plan against hundreds.
-const spans = new WeakMap<Work, Span>();
-
 export function weekOfDay(day: number): number {
   // Day 0, 1 January 1970, was a Thursday.
   return Math.floor((day + 3) / 7);
 }
 
 export function spanOf(work: Work): Span {
-  let span = spans.get(work);
-  if (!span) {
-    const start = wallMinutesOf(work.startsAt);
-    const day = Math.floor(start / DAY);
-    span = {
-      work,
-      start,
-      end: wallMinutesOf(work.endsAt),
-      day,
-      week: weekOfDay(day),
-      minutes: scheduledMinutes(work),
-    };
-    spans.set(work, span);
-  }
+  const start = wallMinutesOf(work.startsAt);
+  const day = Math.floor(start / DAY);
+  const end = wallMinutesOf(work.endsAt);
+  return { work, start, end, day, week: weekOfDay(day), minutes: scheduledMinutes(work) };
+}
+
+// The board checks one diary against a page of shifts, and a team plan against hundreds.
+const bookedSpans = new WeakMap<Work, Span>();
+
+function bookedSpanOf(work: Work): Span {
+  let span = bookedSpans.get(work);
+  if (!span) bookedSpans.set(work, (span = spanOf(work)));
   return span;
+}
+
+/** The bookings and the wanted shift, by start. */
+export function diaryOf(bookings: Work[], wanted: Span): Span[] {
+  const diary = bookings.map(bookedSpanOf);
+  diary.push(wanted);
+  return diary.sort((a, b) => a.start - b.start);
 }

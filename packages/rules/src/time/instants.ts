@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { remembered } from '../remembered';
 import type { PlainDate } from './dates';
 import { ukOffsetMinutes, ukZone } from './uk-zone';
 
@@ -43,12 +44,15 @@ export function wallMinutesOf(instant: Instant): number {
   return epochMs / MINUTE_MS + ukOffsetMinutes(epochMs);
 }
 
+const dateOfDay = remembered((day: number) => instantAt(day * DAY * MINUTE_MS).slice(0, 10));
+const timeOfMinute = remembered((minute: number) => instantAt(minute * MINUTE_MS).slice(11, 16));
+
 export function ukDateOf(instant: Instant): PlainDate {
-  return instantAt(Math.round(wallMinutesOf(instant) * MINUTE_MS)).slice(0, 10);
+  return dateOfDay(Math.floor(wallMinutesOf(instant) / DAY));
 }
 
 export function ukTimeOf(instant: Instant): ClockTime {
-  return instantAt(Math.round(wallMinutesOf(instant) * MINUTE_MS)).slice(11, 16);
+  return timeOfMinute(Math.floor(wallMinutesOf(instant)) % DAY);
 }
 
 /** A time that the clocks skip moves an hour on; one that they repeat is the first of the two. */
