@@ -23,7 +23,7 @@ export const consoleScreens = {
     load: () => import('@/screens/coordinator/AppointmentsScreen'),
     more: {
       group: 'Work',
-      title: 'Interview calendar',
+      title: 'Meetings',
       description: 'Publish slots and mark who came',
       icon: 'calendar',
     },

@@ -53,7 +53,10 @@ export default function ScheduleScreen(props: { view?: string }): ReactNode {
       <Figures
         key="totals"
         items={[
-          { label: 'Shifts booked', value: String(totals.shifts) },
+          {
+            label: totals.shifts === 1 ? 'Shift ahead' : 'Shifts ahead',
+            value: String(totals.shifts),
+          },
           { label: 'Hours', value: formatHours(totals.paidMinutes) },
           { label: 'Estimated pay', value: formatPence(totals.grossPence) },
         ]}
