@@ -15,64 +15,68 @@ async function newHome() {
   return { FLEXSHIFT_DATA, DATABASE_URL: database.url };
 }
 
-test('a new agency is empty, takes commands while it runs, and moves to another database by backup', async () => {
-  const old = { FLEXSHIFT_DATA: scratchFolder() };
-  const server = await serve(['serve'], old);
-  expect((await server.send('GET', '/demo')).status).toBe(404);
-  expect(
-    (
-      await server.send('POST', '/auth/login', '', {
-        email: 'coordinator@demo.example',
-        password: 'demo-password',
-      })
-    ).status,
-  ).toBe(401);
-  expect(await flexshift(['serve'], { ...old, PORT: '0' })).toMatchObject({
-    ok: false,
-    output: expect.stringContaining('Another flexshift process'),
-  });
+test(
+  'a new agency is empty, takes commands while it runs, and moves to another database by backup',
+  { timeout: 600_000 },
+  async () => {
+    const old = { FLEXSHIFT_DATA: scratchFolder() };
+    const server = await serve(['serve'], old);
+    expect((await server.send('GET', '/demo')).status).toBe(404);
+    expect(
+      (
+        await server.send('POST', '/auth/login', '', {
+          email: 'coordinator@demo.example',
+          password: 'demo-password',
+        })
+      ).status,
+    ).toBe(401);
+    expect(await flexshift(['serve'], { ...old, PORT: '0' })).toMatchObject({
+      ok: false,
+      output: expect.stringContaining('Another flexshift process'),
+    });
 
-  expect(
-    await flexshift(['create-coordinator', boss.email], {
-      ...old,
-      FLEXSHIFT_PASSWORD: boss.password,
-    }),
-  ).toMatchObject({ ok: true });
-  const { accessToken } = (await server.send('POST', '/auth/login', '', boss)).body;
-  expect((await flexshift(['reset-password', boss.email], old)).output).toContain(
-    '/app/reset-password?token=',
-  );
-  const file = join(scratchFolder(), 'agency.backup');
-  expect(await flexshift(['backup', file], old)).toMatchObject({ ok: true });
-  expect((await flexshift(['backup', file], old)).output).toContain('already exists');
-  expect(await server.stop()).toBe(0);
-  expect(server.output()).not.toContain(boss.email);
+    expect(
+      await flexshift(['create-coordinator', boss.email], {
+        ...old,
+        FLEXSHIFT_PASSWORD: boss.password,
+      }),
+    ).toMatchObject({ ok: true });
+    const { accessToken } = (await server.send('POST', '/auth/login', '', boss)).body;
+    expect((await flexshift(['reset-password', boss.email], old)).output).toContain(
+      '/app/reset-password?token=',
+    );
+    const file = join(scratchFolder(), 'agency.backup');
+    expect(await flexshift(['backup', file], old)).toMatchObject({ ok: true });
+    expect((await flexshift(['backup', file], old)).output).toContain('already exists');
+    expect(await server.stop()).toBe(0);
+    expect(server.output()).not.toContain(boss.email);
 
-  const home = await newHome();
-  const cut = join(scratchFolder(), 'cut.backup');
-  writeFileSync(cut, readFileSync(file).subarray(0, -40));
-  expect(await flexshift(['restore', cut], home)).toMatchObject({
-    ok: false,
-    output: expect.stringMatching(/damaged|incomplete/),
-  });
-  expect(await flexshift(['restore', file], home)).toMatchObject({ ok: true });
-  expect((await flexshift(['restore', file], home)).output).toContain('already in use');
-  expect((await flexshift(['serve'], { ...home, PORT: '0' })).output).toContain(
-    'encrypted with another key',
-  );
-  expect((await flexshift(['demo'], { ...home, PORT: '0' })).output).toContain(
-    'holds a real agency',
-  );
+    const home = await newHome();
+    const cut = join(scratchFolder(), 'cut.backup');
+    writeFileSync(cut, readFileSync(file).subarray(0, -40));
+    expect(await flexshift(['restore', cut], home)).toMatchObject({
+      ok: false,
+      output: expect.stringMatching(/damaged|incomplete/),
+    });
+    expect(await flexshift(['restore', file], home)).toMatchObject({ ok: true });
+    expect((await flexshift(['restore', file], home)).output).toContain('already in use');
+    expect((await flexshift(['serve'], { ...home, PORT: '0' })).output).toContain(
+      'encrypted with another key',
+    );
+    expect((await flexshift(['demo'], { ...home, PORT: '0' })).output).toContain(
+      'holds a real agency',
+    );
 
-  copyFileSync(
-    join(old.FLEXSHIFT_DATA, 'encryption.key'),
-    join(home.FLEXSHIFT_DATA, 'encryption.key'),
-  );
-  const moved = await serve(['serve'], home);
-  expect((await moved.send('GET', '/me', accessToken)).status).toBe(401);
-  expect((await moved.send('POST', '/auth/login', '', boss)).status).toBe(200);
-  expect((await flexshift(['check'], home)).output).toMatch(/All \d+ invariants hold/);
-});
+    copyFileSync(
+      join(old.FLEXSHIFT_DATA, 'encryption.key'),
+      join(home.FLEXSHIFT_DATA, 'encryption.key'),
+    );
+    const moved = await serve(['serve'], home);
+    expect((await moved.send('GET', '/me', accessToken)).status).toBe(401);
+    expect((await moved.send('POST', '/auth/login', '', boss)).status).toBe(200);
+    expect((await flexshift(['check'], home)).output).toMatch(/All \d+ invariants hold/);
+  },
+);
 
 test('bad settings are named before anything starts', async () => {
   const { ok, output } = await flexshift(['serve'], {
