@@ -38,9 +38,10 @@ export function formatTally({ count, hasMore }: Tally): string {
 
 /** The availability bits for some weekdays at some times of day. Naming none means all. */
 export function slotsOf(weekdays: readonly number[] = [], parts: readonly DayPart[] = []): number {
-  return (weekdays.length > 0 ? weekdays : EVERY_DAY)
-    .flatMap((day) => (parts.length > 0 ? parts : dayParts).map((part) => slotBit(day, part)))
-    .reduce((slots, bit) => slots | bit);
+  let slots = 0;
+  for (const day of weekdays.length > 0 ? weekdays : EVERY_DAY)
+    for (const part of parts.length > 0 ? parts : dayParts) slots |= slotBit(day, part);
+  return slots;
 }
 
 export const ALL_SLOTS = slotsOf();

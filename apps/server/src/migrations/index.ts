@@ -23,6 +23,7 @@ import accounts from './021-accounts';
 import workspaces from './022-workspaces';
 import chat from './023-chat';
 import demo from './024-demo';
+import searchIndexes from './025-search-indexes';
 
 /** A released migration never changes: add another at the end. */
 export const migrations: Migrations = {
@@ -50,4 +51,5 @@ export const migrations: Migrations = {
   '022-workspaces': workspaces,
   '023-chat': chat,
   '024-demo': demo,
+  '025-search-indexes': searchIndexes,
 };

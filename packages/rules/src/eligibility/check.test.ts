@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { addDays } from '../time/dates';
 import { addMinutes, minutesBetween, parseInstant } from '../time/instants';
 import { checkShift, checkShifts } from './check';
+import { timesToKeepClear } from './keep-clear';
 
 const attempt = { now: '2026-01-01T00:00:00.000Z' };
 let made = 0;
@@ -147,3 +148,31 @@ test('in whatever order shifts are claimed, those accepted never overlap or make
     }),
   );
 });
+
+test.each(['2027-02-01', '2027-03-26', '2027-10-29'])(
+  'from %s, every shift that overlaps a time to keep clear is refused',
+  (date) => {
+    const anyShift = fc
+      .tuple(fc.nat(4 * 48), fc.integer({ min: 1, max: 26 }), fc.boolean())
+      .map(([start, length, compensatoryRest]) =>
+        shift(addMinutes(`${date}T00:00:00.000Z`, start * 30), length / 2, { compensatoryRest }),
+      );
+    const booked = fc
+      .array(anyShift, { maxLength: 4 })
+      .map((shifts) => shifts.filter((_, at) => !checkShifts(worker(), shifts, attempt)[at]));
+    const leave = fc.subarray([addDays(date, 2)]);
+    const born = fc.constantFrom('1990-01-01', '2010-06-01');
+    fc.assert(
+      fc.property(booked, leave, born, anyShift, (bookings, leaveDates, dob, wanted) => {
+        const details = { bookings, leaveDates, dob };
+        fc.pre(
+          timesToKeepClear(worker(details), attempt.now).some(
+            ([from, until]) => wanted.startsAt < until && from < wanted.endsAt,
+          ),
+        );
+        expect(verdict(details, wanted)).not.toBe('yes');
+      }),
+      { numRuns: 2000 },
+    );
+  },
+);

@@ -1,4 +1,5 @@
 import { DAY, HOUR } from '../time/instants';
+import type { Work } from './facts';
 import type { Span } from './span';
 
 // Every `diary` here is sorted by start, and includes the wanted shift.
@@ -10,6 +11,11 @@ const YOUNG = { restHours: 12, dayHours: 12 };
 function dailyLimits(spans: Span[], young: boolean): typeof ADULT {
   if (young) return YOUNG;
   return spans.every((span) => span.work.compensatoryRest) ? COMPENSATED : ADULT;
+}
+
+/** The loosest limits that could apply to any shift beside these bookings. */
+export function loosestDailyLimits(bookings: Work[]): typeof ADULT {
+  return bookings.some((work) => work.compensatoryRest) ? COMPENSATED : ADULT;
 }
 
 /** Shifts without a full rest between them are one working day. Gives the rest that this one lacks. */

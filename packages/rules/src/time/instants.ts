@@ -17,13 +17,15 @@ export function instantAt(epochMs: number): Instant {
   return new Date(epochMs).toISOString();
 }
 
+const epochMsOf = remembered<Instant, number>(Date.parse);
+
 export function addMinutes(instant: Instant, minutes: number): Instant {
-  return instantAt(Date.parse(instant) + minutes * MINUTE_MS);
+  return instantAt(epochMsOf(instant) + minutes * MINUTE_MS);
 }
 
 /** Real elapsed minutes. */
 export function minutesBetween(from: Instant, to: Instant): number {
-  return (Date.parse(to) - Date.parse(from)) / MINUTE_MS;
+  return (epochMsOf(to) - epochMsOf(from)) / MINUTE_MS;
 }
 
 export function dropSeconds(instant: Instant): Instant {
@@ -39,10 +41,10 @@ export function latest(a: Instant, b: Instant): Instant {
 }
 
 /** What a UK clock reads, as minutes since 1970: differences ignore the clock changes. */
-export function wallMinutesOf(instant: Instant): number {
-  const epochMs = Date.parse(instant);
+export const wallMinutesOf = remembered((instant: Instant): number => {
+  const epochMs = epochMsOf(instant);
   return epochMs / MINUTE_MS + ukOffsetMinutes(epochMs);
-}
+});
 
 const dateOfDay = remembered((day: number) => instantAt(day * DAY * MINUTE_MS).slice(0, 10));
 const timeOfMinute = remembered((minute: number) => instantAt(minute * MINUTE_MS).slice(11, 16));

@@ -4,7 +4,7 @@ import type { Instant } from '@flexshift/rules/time/instants';
 import { CompiledQuery } from 'kysely';
 import type { Context } from '#platform/context';
 import { queryPrepared } from '#platform/database/prepared';
-import type { SortKey } from './listing-sql';
+import type { SortKey } from './listing-arm';
 import type { Searcher } from './load-searcher';
 import { cannotMatch, type Pass, type SearchPlan } from './plan-search';
 import { searchStatement, type Batch } from './search-statement';
@@ -19,6 +19,7 @@ interface Found {
 }
 
 type ListingRow = WorkRow & { id: string; rank: number; startsAt: Instant };
+type FoundRow = { listings: ListingRow[] };
 
 // "Only what I can take" is decided by the rules, not by SQL, so one call looks at only so many.
 const MAX_EXAMINED = 1000;
@@ -38,8 +39,10 @@ async function readBatch(
   const { text, values } = searchStatement(searcher, pass, batch);
   const db = ctx.db.isTransaction ? ctx.db : (ctx.services.replica ?? ctx.db);
   if (preparedShapes.size < MAX_PREPARED_SHAPES) preparedShapes.add(text);
-  if (preparedShapes.has(text)) return queryPrepared(db, text, values);
-  return (await db.executeQuery<ListingRow>(CompiledQuery.raw(text, values))).rows;
+  const [row] = preparedShapes.has(text)
+    ? await queryPrepared<FoundRow>(db, text, values)
+    : (await db.executeQuery<FoundRow>(CompiledQuery.raw(text, values))).rows;
+  return row?.listings ?? [];
 }
 
 /** Up to `wanted` results that follow a position. */
@@ -84,7 +87,7 @@ export async function countWork(
   let count = 0;
   for (const pass of plan.passes) {
     count += (
-      await readBatch(ctx, searcher, pass, { after: null, limit: FULL_BATCH, keysOnly: true })
+      await readBatch(ctx, searcher, pass, { after: null, limit: FULL_BATCH, isForCounting: true })
     ).length;
   }
   return { count: Math.min(count, MAX_COUNT), hasMore: count > MAX_COUNT };

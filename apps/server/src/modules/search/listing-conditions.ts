@@ -1,6 +1,7 @@
+import { slotEdges } from '@flexshift/rules/availability';
 import { positionOf } from '@flexshift/rules/distance';
 import { ALL_SLOTS } from '@flexshift/rules/search';
-import { addMinutes, DAY, instantAt, latest } from '@flexshift/rules/time/instants';
+import { addMinutes, DAY, instantAt, latest, type Instant } from '@flexshift/rules/time/instants';
 import type { Searcher } from './load-searcher';
 import type { Pass } from './plan-search';
 
@@ -13,20 +14,28 @@ export function all(...conditions: (string | false | undefined)[]): string {
 
 /** A pass as SQL conditions and expressions, over `listing l`, `site t` and `shift s`. */
 export class Conditions {
+  private readonly centre: number[];
+  private readonly centreAsCube: string;
+  private readonly earliest: Instant;
+
   constructor(
     private readonly searcher: Searcher,
     private readonly pass: Pass,
     private readonly bind: Bind,
-  ) {}
+  ) {
+    this.centre = positionOf(searcher.origin);
+    this.centreAsCube = `(${this.centre})`;
+    this.earliest = latest(pass.from ?? '', instantAt(Date.parse(searcher.now) + 1));
+  }
 
   milesTo(position: string): string {
     return `(${position} <-> ${this.origin()})`;
   }
 
   hourlyPence(): string {
-    const { pence, starts } = this.pass.pay ?? {};
+    const { penceJson, starts } = this.pass.pay ?? {};
     const period = `width_bucket(l.starts_at, ${this.bind(starts, 'timestamptz[]')}) - 1`;
-    return `((${this.bind(JSON.stringify(pence), 'jsonb')} -> l.role_id -> greatest(${period}, 0))::int + l.uplift_pence)`;
+    return `((${this.bind(penceJson, 'jsonb')} -> l.role_id -> greatest(${period}, 0))::int + l.uplift_pence)`;
   }
 
   /** A box around the radius, which an index can check. */
@@ -34,27 +43,31 @@ export class Conditions {
     const { miles } = this.pass;
     if (miles === undefined) return false;
     return all(
-      ...positionOf(this.searcher.origin).map(
+      ...this.centre.map(
         (centre, axis) =>
           `l.position -> ${axis + 1} between ${this.bind(centre - miles, 'float8')} and ${this.bind(centre + miles, 'float8')}`,
       ),
     );
   }
 
+  /** The same box, for an index of positions. */
+  inCube(position: string): string | false {
+    const { miles } = this.pass;
+    return (
+      miles !== undefined &&
+      `${position} <@ cube_enlarge(${this.origin()}, ${this.bind(miles, 'float8')}, 3)`
+    );
+  }
+
   site(): string {
     const position = 'position_of(t.lat, t.lng)';
-    const { miles } = this.pass;
-    const inBox =
-      miles !== undefined &&
-      `${position} <@ cube_enlarge(${this.origin()}, ${this.bind(miles, 'float8')}, 3)`;
-    return all(inBox, this.place(position, 't'));
+    return all(this.inCube(position), this.place(position, 't'));
   }
 
   startsInDates(table: string): string {
-    const { from = '', before } = this.pass;
-    const earliest = latest(from, instantAt(Date.parse(this.searcher.now) + 1));
+    const { before } = this.pass;
     return all(
-      `${table}.starts_at >= ${this.bind(earliest, 'timestamptz')}`,
+      `${table}.starts_at >= ${this.bind(this.earliest, 'timestamptz')}`,
       before && `${table}.starts_at < ${this.bind(before, 'timestamptz')}`,
     );
   }
@@ -69,7 +82,21 @@ export class Conditions {
   }
 
   flexIsWanted(): string {
-    return all(this.startsInDates('l'), this.inSlots('l.slot', this.pass.slots));
+    return all(this.startsInDates('l'), this.inSlots('l.slot', this.pass.slots), this.keepsClear());
+  }
+
+  /** The stretches of time in which a wanted shift can start, as `w (since, until, turn)`. Nothing if any time will do. */
+  windows(after: Instant = ''): string | undefined {
+    const slots = this.pass.slots & (this.pass.startSlots ?? ALL_SLOTS);
+    if (slots === ALL_SLOTS) return undefined;
+    const edges = [...slotEdges(slots, latest(this.earliest, after)), 'infinity'];
+    const arrays = [0, 1].map((side) =>
+      this.bind(
+        edges.filter((_, index) => index % 2 === side),
+        'timestamptz[]',
+      ),
+    );
+    return `unnest(${arrays.join()}) with ordinality w (since, until, turn)`;
   }
 
   urgentBefore(): string {
@@ -78,6 +105,11 @@ export class Conditions {
 
   roleIn(roles: string[] | undefined): string | undefined {
     return roles && `l.role_id = any(${this.bind(roles, 'text[]')})`;
+  }
+
+  /** For many roles. As an expression, the role cannot tempt the planner away from a better index. */
+  roleAmong(roles: string[] | undefined): string | undefined {
+    return roles && `l.role_id || '' = any(${this.bind(roles, 'text[]')})`;
   }
 
   /** What holds for every kind of listing, apart from its role and its dates. */
@@ -101,8 +133,19 @@ export class Conditions {
     );
   }
 
+  /** Only a shift that starts in the day before such a time needs its end looked up. */
+  private keepsClear(): string | undefined {
+    const times = this.pass.keepClear && this.bind(this.pass.keepClear, 'tstzmultirange');
+    return (
+      times &&
+      `case when ${times} @> l.starts_at then false
+        when ${times} && tstzrange(l.starts_at, l.starts_at + interval '1 day')
+        then (select not ${times} && tstzrange(starts_at, ends_at) from shift where id = l.id) else true end`
+    );
+  }
+
   private origin(): string {
-    return this.bind(`(${positionOf(this.searcher.origin)})`, 'cube');
+    return this.bind(this.centreAsCube, 'cube');
   }
 
   private place(position: string, table: string): string {

@@ -17,15 +17,19 @@ export interface Searcher {
   availability: number | null;
   origin: Point & { postcode: string; isApproximate: boolean };
   catalogue: Catalogue;
+  /** The catalogue's. */
+  edition: string;
 }
 
-interface SearcherRow extends Pick<Searcher, 'worker' | 'skills' | 'travelMiles' | 'availability'> {
-  edition: string;
+interface SearcherRow extends Pick<
+  Searcher,
+  'worker' | 'skills' | 'travelMiles' | 'availability' | 'edition'
+> {
   home: Point & { postcode: string | null };
   exact: Point | null;
 }
 
-export const READ_SEARCHER = `
+const READ_SEARCHER = `
   select ${workerFactsSql('$3::timestamptz', `($3::timestamptz + interval '${MAX_DAYS_AHEAD} days')`)} as worker,
     to_json(w.skills) as skills, w.travel_miles, w.availability,
     json_build_object('postcode', w.postcode, 'lat', w.lat, 'lng', w.lng) as home,
@@ -44,12 +48,16 @@ export async function loadSearcher(
   if (row?.worker.status !== 'active')
     throw conflict('not_active', 'Only Active seekers can search for work');
 
-  const { home, exact, edition, ...seeker } = row;
+  const { worker, skills, travelMiles, availability, edition, home, exact } = row;
   const place = elsewhere ?? home;
   if (!place.postcode) throw invalid('bad_postcode', 'Enter a postcode to search from', 'postcode');
   const { lat, lng } = exact ?? place;
   return {
-    ...seeker,
+    worker,
+    skills,
+    travelMiles,
+    availability,
+    edition,
     now: ctx.now,
     origin: { postcode: place.postcode, lat, lng, isApproximate: !exact },
     catalogue: await loadCatalogue(ctx, edition),

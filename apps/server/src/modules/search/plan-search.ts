@@ -1,4 +1,5 @@
 import type { SearchCriteria } from '@flexshift/contract/search';
+import { timesToKeepClear } from '@flexshift/rules/eligibility/keep-clear';
 import { ALL_SLOTS, slotsOf, type WorkKind } from '@flexshift/rules/search';
 import { addDays } from '@flexshift/rules/time/dates';
 import { ukInstant, type Instant } from '@flexshift/rules/time/instants';
@@ -25,6 +26,8 @@ export interface Pass {
   minPayPence?: number;
   pay?: PaySchedule;
   listedAfter?: Instant;
+  /** Times that a Flex shift must not overlap, as a multirange. */
+  keepClear?: string;
 }
 
 export interface SearchPlan {
@@ -66,6 +69,10 @@ function bestMatchPasses(searcher: Searcher, pass: Pass, isByText: boolean): Pas
   ];
 }
 
+function keepClearFor({ worker, now }: Searcher): string {
+  return `{${timesToKeepClear(worker, now).map(([from, until]) => `[${from},${until})`)}}`;
+}
+
 export function planSearch(searcher: Searcher, criteria: SearchCriteria): SearchPlan {
   const {
     role,
@@ -97,7 +104,13 @@ export function planSearch(searcher: Searcher, criteria: SearchCriteria): Search
     from: from && ukInstant(from),
     before: to && ukInstant(addDays(to, 1)),
     slots: slotsOf(criteria.weekdays, criteria.times),
-    ...{ roles, miles, nation, urgent, minPayPence, pay },
+    keepClear: canTake ? keepClearFor(searcher) : undefined,
+    roles,
+    miles,
+    nation,
+    urgent,
+    minPayPence,
+    pay,
   };
   const passes = sort === 'bestMatch' ? bestMatchPasses(searcher, pass, !!role) : [pass];
   return { passes, canTake, matchedNames };

@@ -1,7 +1,9 @@
 import { SHIFT_FACTS } from '#modules/bookings/facts';
+import type { ListingQuery, SortKey } from './listing-arm';
 import { Conditions, type Bind } from './listing-conditions';
-import { ListingSql, type SortKey } from './listing-sql';
 import type { Searcher } from './load-searcher';
+import { OtherListings } from './other-listings';
+import { PlainListings } from './plain-listings';
 import type { Pass } from './plan-search';
 import { WORK_COLUMNS } from './work-row';
 
@@ -11,12 +13,20 @@ const SHIFTS_CHECKED = 7;
 export interface Batch {
   after: SortKey | null;
   limit: number;
-  /** For counting: the sort keys without the work. */
-  keysOnly?: boolean;
+  /** For counting: a row for each listing, with nothing in it. */
+  isForCounting?: boolean;
+}
+
+function listingsSql(query: ListingQuery): string {
+  const [plain, others] = [new PlainListings(query), new OtherListings(query)];
+  if (!query.pass.kinds.includes('flex') || plain.roles?.length === 0)
+    return `select * from (${others.text()}) arms ${others.top}`;
+  return `with plain as (${plain.text()})
+    select * from (table plain union all (${others.text('plain')})) arms ${others.top}`;
 }
 
 function withWork(listings: string, where: Conditions): string {
-  return `select l.*, ${WORK_COLUMNS}, case l.kind
+  return `select l.id, l.kind, l.rank, iso(l.starts_at) as "startsAt", ${WORK_COLUMNS}, case l.kind
       when 'flex' then (select json_build_array(${SHIFT_FACTS}) from shift s where s.id = l.id)
       else array_to_json(array(select ${SHIFT_FACTS} from shift s where s.request_id = l.id and ${where.shiftIsWanted()}
         order by s.starts_at limit ${SHIFTS_CHECKED})) end as shifts
@@ -31,7 +41,7 @@ function withWork(listings: string, where: Conditions): string {
 export function searchStatement(
   searcher: Searcher,
   pass: Pass,
-  { after, limit, keysOnly }: Batch,
+  { after, limit, isForCounting }: Batch,
 ): { text: string; values: unknown[] } {
   const values: unknown[] = [];
   const placeholders = new Map<unknown, string>();
@@ -43,6 +53,11 @@ export function searchStatement(
     return `(select ${placeholder}::${type})::${type}`;
   };
   const where = new Conditions(searcher, pass, bind);
-  const listings = new ListingSql(pass, where, bind, after, limit).text();
-  return { text: keysOnly ? listings : withWork(listings, where), values };
+  const listings = listingsSql({ pass, where, bind, after, limit });
+  // One JSON value costs this process much less to read than the same rows would.
+  const rows = isForCounting ? `select from (${listings}) l` : withWork(listings, where);
+  return {
+    text: `select array_to_json(array(select listed from (${rows}) listed)) as listings`,
+    values,
+  };
 }

@@ -258,7 +258,11 @@ test('results, their order, their pay and their count equal a brute-force filter
     {
       numRuns: 120,
       endOnFailure: true,
-      examples: searchSorts.map((sort) => [{ sort, kinds: [...workKinds] }, 40]),
+      examples: searchSorts.flatMap((sort) => [
+        [{ sort, kinds: [...workKinds] }, 40],
+        [{ sort, canTake: true }, 7],
+        [{ sort, weekdays: [6, 7], times: ['night'] }, 7],
+      ]),
     },
   );
   expect(resultsSeen).toBeGreaterThan(1500);

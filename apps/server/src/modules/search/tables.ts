@@ -2,7 +2,7 @@ import type { SearchCriteria } from '@flexshift/contract/search';
 import type { Instant } from '@flexshift/rules/time/instants';
 import type { ColumnType, Generated } from 'kysely';
 
-// `listing` is kept by triggers, and read only through listing-sql.ts.
+// `listing` is kept by triggers, and read only by search-statement.ts.
 declare module '#platform/database/schema' {
   interface Tables {
     savedSearch: {

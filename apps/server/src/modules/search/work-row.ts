@@ -26,7 +26,7 @@ export interface WorkRow extends Point {
 }
 
 /** Most of a `WorkRow`, from `request q` and `site t`. */
-export const WORK_COLUMNS = `t.name as site_name, t.locality, t.lat, t.lng, q.urgent, q.weekly_minutes, q.pattern,
+export const WORK_COLUMNS = `t.name as "siteName", t.locality, t.lat, t.lng, q.urgent, q.weekly_minutes as "weeklyMinutes", q.pattern,
   case q.kind when 'hub' then (select json_build_object('days', q.trip_days, 'pickupPoint', pickup_point,
     'returnPoint', return_point, 'accommodation', accommodation) from trip where id = q.id) end as trip`;
 

@@ -1,7 +1,7 @@
 import { BUSINESS_TIME_HEADER } from '@flexshift/contract/core/route';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { sql } from 'kysely';
 import type { Services } from '../context';
 import type { Module } from '../module';
@@ -35,9 +35,11 @@ export async function buildApp(
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => Promise.reject(notFound('route')));
 
-  await app.register(helmet, {
+  // Fastify's plugin would build this afresh for every request.
+  const secure = helmet({
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
   });
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
   if (settings.FLEXSHIFT_CORS_ORIGINS) {
     await app.register(cors, {
       origin: settings.FLEXSHIFT_CORS_ORIGINS.split(',').map((origin) => origin.trim()),
