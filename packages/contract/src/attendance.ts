@@ -87,7 +87,7 @@ export const attendanceRoutes = {
   checkOut: route({
     method: 'POST',
     path: '/bookings/:id/check-out',
-    summary: 'Check out, which makes the timesheet',
+    summary: 'Check out, which makes the timesheet. With nothing worked, it undoes the check-in',
     access: workers,
     input: object({ id, finishedAt: instant.label('Finishing time').optional() }),
     reply: booking,

@@ -80,6 +80,14 @@ export function workedTime(shift: Scheduled, clocked: Clocked): WorkedTime {
   };
 }
 
+/** Leaving with no time counted, or before the start with none to pay, is not attending. */
+export function isNothingWorked(shift: Scheduled, time: CountedTime): boolean {
+  return (
+    time.countedTo <= time.countedFrom ||
+    (time.countedTo <= shift.startsAt && time.paidMinutes === 0)
+  );
+}
+
 /** Times that a person has stated or approved. They replace the real minutes too. */
 export function statedTime(
   countedFrom: Instant,

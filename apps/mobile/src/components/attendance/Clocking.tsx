@@ -1,4 +1,5 @@
 import { attendanceRoutes, type ScheduledBooking } from '@flexshift/contract/attendance';
+import type { Booking } from '@flexshift/contract/bookings';
 import { checkInOpensAt } from '@flexshift/rules/attendance';
 import { formatDayTime, formatDuration } from '@flexshift/rules/format';
 import { dropSeconds, minutesBetween, ukTimeOf } from '@flexshift/rules/time/instants';
@@ -81,7 +82,8 @@ function CheckIn({ booking: { id, startsAt } }: ClockingProps): ReactNode {
 
 const checkedOut = {
   route: attendanceRoutes.checkOut,
-  success: 'You are checked out',
+  success: ({ state }: Booking) =>
+    state === 'completed' ? 'You are checked out' : 'Check-in undone, as no time was worked',
   haptic: true,
 };
 
@@ -93,7 +95,7 @@ function CheckOut({ booking: { id, startsAt, endsAt } }: ClockingProps): ReactNo
       title: 'Check out early?',
       message:
         now < startsAt
-          ? `Your shift does not start until ${ukTimeOf(startsAt)}. Checking out now gives up the shift and its pay, and you cannot check in again.`
+          ? `Your shift does not start until ${ukTimeOf(startsAt)}. If you have not worked yet, this undoes your check-in. You stay booked, and it is a no-show unless you check in again.`
           : `Your shift has ${formatDuration(minutesBetween(now, endsAt))} to go. Your pay stops now, and you cannot check in again.`,
       cancelLabel: 'Stay',
     };

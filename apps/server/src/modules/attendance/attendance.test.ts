@@ -199,3 +199,47 @@ test('"I can\'t attend" frees the place with no no-show, however late the answer
   await world.coordinator.call(decide, { ...lateCase, upheld: true });
   expect((await late.call(schedule)).noShows).toBe(0);
 });
+
+test.each([
+  ['before the start', '08:35', '08:50', false],
+  ['moments after an early start', '08:35', '08:37', true],
+  ['in the same minute', '09:10', '09:10', false],
+])(
+  'checking out %s undoes the check-in, and is no way round a no-show',
+  async (_, from, to, startedEarly) => {
+    const world = await startWorld();
+    const seeker = await world.seeker();
+    const id = await bookDay(world, seeker, 12);
+    world.setTime(`2027-01-12T${from}`);
+    await seeker.call(checkIn, { id, startedEarly });
+    world.setTime(`2027-01-12T${to}`);
+    expect(await seeker.call(checkOut, { id })).toMatchObject({ state: 'booked' });
+
+    await sweepAt(world, '2027-01-12T17:00');
+    expect(await seeker.call(schedule, { view: 'past' })).toMatchObject({
+      noShows: 1,
+      items: [{ state: 'noShow', timesheetId: null }],
+    });
+  },
+);
+
+test('an undone check-in can be made again, and early work is paid to somebody sent home', async () => {
+  const world = await startWorld();
+  const seeker = await world.seeker();
+  const [again, sentHome] = [await bookDay(world, seeker, 12), await bookDay(world, seeker, 13)];
+  world.setTime('2027-01-12T08:40');
+  await seeker.call(checkIn, { id: again });
+  await seeker.call(checkOut, { id: again });
+  expect(await world.attend(seeker, again, '2027-01-12T09:00', '2027-01-12T17:00')).toMatchObject({
+    grossPence: 10400,
+  });
+
+  world.setTime('2027-01-13T08:30');
+  await seeker.call(checkIn, { id: sentHome, startedEarly: true });
+  world.setTime('2027-01-13T08:55');
+  await seeker.call(checkOut, { id: sentHome });
+  expect(await seeker.call(booking, { id: sentHome })).toMatchObject({
+    state: 'completed',
+    grossPence: 650,
+  });
+});

@@ -1,7 +1,7 @@
 import type { attendanceRoutes } from '@flexshift/contract/attendance';
 import type { Booking } from '@flexshift/contract/bookings';
 import type { InputOf } from '@flexshift/contract/core/route';
-import { CHECK_OUT_CAP_MINUTES } from '@flexshift/rules/attendance';
+import { CHECK_OUT_CAP_MINUTES, isNothingWorked, workedTime } from '@flexshift/rules/attendance';
 import {
   addMinutes,
   dropSeconds,
@@ -10,7 +10,7 @@ import {
   type Instant,
 } from '@flexshift/rules/time/instants';
 import { bookingReply, lockOwnBooking, type BookingRow } from '#modules/bookings/own-booking';
-import { createTimesheets } from '#modules/timesheets/create-timesheets';
+import { clockingsOf, createTimesheets } from '#modules/timesheets/create-timesheets';
 import type { SignedIn } from '#platform/context';
 import { inTransaction } from '#platform/database/transaction';
 import { conflict, invalid } from '#platform/refusal';
@@ -27,6 +27,16 @@ async function nextShiftBegan(ctx: SignedIn, booking: BookingRow): Promise<Insta
     .executeTakeFirst();
   if (!next?.checkInAt) return undefined;
   return next.startedEarly ? next.checkInAt : latest(next.checkInAt, next.startsAt);
+}
+
+/** The worker can check in again, and is a no-show if they do not. */
+async function undoCheckIn(ctx: SignedIn, booking: BookingRow): Promise<Booking> {
+  await ctx.db
+    .updateTable('booking')
+    .set({ state: 'booked', checkInAt: null, startedEarly: false })
+    .where('id', '=', booking.id)
+    .execute();
+  return bookingReply({ ...booking, state: 'booked' });
 }
 
 export function checkOut(
@@ -51,9 +61,12 @@ export function checkOut(
     const claimedTo =
       finishedAt ?? earliest(tx.now, addMinutes(booking.endsAt, CHECK_OUT_CAP_MINUTES));
     const finish = movedOnAt && movedOnAt < claimedTo ? movedOnAt : finishedAt;
+    const leaving = { checkOutAt: dropSeconds(tx.now), finishedAt: finish ?? null };
+    if (isNothingWorked(booking, workedTime(booking, clockingsOf({ ...booking, ...leaving }))))
+      return undoCheckIn(tx, booking);
     await tx.db
       .updateTable('booking')
-      .set({ state: 'completed', checkOutAt: dropSeconds(tx.now), finishedAt: finish })
+      .set({ state: 'completed', ...leaving })
       .where('id', '=', id)
       .execute();
     await createTimesheets(tx, [id]);
