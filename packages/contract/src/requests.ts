@@ -81,6 +81,7 @@ export type RequestInput = InferType<typeof newRequest>;
 export const schedule = object({
   days: string,
   weekdays: list(number).nullable(),
+  rotation: object({ on: number, off: number }).nullable(),
   startTime: string,
   endTime: string,
   breakMinutes: number,
@@ -218,6 +219,8 @@ export const requestRoutes = {
       id,
       from: date.label('From').optional(),
       weekdays: weekdays.optional(),
+      /** In place of weekdays. Its first day on is `from`. */
+      rotation: rotation.optional().default(undefined),
       ...shiftChange,
     }),
     reply: done,

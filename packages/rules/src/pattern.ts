@@ -14,11 +14,18 @@ export const ONGOING_DAYS_AHEAD = 12 * 7;
 export const MAX_DAYS_AHEAD = 366;
 export const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 
-/** Some weekdays, or a rotation that starts with its first day on. With neither, every day. */
+export interface Rotation {
+  on: number;
+  off: number;
+  /** How many days into its cycle it is on the pattern's first date. None, unless it was changed. */
+  offset?: number;
+}
+
+/** Some weekdays, or a rotation. With neither, every day. */
 export interface Days {
   from: PlainDate;
   weekdays?: number[];
-  rotation?: { on: number; off: number };
+  rotation?: Rotation;
 }
 
 export interface DailyTimes {
@@ -36,8 +43,19 @@ export interface Pattern extends Days, DailyTimes {
 
 export function fallsOn({ from, weekdays, rotation }: Days, date: PlainDate): boolean {
   if (date < from) return false;
-  if (rotation) return daysBetween(from, date) % (rotation.on + rotation.off) < rotation.on;
-  return weekdays?.includes(weekdayOf(date)) ?? true;
+  if (!rotation) return weekdays?.includes(weekdayOf(date)) ?? true;
+  const { on, off, offset = 0 } = rotation;
+  return (daysBetween(from, date) + offset) % (on + off) < on;
+}
+
+/** The rotation, for a pattern that began on `from`, in which a block starts on a later date. */
+export function rotationStarting(
+  date: PlainDate,
+  { on, off }: Rotation,
+  from: PlainDate,
+): Rotation {
+  const cycle = on + off;
+  return { on, off, offset: (cycle - (daysBetween(from, date) % cycle)) % cycle };
 }
 
 /** The pattern's start dates from the first date to the last, both included. */
@@ -67,7 +85,7 @@ export interface RotaLine extends Days {
 export function rotaLinesOf(pattern: Days): RotaLine[] {
   const { from, rotation } = pattern;
   const [length, start, name] = rotation
-    ? [rotation.on + rotation.off, from, 'Every other block']
+    ? [rotation.on + rotation.off, addDays(from, -(rotation.offset ?? 0)), 'Every other block']
     : daysAWeek(pattern) === 7
       ? [4, from, '4 on, 4 off']
       : [7, weekStartOf(from), 'Every other week'];

@@ -3,18 +3,12 @@ import type { DailyTimes } from '@flexshift/rules/pattern';
 import { ukDateOf, ukTimeOf } from '@flexshift/rules/time/instants';
 import { useState, type ReactNode } from 'react';
 import type { Path } from 'react-hook-form';
-import {
-  ChoiceField,
-  DateField,
-  FormSheet,
-  NumberField,
-  SwitchField,
-  TimeField,
-} from '@/components/form';
+import { DateField, FormSheet, NumberField, SwitchField, TimeField } from '@/components/form';
 import { ActionButton, Button, Menu, MenuRow, Row, Sheet, Text } from '@/components/ui';
 import type { ApiForm } from '@/hooks/useApiForm';
 import { useToday } from '@/hooks/useNow';
-import { describeEnd, weekdayOptions } from './wording';
+import { ChangeDaysSheet } from './ChangeDaysSheet';
+import { describeEnd } from './wording';
 
 type Times = Partial<DailyTimes> & { breakMinutes?: number };
 
@@ -52,7 +46,6 @@ export function ChangeMenu({ request }: { request: RequestDetail }): ReactNode {
   const values = {
     times: { startTime: ukTimeOf(startsAt), endTime: ukTimeOf(endsAt), breakMinutes },
     headcount: { headcount },
-    days: { weekdays: schedule?.weekdays ?? [] },
   };
   return (
     <>
@@ -106,7 +99,7 @@ export function ChangeMenu({ request }: { request: RequestDetail }): ReactNode {
         />
       </Sheet>
 
-      {(change === 'times' || change === 'headcount' || change === 'days') && (
+      {(change === 'times' || change === 'headcount') && (
         <FormSheet
           {...sheet}
           route={requestRoutes.change}
@@ -128,20 +121,11 @@ export function ChangeMenu({ request }: { request: RequestDetail }): ReactNode {
               {change === 'headcount' && (
                 <NumberField form={form} name="headcount" label="People needed" />
               )}
-              {change === 'days' && (
-                <ChoiceField
-                  form={form}
-                  name="weekdays"
-                  label="Days"
-                  multiple
-                  options={weekdayOptions}
-                  hint="Shifts on other days are cancelled, and those booked are told."
-                />
-              )}
             </>
           )}
         </FormSheet>
       )}
+      {change === 'days' && <ChangeDaysSheet request={request} onClose={sheet.onClose} />}
       {change === 'end' && (
         <FormSheet
           {...sheet}

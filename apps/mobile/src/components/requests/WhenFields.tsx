@@ -1,21 +1,13 @@
-import { EVERY_DAY } from '@flexshift/rules/pattern';
 import { addDays, isPlainDate } from '@flexshift/rules/time/dates';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import {
-  ChoiceField,
-  DateField,
-  Field,
-  NumberField,
-  SwitchField,
-  TimeField,
-} from '@/components/form';
+import { DateField, Field, SwitchField, TimeField } from '@/components/form';
 import { Card, Chip, optionsOf, Row, Segments, Text } from '@/components/ui';
 import type { ApiForm } from '@/hooks/useApiForm';
 import { useToday } from '@/hooks/useNow';
 import { DatesField } from './DatesField';
+import { DaysFields } from './DaysFields';
 import type { RequestForm } from './request-form';
-import { weekdayOptions } from './wording';
 
 const terms = optionsOf({ oneOff: 'One-off', longTerm: 'Long-term' });
 const lengths = [
@@ -29,8 +21,6 @@ export function WhenFields({ form }: { form: ApiForm<RequestForm> }): ReactNode 
   const {
     term,
     date = '',
-    repeat,
-    weekdays,
     ongoing,
     until,
     startTime,
@@ -61,45 +51,7 @@ export function WhenFields({ form }: { form: ApiForm<RequestForm> }): ReactNode 
       {!isLongTerm && <DatesField form={form} name="alsoOn" label="Add more dates" min={first} />}
       {isLongTerm && (
         <>
-          <Row wrap style={{ rowGap: 0 }} role="radiogroup" aria-label="Repeats">
-            {[
-              { label: 'Every day', days: EVERY_DAY },
-              { label: 'Mon to Fri', days: EVERY_DAY.slice(0, 5) },
-            ].map(({ label, days }) => (
-              <Chip
-                key={label}
-                role="radio"
-                label={label}
-                selected={
-                  repeat === 'weekdays' && String(weekdays?.slice().sort()) === String(days)
-                }
-                onPress={() => {
-                  form.setValue('repeat', 'weekdays', edit);
-                  form.setValue('weekdays', days, edit);
-                }}
-              />
-            ))}
-            <Chip
-              role="radio"
-              label="Rotation"
-              selected={repeat === 'rotation'}
-              onPress={() => form.setValue('repeat', 'rotation', edit)}
-            />
-          </Row>
-          {repeat === 'rotation' ? (
-            <Row equal gap="md">
-              <NumberField form={form} name="on" label="Days on" />
-              <NumberField form={form} name="off" label="Days off" />
-            </Row>
-          ) : (
-            <ChoiceField
-              form={form}
-              name="weekdays"
-              label="Days"
-              multiple
-              options={weekdayOptions}
-            />
-          )}
+          <DaysFields form={form} />
           <SwitchField
             form={form}
             name="ongoing"

@@ -6,7 +6,7 @@ import {
   weekdays,
   type RequestInput,
 } from '@flexshift/contract/requests';
-import { fallsOn, shiftOn } from '@flexshift/rules/pattern';
+import { fallsOn, shiftOn, type Days } from '@flexshift/rules/pattern';
 import { addDays, datesThrough } from '@flexshift/rules/time/dates';
 import { reach, type InferType, type NumberSchema, type Schema } from 'yup';
 
@@ -20,24 +20,37 @@ function neededWhen<Rule extends Schema>(repeat: 'weekdays' | 'rotation', rule: 
   );
 }
 
-/** The form asks for a date and two times, where the route takes two instants and a pattern. */
-export const requestForm = newRequest.omit(['start', 'end', 'pattern']).shape({
-  date: date.label('Date'),
-  startTime: clockTime.label('Start'),
-  endTime: clockTime.label('End'),
+const daysForm = newRequest.pick(['term']).shape({
   repeat: oneOf(['weekdays', 'rotation']),
   weekdays: neededWhen('weekdays', weekdays.optional()),
   on: rotationDays('on'),
   off: rotationDays('off'),
-  ongoing: flag,
-  until: date
-    .label('Last date')
-    .optional()
-    .when(['term', 'ongoing'], ([term, ongoing], rule) =>
-      term === 'longTerm' && !ongoing ? rule.defined() : rule,
-    ),
-  skip: dates,
 });
+export type DaysForm = InferType<typeof daysForm>;
+
+export const changeDaysForm = daysForm.shape({ from: date.label('From') });
+
+export function toDays({ weekdays, on, off }: DaysForm): Pick<Days, 'weekdays' | 'rotation'> {
+  return on && off ? { rotation: { on, off } } : { weekdays };
+}
+
+/** The form asks for a date and two times, where the route takes two instants and a pattern. */
+export const requestForm = newRequest
+  .omit(['start', 'end', 'pattern'])
+  .concat(daysForm)
+  .shape({
+    date: date.label('Date'),
+    startTime: clockTime.label('Start'),
+    endTime: clockTime.label('End'),
+    ongoing: flag,
+    until: date
+      .label('Last date')
+      .optional()
+      .when(['term', 'ongoing'], ([term, ongoing], rule) =>
+        term === 'longTerm' && !ongoing ? rule.defined() : rule,
+      ),
+    skip: dates,
+  });
 export type RequestForm = InferType<typeof requestForm>;
 
 export function toRequest(values: RequestForm): RequestInput {
@@ -51,13 +64,12 @@ export function toRequest(values: RequestForm): RequestInput {
   );
   const { startsAt: start, endsAt: end } = shiftOn(first ?? date, { startTime, endTime });
   if (!isLongTerm) return { ...common, start, end, alsoOn };
-  const days = on && off ? { rotation: { on, off } } : { weekdays };
   return {
     ...common,
     start,
     end,
     byApplication,
-    pattern: { ...days, skip, until: ongoing ? null : until },
+    pattern: { ...toDays(values), skip, until: ongoing ? null : until },
   };
 }
 

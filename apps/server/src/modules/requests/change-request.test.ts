@@ -1,3 +1,4 @@
+import { attendanceRoutes } from '@flexshift/contract/attendance';
 import { bookingRoutes } from '@flexshift/contract/bookings';
 import { placementRoutes } from '@flexshift/contract/placements';
 import { requestRoutes } from '@flexshift/contract/requests';
@@ -111,7 +112,8 @@ test("a change from beyond an ongoing request's last shift leaves the old times 
 test('cancelling a request spares a shift that somebody has checked in to', async () => {
   const { world, id, shifts, seeker, provider } = await staffed();
   const { booked } = await seeker.call(placementRoutes.role, { id });
-  await world.attend(seeker, booked[0].id, '2027-01-11T08:40', '2027-01-11T08:50');
+  world.setTime('2027-01-11T08:40');
+  await seeker.call(attendanceRoutes.checkIn, booked[0]);
   expect(await provider.refusal(changeShift, { id: shifts[0].id, headcount: 2 })).toMatchObject({
     code: 'not_changeable',
   });
@@ -137,4 +139,36 @@ test('a one-off shift moves to another date with its booking, and becomes urgent
     filled: 1,
     startsAt: '2027-01-04T15:00:00.000Z',
   });
+});
+
+test('a rotation changes to another that starts on the chosen date, and keeps to it when extended', async () => {
+  const { world, id, seeker, provider } = await staffed({
+    pattern: { rotation: { on: 4, off: 4 }, until: '2027-01-31' },
+  });
+  const days = async () =>
+    (await liveShifts(world, id)).map((shift) => dayOf(shift).slice(3)).join(' ');
+  const rotation = { on: 2, off: 3 };
+  expect(await provider.refusal(change, { id, rotation, weekdays: [1] })).toMatchObject({
+    code: 'bad_pattern',
+  });
+  await provider.call(change, { id, from: '2027-01-18', rotation });
+
+  expect(await days()).toBe('11 12 13 14 18 19 23 24 28 29');
+  expect((await bookedDays(seeker, id)).slice(4)).toEqual(['01-19', '01-28', '01-29']);
+  expect((await provider.call(get, { id })).schedule).toMatchObject({
+    days: '2 on, 3 off',
+    rotation,
+  });
+  await provider.call(setEnd, { id, until: '2027-02-04' });
+  expect(await days()).toBe('11 12 13 14 18 19 23 24 28 29 02 03');
+
+  const other = await world.seeker();
+  const lineOf = async (line) =>
+    (await other.call(placementRoutes.role, { id, line })).dates
+      .map(dayOf)
+      .filter((day) => day >= '01-18');
+  expect([await lineOf('A'), await lineOf('B')]).toEqual([
+    ['01-18', '01-19', '01-28', '01-29'],
+    ['01-23', '01-24', '02-02', '02-03'],
+  ]);
 });

@@ -1,7 +1,13 @@
 import type { InputOf } from '@flexshift/contract/core/route';
 import type { requestRoutes } from '@flexshift/contract/requests';
 import { formatDate } from '@flexshift/rules/format';
-import { describeDays, fallsOn, shiftOn } from '@flexshift/rules/pattern';
+import {
+  describeDays,
+  fallsOn,
+  rotationStarting,
+  shiftOn,
+  type Days,
+} from '@flexshift/rules/pattern';
 import { addDays, datesThrough, type PlainDate } from '@flexshift/rules/time/dates';
 import { latest, ukDateOf, ukTimeOf } from '@flexshift/rules/time/instants';
 import type { Context } from '#platform/context';
@@ -9,7 +15,7 @@ import { conflict, invalid } from '#platform/refusal';
 import { cancelShifts, changeShifts, type ShiftChange } from './change-shifts';
 import { checkTimes, checkWithinAYear } from './check-times';
 import { layOngoingTo } from './lay-shifts';
-import { findShift } from './own-request';
+import { findShift, type RequestRow } from './own-request';
 import {
   addShifts,
   cancelWhere,
@@ -36,6 +42,22 @@ function changeOf(shift: Dated, input: Omit<Input<'changeShift'>, 'id'>): ShiftC
   };
 }
 
+function newDaysOf(
+  request: RequestRow,
+  { weekdays, rotation }: Pick<Input<'change'>, 'weekdays' | 'rotation'>,
+  changeDate: PlainDate,
+): Days | undefined {
+  if (!weekdays && !rotation) return undefined;
+  if (weekdays && rotation)
+    throw invalid('bad_pattern', 'A pattern has either weekdays or a rotation', 'rotation');
+  const { from } = requirePattern(request);
+  return {
+    from,
+    weekdays: weekdays && [...new Set(weekdays)].sort(),
+    rotation: rotation && rotationStarting(latest(changeDate, from), rotation, from),
+  };
+}
+
 export function changeRequest(ctx: Context, { id, ...input }: Input<'change'>): Done {
   return changing(ctx, id, async (tx, locked) => {
     const today = ukDateOf(tx.now);
@@ -43,29 +65,28 @@ export function changeRequest(ctx: Context, { id, ...input }: Input<'change'>): 
     checkWithinAYear(tx.now, from, 'from');
     // Until that date the old pattern stands, so its shifts must exist before it is replaced.
     const laid = await layOngoingTo(tx, locked, addDays(from, -1));
-    const { weekdays, headcount = laid.headcount } = input;
+    const { headcount = laid.headcount } = input;
     const request = { ...laid, headcount };
+    const days = newDaysOf(request, input, from);
 
     const wanted = (await shiftsToCome(tx, id)).filter(({ date }) => date >= from);
     if (wanted.length === 0 && !request.laidTo)
       throw conflict('not_changeable', `There are no shifts to come from ${formatDate(from)}`);
-    if (weekdays)
-      await cancelWhere(tx, id, (date) => date >= from && !fallsOn({ from, weekdays }, date));
-    const kept = wanted.filter(({ date }) => fallsOn({ from, weekdays }, date));
+    if (days) await cancelWhere(tx, id, (date) => date >= from && !fallsOn(days, date));
+    const kept = wanted.filter(({ date }) => !days || fallsOn(days, date));
     await changeShifts(
       tx,
       kept.map((shift) => changeOf(shift, input)),
     );
     await tx.db.updateTable('request').set({ headcount }).where('id', '=', id).execute();
-    if (!request.pattern && !weekdays) return;
+    const old = request.pattern;
+    if (!old) return;
 
-    const old = requirePattern(request);
     const {
       startTime = old.startTime,
       endTime = old.endTime,
       breakMinutes = old.breakMinutes,
     } = input;
-    const days = weekdays && { weekdays, rotation: undefined };
     const pattern = { ...old, ...days, startTime, endTime, breakMinutes };
     checkTimes(tx.now, { ...shiftOn(addDays(today, 1), pattern), breakMinutes });
     await savePattern(

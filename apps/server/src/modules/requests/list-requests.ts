@@ -18,8 +18,12 @@ interface Row extends Omit<RequestSummary, 'state' | 'schedule'> {
 
 export function scheduleOf(pattern: Pattern): Schedule {
   const { startTime, endTime, breakMinutes, until, rotation, weekdays = EVERY_DAY } = pattern;
-  const days = describeDays(pattern);
-  return { days, weekdays: rotation ? null : weekdays, startTime, endTime, breakMinutes, until };
+  return {
+    ...{ startTime, endTime, breakMinutes, until },
+    days: describeDays(pattern),
+    weekdays: rotation ? null : weekdays,
+    rotation: rotation ? { on: rotation.on, off: rotation.off } : null,
+  };
 }
 
 function stateOf(now: Instant, row: Row): RequestSummary['state'] {
