@@ -31,10 +31,11 @@ export const accountRoutes = {
   rename: route({
     method: 'PUT',
     path: '/account/name',
-    summary: 'Change your name',
+    summary: "Change your name. A seeker's is fixed once their ID is verified",
     access: accountRoles,
     input: object({ name: personName }),
     reply: done,
+    refusals: ['already_verified'],
   }),
   changeEmail: route({
     method: 'PUT',

@@ -56,6 +56,7 @@ const ownDetails = {
 
 const rightToWork = object({
   id,
+  name: personName.optional(),
   dob,
   rtwType,
   rtwExpiresOn: date
@@ -133,7 +134,8 @@ export const applicationRoutes = {
   update: route({
     method: 'PUT',
     path: '/application',
-    summary: 'Edit your profile. Date of birth and right to work are fixed once ID is verified',
+    summary:
+      'Edit your profile. Name, date of birth and right to work are fixed once ID is verified',
     access: ['seeker'],
     input: object({ ...ownDetails, dob: dob.optional(), rtwType: rtwType.optional() }),
     reply: seeker,
@@ -196,7 +198,8 @@ export const seekerRoutes = {
   setRightToWork: route({
     method: 'PUT',
     path: '/seekers/:id/right-to-work',
-    summary: "Update a verified seeker's right to work. Bookings that it rules out are released",
+    summary:
+      "Correct what was checked against a seeker's ID. Bookings that it rules out are released",
     access: ['coordinator'],
     input: rightToWork,
     reply: seeker,

@@ -19,6 +19,10 @@ function no(code: Ineligible['code'], message: string): Ineligible {
   return { code, message };
 }
 
+function isYoung(worker: WorkerFacts, shift: ShiftFacts): boolean {
+  return ageOn(worker.dob, ukDateOf(shift.startsAt)) < 18;
+}
+
 export function checkStanding(worker: WorkerFacts, shift: ShiftFacts): Ineligible | null {
   if (worker.status === 'suspended')
     return no('not_active', 'Your account is suspended. Contact your coordinator.');
@@ -81,10 +85,17 @@ function checkClash(worker: WorkerFacts, shift: ShiftFacts): Ineligible | null {
   return leave ? no('on_leave', `Clashes with leave on ${formatDay(leave)}`) : null;
 }
 
+/** The limits for under 18s that a shift breaks by itself, whatever else is booked. */
+export function checkOldEnough(worker: WorkerFacts, shift: ShiftFacts): Ineligible | null {
+  const span = spanOf(shift);
+  const limit = isYoung(worker, shift) && youngWorkerLimit([span], span);
+  return limit ? no('young_worker', limit) : null;
+}
+
 function checkWorkingTime(worker: WorkerFacts, shift: ShiftFacts): Ineligible | null {
   const wanted = spanOf(shift);
   const diary = diaryOf(worker.bookings, wanted);
-  const young = ageOn(worker.dob, ukDateOf(shift.startsAt)) < 18;
+  const young = isYoung(worker, shift);
 
   const restHours = missingDailyRestHours(diary, wanted, young);
   if (restHours)

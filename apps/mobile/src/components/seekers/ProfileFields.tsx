@@ -12,7 +12,7 @@ export type ProfileValues = InputOf<typeof applicationRoutes.update>;
 
 interface ProfileFieldsProps {
   form: ApiForm<ProfileValues>;
-  /** Leaves out the two facts that were checked against ID. */
+  /** Leaves out the facts that were checked against ID. */
   isVerified?: boolean;
 }
 
@@ -21,14 +21,16 @@ export function ProfileFields({ form, isVerified }: ProfileFieldsProps): ReactNo
   return (
     <>
       <Section title="About you">
-        <TextField
-          form={form}
-          name="name"
-          label="Full name"
-          hint="As it is on your ID"
-          kind="name"
-          icon="user"
-        />
+        {!isVerified && (
+          <TextField
+            form={form}
+            name="name"
+            label="Full name"
+            hint="As it is on your ID"
+            kind="name"
+            icon="user"
+          />
+        )}
         {!isVerified && <DateField form={form} name="dob" label="Date of birth" max={today} />}
         <TextField form={form} name="phone" label="Phone" kind="phone" icon="phone" />
         <TextField

@@ -7,7 +7,7 @@ import {
 import { formatDate, formatHours } from '@flexshift/rules/format';
 import { ageOn } from '@flexshift/rules/time/dates';
 import type { ReactNode } from 'react';
-import { DateField, FormButton, HoursField, SelectField } from '@/components/form';
+import { DateField, FormButton, HoursField, SelectField, TextField } from '@/components/form';
 import { KeyValue, optionsOf, Text } from '@/components/ui';
 import { useToday } from '@/hooks/useNow';
 
@@ -46,11 +46,12 @@ const purposes = {
   },
   update: {
     route: seekerRoutes.setRightToWork,
-    button: { label: 'Update right to work', variant: 'tinted', small: true },
-    title: 'Update right to work',
+    button: { label: 'Update ID details', variant: 'tinted', small: true },
+    title: 'Update ID details',
     submitLabel: 'Save',
-    success: 'Right to work updated',
-    advice: 'Any shift booked after the end date is released.',
+    success: 'ID details updated',
+    advice:
+      'Booked shifts that these rule out are released. If their age earns them more, it is back-paid.',
   },
 } as const;
 
@@ -60,16 +61,24 @@ interface RightToWorkButtonProps {
 }
 
 export function RightToWorkButton({ seeker, purpose }: RightToWorkButtonProps): ReactNode {
-  const { id, dob, rtwExpiresOn, weeklyCapMinutes } = seeker;
+  const { id, name, dob, rtwExpiresOn, weeklyCapMinutes } = seeker;
   const { advice, ...sheet } = purposes[purpose];
   return (
     <FormButton<typeof sheet.route>
       {...sheet}
-      defaults={{ id, dob, rtwExpiresOn, weeklyCapMinutes, rtwType: seeker.rtwType as RightToWork }}
+      defaults={{
+        id,
+        name,
+        dob,
+        rtwExpiresOn,
+        weeklyCapMinutes,
+        rtwType: seeker.rtwType as RightToWork,
+      }}
     >
       {(form) => (
         <>
           <Text>{advice}</Text>
+          <TextField form={form} name="name" label="Full name" />
           <DateField form={form} name="dob" label="Date of birth" />
           <SelectField
             form={form}

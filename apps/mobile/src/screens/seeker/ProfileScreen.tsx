@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { FormScreen } from '@/components/form';
 import { ProfileFields } from '@/components/seekers/ProfileFields';
 import { RightToWorkFacts } from '@/components/seekers/RightToWork';
-import { Card, QueryView, Screen, Section } from '@/components/ui';
+import { Card, KeyValue, QueryView, Screen, Section } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiQuery } from '@/hooks/useApiQuery';
 
@@ -35,6 +35,7 @@ function ProfileForm({ seeker }: { seeker: Seeker }): ReactNode {
       {isVerified && (
         <Section title="Checked against your ID" hint="Ask your coordinator to change these.">
           <Card>
+            <KeyValue label="Name" value={name} />
             <RightToWorkFacts seeker={seeker} />
           </Card>
         </Section>

@@ -1,4 +1,5 @@
 import { recordAudit } from '#modules/audit/record-audit';
+import { keepCheckedFacts } from '#modules/workers/keep-checked-facts';
 import { updateWorker } from '#modules/workers/update-worker';
 import type { SignedIn } from '#platform/context';
 import { inTransaction } from '#platform/database/transaction';
@@ -8,10 +9,12 @@ export function renameAccount(ctx: SignedIn, { name }: { name: string }): Promis
   return inTransaction(ctx, async (tx) => {
     const worker = await tx.db
       .selectFrom('worker')
-      .select('name')
+      .selectAll()
       .where('id', '=', id)
+      .forNoKeyUpdate()
       .executeTakeFirst();
     if (worker && worker.name !== name) {
+      keepCheckedFacts(worker, { name });
       await updateWorker(tx, id, { name });
       await recordAudit(tx, { subject: 'worker', subjectId: id, summary: 'Changed their name' });
     }

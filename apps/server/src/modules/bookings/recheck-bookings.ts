@@ -1,4 +1,4 @@
-import { checkStanding } from '@flexshift/rules/eligibility/check';
+import { checkOldEnough, checkStanding } from '@flexshift/rules/eligibility/check';
 import { countOf, formatDay } from '@flexshift/rules/format';
 import type { Context } from '#platform/context';
 import { inTransaction } from '#platform/database/transaction';
@@ -7,7 +7,7 @@ import { loadShiftFacts, loadWorkerFacts } from './facts';
 import { futureBookings, releaseAndTell } from './future-bookings';
 import { lockWorkers } from './lock-bookings';
 
-/** Releases the future bookings that a worker's right to work or qualifications no longer allow. */
+/** Releases the future bookings that a worker's right to work, qualifications or age no longer allow. */
 export function recheckBookings(ctx: Context, workerId: string): Promise<void> {
   return inTransaction(ctx, async (tx) => {
     await lockWorkers(tx, [workerId]);
@@ -19,7 +19,7 @@ export function recheckBookings(ctx: Context, workerId: string): Promise<void> {
       bookings.map((booking) => booking.shiftId),
     );
     const barred = shifts.flatMap((shift) => {
-      const refusal = checkStanding(worker, shift);
+      const refusal = checkStanding(worker, shift) ?? checkOldEnough(worker, shift);
       return refusal ? [{ ...shift, reason: refusal.message }] : [];
     });
     const lost = bookings.filter(({ shiftId, requestId, tripDays }) =>

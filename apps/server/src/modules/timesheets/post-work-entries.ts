@@ -4,25 +4,25 @@ import type { Context } from '#platform/context';
 
 /**
  * Posts whatever these timesheets' figures differ by from what has been posted, and accrues holiday
- * on it. It works rate by rate, so hours billed at a charge that has since changed are reversed.
+ * on it. It works rate by rate, so hours at a charge or minimum wage that has changed are reversed.
  */
 export async function postWorkEntries(ctx: Context, timesheetIds: string[]): Promise<void> {
   if (timesheetIds.length === 0) return;
   const { rows } = await sql<{ id: number }>`
     insert into work_entry (tenant_id, timesheet_id, worker_id, provider_id, week_start, minimum_wage_pence,
       charge_pence, paid_minutes, real_minutes, gross_pence, holiday_pence, is_correction, posted_at)
-    select t.tenant_id, t.id, t.worker_id, t.provider_id, t.week_start, t.minimum_wage_pence,
+    select t.tenant_id, t.id, t.worker_id, t.provider_id, t.week_start, owed.minimum,
       owed.charge, owed.paid, owed.real, owed.gross, owed.holiday, owed.is_correction, ${ctx.now}
     from timesheet t, lateral (
-      select charge, sum(paid) as paid, sum(real) as real, sum(gross) as gross, sum(holiday) as holiday,
+      select minimum, charge, sum(paid) as paid, sum(real) as real, sum(gross) as gross, sum(holiday) as holiday,
         bool_or(bool_or(posted)) over () as is_correction
       from (
-        select t.charge_pence, t.paid_minutes, t.real_minutes, t.gross_pence, t.holiday_pence, false
+        select t.minimum_wage_pence, t.charge_pence, t.paid_minutes, t.real_minutes, t.gross_pence, t.holiday_pence, false
         union all
-        select charge_pence, -paid_minutes, -real_minutes, -gross_pence, -holiday_pence, true
+        select minimum_wage_pence, charge_pence, -paid_minutes, -real_minutes, -gross_pence, -holiday_pence, true
         from work_entry where timesheet_id = t.id
-      ) figures (charge, paid, real, gross, holiday, posted)
-      group by charge
+      ) figures (minimum, charge, paid, real, gross, holiday, posted)
+      group by minimum, charge
     ) owed
     where t.id = any(${timesheetIds})
       and (not owed.is_correction or (owed.paid, owed.real, owed.gross) <> (0, 0, 0))

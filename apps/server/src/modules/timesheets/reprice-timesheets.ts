@@ -1,6 +1,6 @@
 import { formatDay, formatPence } from '@flexshift/rules/format';
 import { holidayPayFor, payFor } from '@flexshift/rules/money';
-import { bookedPayFor } from '@flexshift/rules/pay-rate';
+import { bandOn, bookedPayFor, minimumWageOn } from '@flexshift/rules/pay-rate';
 import type { PlainDate } from '@flexshift/rules/time/dates';
 import { sql } from 'kysely';
 import { recordAudit } from '#modules/audit/record-audit';
@@ -12,8 +12,9 @@ import type { Task } from '#platform/module';
 import { postWorkEntries } from './post-work-entries';
 
 const BATCH_SIZE = 200;
+const RATES = ['basePayPence', 'minimumWagePence', 'chargePence'] as const;
 
-/** Applies a late rise in pay or charge to bookings already worked. It never lowers either. */
+/** Applies a late rise in pay, minimum wage or charge to bookings already worked. It lowers none. */
 export function repriceTimesheets(ctx: Context, bookingIds: string[]): Promise<void> {
   return inTransaction(ctx, async (tx) => {
     const tables = await loadPayTables(tx);
@@ -29,6 +30,7 @@ export function repriceTimesheets(ctx: Context, bookingIds: string[]): Promise<v
         'workDate',
         'paidMinutes',
         'basePayPence',
+        'minimumWagePence',
         't.chargePence',
       ])
       .select([
@@ -45,19 +47,26 @@ export function repriceTimesheets(ctx: Context, bookingIds: string[]): Promise<v
 
     for (const sheet of worked) {
       const { id, workDate, paidMinutes } = sheet;
+      // An employee's own rate has no start date, so today's says nothing of a past shift.
+      const earner = { dob: sheet.dob, ownPayPence: sheet.ownPayPence && sheet.basePayPence };
       const basePayPence = Math.max(
         sheet.basePayPence,
-        bookedPayFor(tables, sheet, sheet, workDate),
+        bookedPayFor(tables, earner, sheet, workDate),
+      );
+      const minimumWagePence = Math.max(
+        sheet.minimumWagePence,
+        minimumWageOn(tables.minimumWages, bandOn(sheet.dob, workDate), workDate),
       );
       const chargePence = Math.max(sheet.chargePence, sheet.comparableChargePence ?? 0);
-      if (basePayPence === sheet.basePayPence && chargePence === sheet.chargePence) continue;
+      const rates = { basePayPence, minimumWagePence, chargePence };
+      if (RATES.every((rate) => rates[rate] === sheet[rate])) continue;
       const pay = {
         grossPence: payFor(paidMinutes, basePayPence),
         holidayPence: holidayPayFor(paidMinutes, basePayPence),
       };
       await tx.db
         .updateTable('timesheet')
-        .set({ basePayPence, chargePence, ...pay })
+        .set({ ...rates, ...pay })
         .where('id', '=', id)
         .execute();
       if (sheet.state === 'approved') await postWorkEntries(tx, [id]);
@@ -68,6 +77,18 @@ export function repriceTimesheets(ctx: Context, bookingIds: string[]): Promise<v
       });
     }
   });
+}
+
+export async function repriceWorker(ctx: Context, workerId: string): Promise<void> {
+  const worked = await ctx.db
+    .selectFrom('timesheet')
+    .select('bookingId')
+    .where('workerId', '=', workerId)
+    .execute();
+  await repriceTimesheets(
+    ctx,
+    worked.map((sheet) => sheet.bookingId),
+  );
 }
 
 interface BackdatedRate {

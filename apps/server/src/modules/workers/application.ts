@@ -5,11 +5,12 @@ import { recordAudit } from '#modules/audit/record-audit';
 import { requireRole } from '#modules/roles/require-role';
 import type { Context, SignedIn } from '#platform/context';
 import { inTransaction } from '#platform/database/transaction';
-import { conflict, invalid } from '#platform/refusal';
+import { conflict } from '#platform/refusal';
 import { checkAge } from './check-age';
 import { createWorker } from './create-worker';
 import { describeSeeker } from './describe-seeker';
 import { lockWorker } from './find-worker';
+import { keepCheckedFacts } from './keep-checked-facts';
 import { updateWorker } from './update-worker';
 
 async function knownRoles(ctx: Context, roleIds: string[]): Promise<string[]> {
@@ -42,14 +43,7 @@ export function updateProfile(
   const { id } = ctx.actor;
   return inTransaction(ctx, async (tx) => {
     const before = await lockWorker(tx, id);
-    // Both decide what someone is paid and may work, so a seeker cannot undo what was checked.
-    const checked = (['dob', 'rtwType'] as const).find(
-      (field) => input[field] !== undefined && input[field] !== before[field],
-    );
-    if (checked && before.idVerifiedAt) {
-      const message = 'Your ID has been checked, so ask your coordinator to change this';
-      throw invalid('already_verified', message, checked);
-    }
+    keepCheckedFacts(before, input);
     if (input.dob) checkAge(tx, input.dob);
     await updateWorker(tx, id, { ...input, skills: await knownRoles(tx, input.skills) });
     if (input.name !== before.name)

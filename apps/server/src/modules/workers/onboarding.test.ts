@@ -1,3 +1,4 @@
+import { accountRoutes } from '@flexshift/contract/accounts';
 import { appointmentRoutes, slotRoutes } from '@flexshift/contract/appointments';
 import { authRoutes } from '@flexshift/contract/auth';
 import { bookingRoutes } from '@flexshift/contract/bookings';
@@ -126,12 +127,13 @@ test('an applicant can claim only after ID, training, vetting, the terms and act
   expect((await seeker.refusal(applicationRoutes.update, { ...own, rtwType })).code).toBe(
     'already_verified',
   );
-  await seeker.call(applicationRoutes.update, {
-    ...own,
-    dob,
-    name: 'Zoë Moved',
-    postcode: 'EH1 1YZ',
-  });
+  for (const route of [applicationRoutes.update, accountRoutes.rename]) {
+    expect((await seeker.refusal(route, { ...own, name: 'Zoë Moved' })).fields).toEqual({
+      name: 'Your ID has been checked, so ask your coordinator to change this',
+    });
+  }
+  await seeker.call(applicationRoutes.update, { ...own, dob, postcode: 'EH1 1YZ' });
+  await coordinator.call(seekerRoutes.setRightToWork, { ...visa, name: 'Zoë Moved' });
   expect((await seeker.call(authRoutes.me)).name).toBe('Zoë Moved');
   expect(await world.db.selectFrom('worker').select('nation').execute()).toEqual([
     { nation: 'scotland' },

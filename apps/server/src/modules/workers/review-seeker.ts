@@ -36,13 +36,14 @@ async function recordRightToWork(
   worker: Worker,
   { id, ...checked }: Input<'setRightToWork'>,
 ): Promise<void> {
-  const { dob, rtwType, rtwExpiresOn, weeklyCapMinutes } = checked;
+  const { name = worker.name, dob, rtwType, rtwExpiresOn, weeklyCapMinutes } = checked;
   checkAge(ctx, dob);
   await updateWorker(ctx, id, checked);
   const facts = [
     rightToWorkNames[rtwType],
     rtwExpiresOn && `until ${formatDate(rtwExpiresOn)}`,
     weeklyCapMinutes && `up to ${formatHours(weeklyCapMinutes)} a week`,
+    name !== worker.name && 'name corrected',
     dob !== worker.dob && 'date of birth corrected',
   ];
   const summary = `Right to work: ${facts.filter(Boolean).join(', ')}`;

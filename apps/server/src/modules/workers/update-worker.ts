@@ -1,5 +1,6 @@
 import type { Updateable } from 'kysely';
 import { recheckBookings } from '#modules/bookings/recheck-bookings';
+import { repriceWorker } from '#modules/timesheets/reprice-timesheets';
 import type { Context } from '#platform/context';
 import type { Tables } from '#platform/database/schema';
 import { inTransaction } from '#platform/database/transaction';
@@ -12,7 +13,7 @@ type WorkerChanges = Omit<Updateable<Tables['worker']>, 'id' | 'tenantId' | 'sta
 export function updateWorker(ctx: Context, id: string, changes: WorkerChanges): Promise<void> {
   return inTransaction(ctx, async (tx) => {
     const before = await lockWorker(tx, id);
-    const { name = before.name, rtwExpiresOn = before.rtwExpiresOn } = changes;
+    const { name = before.name, dob = before.dob, rtwExpiresOn = before.rtwExpiresOn } = changes;
     const home = await homeOf(tx, changes.postcode);
     await tx.db
       .updateTable('worker')
@@ -21,6 +22,8 @@ export function updateWorker(ctx: Context, id: string, changes: WorkerChanges): 
       .execute();
     if (name !== before.name)
       await tx.db.updateTable('account').set({ name }).where('id', '=', id).execute();
-    if (rtwExpiresOn !== before.rtwExpiresOn) await recheckBookings(tx, id);
+    if (rtwExpiresOn !== before.rtwExpiresOn || dob !== before.dob) await recheckBookings(tx, id);
+    // Age sets the minimum wage, and may set the rate.
+    if (dob !== before.dob) await repriceWorker(tx, id);
   });
 }
