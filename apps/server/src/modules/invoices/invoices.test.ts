@@ -313,3 +313,20 @@ describe('typed invoices', () => {
     ).toMatchObject({ state: 'paid', duePence: 0 });
   });
 });
+
+test.each([
+  ['round down', [5202, 5202, 5196]],
+  ['round up', [5203, 5203, 5194]],
+])('credit notes whose VAT would each %s give back exactly the VAT charged', async (_, amounts) => {
+  const world = await startWorld();
+  await registerForVat(world);
+  const { invoice } = await sentWeek(world);
+  let vatPence = invoice.vatPence;
+  for (const amountPence of amounts) {
+    const credit = { id: invoice.id, amountPence, reason: 'Goodwill' };
+    vatPence += (await world.coordinator.call(invoiceRoutes.credit, credit)).vatPence;
+  }
+  expect(vatPence).toBe(0);
+  for (const item of await list(world))
+    expect(item).toMatchObject({ state: 'credited', duePence: 0 });
+});

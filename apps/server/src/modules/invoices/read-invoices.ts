@@ -15,7 +15,8 @@ import type { Parties } from './tables';
 export type InvoiceRow = Selectable<Tables['invoice']> & {
   /** As they are today, which is what a draft shows. */
   currentParties: Parties;
-  creditedVatPercent: number | null;
+  /** For a draft credit note: what is left of its invoice after the notes already sent. */
+  uncredited: { totalPence: number; vatPence: number; vatPercent: number } | null;
 };
 
 /** The tenant's invoices, or those sent to the signed-in provider. */
@@ -36,9 +37,12 @@ function invoiceRows(ctx: Context): SelectQueryBuilder<Tables, 'invoice', Invoic
         'currentParties',
       ),
       sql<
-        number | null
-      >`(select vat_percent from invoice credited where credited.id = invoice.credits_invoice_id)`.as(
-        'creditedVatPercent',
+        InvoiceRow['uncredited']
+      >`case when invoice.kind = 'creditNote' and invoice.state = 'draft' then (
+        select json_build_object('totalPence', sum(total_pence), 'vatPence', sum(vat_pence), 'vatPercent', max(vat_percent))
+        from invoice sent where sent.state <> 'draft'
+          and (sent.id = invoice.credits_invoice_id or sent.credits_invoice_id = invoice.credits_invoice_id)) end`.as(
+        'uncredited',
       ),
     ]);
 }
@@ -62,12 +66,19 @@ export async function lockInvoice(tx: Context, id: string): Promise<InvoiceRow> 
 /** A credit note gives back VAT at the rate that its invoice charged. */
 export function vatPercentOf(row: InvoiceRow): number {
   const current = row.currentParties.supplier.vatNumber ? STANDARD_VAT_PERCENT : 0;
-  return row.vatPercent ?? row.creditedVatPercent ?? current;
+  return row.vatPercent ?? row.uncredited?.vatPercent ?? current;
+}
+
+/** A credit note leaves the right VAT on what remains of its invoice, so roundings never pile up. */
+export function vatPenceOf(row: InvoiceRow): number {
+  if (row.state !== 'draft') return row.vatPence;
+  const { totalPence = 0, vatPence = 0 } = row.uncredited ?? {};
+  return vatOn(totalPence + row.totalPence, vatPercentOf(row)) - vatPence;
 }
 
 export function summaryOf(ctx: Context, row: InvoiceRow): InvoiceSummary {
   const { id, kind, providerId, weekStart, totalPence, createdAt, sentAt, dueAt, paidAt } = row;
-  const vatPence = vatOn(totalPence, vatPercentOf(row));
+  const vatPence = vatPenceOf(row);
   const isOverdue = row.state === 'sent' && dueAt !== null && dueAt <= ctx.now;
   return {
     ...{ id, kind, providerId, weekStart, totalPence, vatPence, createdAt, sentAt, dueAt, paidAt },

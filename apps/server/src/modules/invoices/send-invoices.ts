@@ -1,6 +1,6 @@
 import type { Invoice } from '@flexshift/contract/invoices';
 import { formatDate, formatPence } from '@flexshift/rules/format';
-import { dueAtOf, invoiceKindNames, invoiceNumber, vatOn } from '@flexshift/rules/invoice';
+import { dueAtOf, invoiceKindNames, invoiceNumber } from '@flexshift/rules/invoice';
 import { lastWeekDue } from '@flexshift/rules/payroll/calendar';
 import { sql } from 'kysely';
 import { recordAudit } from '#modules/audit/record-audit';
@@ -15,6 +15,7 @@ import {
   getInvoice,
   lockInvoice,
   summaryOf,
+  vatPenceOf,
   vatPercentOf,
   visibleInvoices,
   type InvoiceRow,
@@ -56,7 +57,7 @@ async function issue(tx: Context, draft: InvoiceRow): Promise<void> {
     .where('kind', '=', kind)
     .executeTakeFirstOrThrow();
   const vatPercent = vatPercentOf(draft);
-  const vatPence = vatOn(totalPence, vatPercent);
+  const vatPence = vatPenceOf(draft);
   const dueAt = kind === 'invoice' ? dueAtOf(tx.now) : null;
   await tx.db
     .updateTable('invoice')
