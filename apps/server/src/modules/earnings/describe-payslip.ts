@@ -1,8 +1,10 @@
 import type { InputOf } from '@flexshift/contract/core/route';
 import type { Payslip, payslipRoutes } from '@flexshift/contract/earnings';
 import { niCategoryNames } from '@flexshift/rules/payroll/national-insurance';
+import { publishedTables } from '@flexshift/rules/payroll/published-tables';
 import { formatTaxCode } from '@flexshift/rules/payroll/tax-code';
-import { formatTaxYear } from '@flexshift/rules/payroll/tax-year';
+import { formatTaxYear, tableFor } from '@flexshift/rules/payroll/tax-year';
+import { starterFor } from '#modules/pay-details/past-starters';
 import { maskNiNumber, payDetailsOf } from '#modules/pay-details/read-pay-details';
 import { isManager, whosePay } from '#modules/pay-details/whose-pay';
 import { findRun } from '#modules/payroll/runs';
@@ -49,8 +51,9 @@ export async function describePayslip(
 
   const run = await findRun(ctx, id);
   const payday = await loadPayday(ctx, run.weekStart);
+  if (run.approvedAt) payday.table = run.taxTable ?? tableFor(publishedTables, payday.taxYear);
   const { payeReference } = await readSettings(ctx);
-  const { niNumber, starter = null } = (await payDetailsOf(ctx, worker.id)) ?? {};
+  const { niNumber } = (await payDetailsOf(ctx, worker.id)) ?? {};
   const year = (await loadYearToDate(ctx, [worker.id], run.weekStart)).get(worker.id) ?? [];
   const adjustments = await ctx.db
     .selectFrom('payAdjustment')
@@ -80,7 +83,7 @@ export async function describePayslip(
     facts: Object.entries(facts).flatMap(([label, value]) => (value ? { label, value } : [])),
     shifts: await explainShifts(ctx, run, worker.id),
     additions: explainAdditions(line, adjustments),
-    deductions: explainDeductions(line, payday, starter),
+    deductions: explainDeductions(line, payday, await starterFor(ctx, worker.id, run.weekStart)),
     employerCosts: explainEmployerCosts(line),
     yearToDate: YEAR_TO_DATE.flatMap(([label, figure, shown]) => {
       const pence = sumYear(year, figure);

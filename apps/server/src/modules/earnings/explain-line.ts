@@ -153,13 +153,12 @@ export function explainEmployerCosts(line: PayLine): Explained[] {
   ]);
 }
 
-export function explainMinimumWage({
-  realMinutes,
-  minimumPence,
-  workPence,
-  topUpPence,
-}: PayLine): string | null {
+/** The check is on the time really worked, which rounding to a quarter hour can differ from. */
+export function explainMinimumWage(line: PayLine): string | null {
+  const { realMinutes, minimumPence, topUpPence } = line;
+  const paidPence = line.workPence + topUpPence;
   // A correction can take time away, and then the sum says nothing about this week.
-  if (realMinutes <= 0 || workPence + topUpPence < minimumPence) return null;
-  return `You worked ${formatDuration(realMinutes)} before rounding. At 1p an hour above the minimum wage that is ${formatPence(minimumPence)}, and you were paid ${formatPence(workPence + topUpPence)} for it.`;
+  if (realMinutes <= 0 || paidPence < minimumPence) return null;
+  const topUp = topUpPence > 0 ? `, with a ${formatPence(topUpPence)} top-up` : '';
+  return `You worked ${formatDuration(realMinutes)}, counted to the minute. To be above the minimum wage for your age, that must pay at least ${formatPence(minimumPence)}. You were paid ${formatPence(paidPence)}${topUp}.`;
 }

@@ -11,10 +11,12 @@ import { recordAudit } from '#modules/audit/record-audit';
 import { confirmPassword } from '#modules/auth/confirm-password';
 import { notify } from '#modules/notices/notify';
 import { loadNextPay } from '#modules/payroll/payees';
+import { withRunsLocked } from '#modules/payroll/runs';
 import type { Context, SignedIn } from '#platform/context';
 import type { Tables } from '#platform/database/schema';
 import { inTransaction } from '#platform/database/transaction';
 import { conflict, invalid } from '#platform/refusal';
+import { keepStarterInUse } from './past-starters';
 import { canChangeStarter, payDetailsOf } from './read-pay-details';
 import { seal, type BankAccount } from './sealed';
 import { isManager, whosePay } from './whose-pay';
@@ -110,7 +112,10 @@ export async function setStarter(ctx: SignedIn, input: InputOf<typeof routes.set
   const p45 = kind === 'P45' ? p45From(input, today) : null;
   const sealedStarter = seal(ctx, 'starter', id, { kind, taxYear: taxYearOf(today), p45 });
   const summary = p45 ? 'P45 figures given' : 'Starter statement given';
-  return save(ctx, id, { sealedStarter, studentLoanPlan, hasPostgraduateLoan }, summary);
+  return withRunsLocked(ctx, async (tx) => {
+    await keepStarterInUse(tx, id);
+    return save(tx, id, { sealedStarter, studentLoanPlan, hasPostgraduateLoan }, summary);
+  });
 }
 
 export async function choosePension(

@@ -18,6 +18,12 @@ declare module '#platform/database/schema' {
       pensionChoice: 'in' | 'out' | null;
       pensionChosenOn: PlainDate | null;
     };
+    pastStarter: {
+      tenantId: string;
+      workerId: string;
+      lastWeek: PlainDate;
+      sealedStarter: string | null;
+    };
     taxCodeNotice: {
       tenantId: string;
       workerId: string;

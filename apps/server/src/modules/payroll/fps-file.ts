@@ -6,6 +6,7 @@ import type { Starter } from '@flexshift/rules/payroll/starter';
 import type { PlainDate } from '@flexshift/rules/time/dates';
 import { HOUR } from '@flexshift/rules/time/instants';
 import { sql } from 'kysely';
+import { sealedStarterFor } from '#modules/pay-details/past-starters';
 import { unseal } from '#modules/pay-details/sealed';
 import type { Context } from '#platform/context';
 import { writeCsv, type Cell, type CsvColumn } from '#platform/files/write-csv';
@@ -61,7 +62,8 @@ function niColumns(category: NiCategory): CsvColumn<Row>[] {
 
 async function loadRows(ctx: Context, run: RunRow, workerIds: string[]): Promise<Row[]> {
   const { rows } = await sql<PayLine & Person>`
-    select l.*, w.payroll_number, w.name, w.dob, w.postcode, d.sealed_ni_number, d.sealed_starter,
+    select l.*, w.payroll_number, w.name, w.dob, w.postcode, d.sealed_ni_number,
+      case when before.worker_id is null then ${sealedStarterFor(sql`w.id`, run.weekStart)} end as sealed_starter,
       (before.left_on = l.left_on) is true as is_after_leaving,
       case when before.worker_id is null then
         coalesce((select min(work_date) from timesheet where worker_id = w.id), l.week_start) end as started_on

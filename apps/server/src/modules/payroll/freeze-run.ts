@@ -90,6 +90,7 @@ async function freeze(ctx: Context, run: RunRow): Promise<void> {
     .set({
       state: hasPayments ? 'approved' : 'paid',
       approvedAt: ctx.now,
+      taxTable: JSON.stringify(payday.table),
       paidAt: hasPayments ? null : ctx.now,
     })
     .where('id', '=', run.id)

@@ -44,6 +44,8 @@ declare module '#platform/database/schema' {
       draftedAt: Instant;
       approvedAt: Instant | null;
       paidAt: Instant | null;
+      /** Kept on approval. A run from before they were kept has one only if it is not the published one. */
+      taxTable: ColumnType<TaxTable | null, never, string>;
     };
     payLine: PayLine & { tenantId: string; runId: string; weekStart: PlainDate };
     payChange: {
