@@ -7,6 +7,10 @@ export const REACH_MILES = 25;
 export const WIDER_MILES = 50;
 const SEEKERS_PER_PLACE = 3;
 export const ESCALATE_AFTER_MINUTES = 2 * HOUR;
+/** A request's shifts that start this soon after an urgent one are urgent with it. */
+export const URGENT_SPAN_MINUTES = 23 * HOUR;
+/** How long a request stays at the very top of the queue after it turns urgent or escalates. */
+export const NEWLY_URGENT_MINUTES = 15;
 /** Gaps further off may yet fill at the usual rate, so the provider does not pay extra for them. */
 export const UPLIFT_DAYS_AHEAD = 14;
 const COORDINATOR_DAYS_AHEAD = 7;
@@ -95,6 +99,12 @@ export function upliftFor(
 /** Lowest first. */
 export const riskLevels = ['low', 'medium', 'high', 'urgent'] as const;
 export type RiskLevel = (typeof riskLevels)[number];
+
+/** Highest first: those just raised, newest first; then the soonest to start; then those under way, newest first. */
+export function urgencyScore(raisedAt: Instant, startsAt: Instant, now: Instant): number {
+  if (minutesBetween(raisedAt, now) < NEWLY_URGENT_MINUTES) return Date.parse(raisedAt);
+  return startsAt > now ? -Date.parse(startsAt) : Date.parse(startsAt) - Number.MAX_SAFE_INTEGER;
+}
 
 export interface Gap extends Scheduled {
   placesLeft: number;

@@ -2,6 +2,7 @@ import { attendanceRoutes } from '@flexshift/contract/attendance';
 import { bookingRoutes } from '@flexshift/contract/bookings';
 import { payslipRoutes } from '@flexshift/contract/earnings';
 import { searchRoutes } from '@flexshift/contract/search';
+import { staffingRoutes } from '@flexshift/contract/staffing';
 import { addMinutes, DAY } from '@flexshift/rules/time/instants';
 import { expect, test } from 'vitest';
 import { modules } from '#modules/index';
@@ -29,6 +30,10 @@ test.runIf(onPostgres()).each([
         miles: 10,
       })
     ).items;
+    const coordinator = clientFor(demo.app, (await demo.signIn('coordinator')).accessToken);
+    const queue = await coordinator.call(staffingRoutes.queue, { only: 'urgent', limit: 3 });
+    expect(queue.items.map((item) => item.firstGapId)).toContain(soonest.id);
+
     const booking = await seeker.call(bookingRoutes.claim, soonest);
     expect(await seeker.call(attendanceRoutes.checkIn, booking)).toMatchObject({
       state: 'checkedIn',

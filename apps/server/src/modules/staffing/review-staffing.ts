@@ -1,8 +1,11 @@
 import {
   ESCALATE_AFTER_MINUTES,
+  NEWLY_URGENT_MINUTES,
   nextStep,
   riskLevels,
   riskOf,
+  urgencyScore,
+  URGENT_SPAN_MINUTES,
   type LadderStep,
 } from '@flexshift/rules/ladder';
 import {
@@ -17,9 +20,10 @@ import type { Context } from '#platform/context';
 import { inTransaction } from '#platform/database/transaction';
 import { queueTask } from '#platform/jobs';
 import type { Task } from '#platform/module';
+import { onceADay } from './announce';
 import { climbLadder } from './climb-ladder';
 import { whyHardToStaff } from './measure-reach';
-import { escalate, pushUrgent } from './urgent';
+import { escalate, nextToTurnUrgent, pushUrgent } from './urgent';
 import {
   ladderOf,
   loadVacancy,
@@ -41,18 +45,43 @@ async function open(tx: Context, vacancy: Vacancy, row: StaffingRow): Promise<St
   return { ...row, opened: true, hardReason };
 }
 
-/** An urgent request goes to the top when it is posted, and again when it escalates. */
+/** Raises a gap that has come within a day, and escalates one left unfilled. Gives when to look again. */
+async function reviewUrgency(tx: Context, vacancy: Vacancy, row: StaffingRow): Promise<Instant[]> {
+  const nearing = nextToTurnUrgent(vacancy, row);
+  if (nearing && nearing.urgentAt <= tx.now) {
+    row.urgentUntil = addMinutes(nearing.startsAt, URGENT_SPAN_MINUTES);
+    Object.assign(row, { urgentAt: tx.now, escalatedAt: null });
+    const gaps = urgentGapsOf(vacancy, row.urgentUntil).filter((gap) => gap.startsAt > tx.now);
+    await pushUrgent(tx, vacancy, gaps, onceADay(tx, vacancy, 'urgent'));
+  }
+
+  const alarms = [nextToTurnUrgent(vacancy, row)?.urgentAt];
+  const urgentGaps = urgentGapsOf(vacancy, row.urgentUntil);
+  if (urgentGaps.length > 0) {
+    const escalatesAt = addMinutes(row.urgentAt ?? tx.now, ESCALATE_AFTER_MINUTES);
+    if (!row.escalatedAt && escalatesAt <= tx.now) {
+      await escalate(tx, vacancy, urgentGaps);
+      row.escalatedAt = tx.now;
+    }
+    const settlesAt = addMinutes(raisedAt(tx.now, row), NEWLY_URGENT_MINUTES);
+    alarms.push(escalatesAt, settlesAt, ...urgentGaps.map((gap) => gap.startsAt));
+  }
+  return alarms.filter((alarm): alarm is Instant => alarm !== undefined && alarm > tx.now);
+}
+
+function raisedAt(now: Instant, row: StaffingRow): Instant {
+  return row.escalatedAt ?? row.urgentAt ?? now;
+}
+
 function placeInQueue(
   now: Instant,
   vacancy: Vacancy,
   row: StaffingRow,
 ): Pick<StaffingRow, 'riskLevel' | 'riskScore'> {
-  if (urgentGapsOf(vacancy, row.urgentUntil).length > 0) {
-    return {
-      riskLevel: URGENT_LEVEL,
-      riskScore: Date.parse(row.escalatedAt ?? row.urgentAt ?? now),
-    };
-  }
+  const scores = urgentGapsOf(vacancy, row.urgentUntil).map((gap) =>
+    urgencyScore(raisedAt(now, row), gap.startsAt, now),
+  );
+  if (scores.length > 0) return { riskLevel: URGENT_LEVEL, riskScore: Math.max(...scores) };
   const risk = riskOf(vacancy.gaps, row.hardReason !== null, now);
   return { riskLevel: risk && riskLevels.indexOf(risk.level), riskScore: risk?.score ?? 0 };
 }
@@ -81,17 +110,7 @@ export async function reviewRequest(
 ): Promise<void> {
   const vacancy = await loadVacancy(tx, locked.requestId);
   const row = locked.opened ? { ...locked } : await open(tx, vacancy, locked);
-  const alarms: Instant[] = [];
-
-  const urgentGaps = urgentGapsOf(vacancy, row.urgentUntil);
-  if (urgentGaps.length > 0 && !row.escalatedAt) {
-    const escalatesAt = addMinutes(row.urgentAt ?? tx.now, ESCALATE_AFTER_MINUTES);
-    if (escalatesAt > tx.now) alarms.push(escalatesAt);
-    else {
-      await escalate(tx, vacancy, urgentGaps);
-      row.escalatedAt = tx.now;
-    }
-  }
+  const alarms = await reviewUrgency(tx, vacancy, row);
 
   if (row.hardReason) {
     const ladder = await climbLadder(tx, vacancy, ladderOf(vacancy, row), early);

@@ -1,3 +1,4 @@
+import { URGENT_SPAN_MINUTES } from '@flexshift/rules/ladder';
 import { sql } from 'kysely';
 import type { Context } from '#platform/context';
 import { queueTask } from '#platform/jobs';
@@ -18,12 +19,12 @@ export async function watchRequests(
   { upliftCapPence = 0, hardToStaff }: StaffingTerms = {},
 ): Promise<void> {
   const reason = hardToStaff || upliftCapPence > 0 ? flaggedBy(ctx) : null;
-  // Only the first day of an urgent request is urgent. One that is already watched has been brought forward.
+  // One that is already watched has been brought forward.
   await sql`
     insert into staffing as st (request_id, tenant_id, hard_reason, uplift_cap_pence, urgent_at, urgent_until, risk_level, risk_score, review_at)
     select q.id, q.tenant_id, ${reason}, ${upliftCapPence}, urgency.*, ${Date.parse(ctx.now)}, ${ctx.now}
     from request q left join lateral (
-      select ${ctx.now}::timestamptz, starts_at + interval '23 hours', ${URGENT_LEVEL}::smallint from shift
+      select ${ctx.now}::timestamptz, starts_at + make_interval(mins => ${URGENT_SPAN_MINUTES}), ${URGENT_LEVEL}::smallint from shift
       where q.urgent and request_id = q.id and cancelled_at is null and starts_at > ${ctx.now} order by starts_at limit 1
     ) urgency on true
     where q.id = any(${requestIds}) and q.kind <> 'hub'

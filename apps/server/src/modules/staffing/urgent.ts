@@ -1,9 +1,10 @@
 import { countOf } from '@flexshift/rules/format';
-import { notify } from '#modules/notices/notify';
+import { addMinutes, DAY, latest, ukDateOf, type Instant } from '@flexshift/rules/time/instants';
+import { notify, type Notice } from '#modules/notices/notify';
 import type { Context } from '#platform/context';
 import { describeGaps, describePlaces, seekerLink } from './announce';
 import { matches, seekersWhere, wouldCommute } from './matching';
-import { recordEvent, type OpenShift, type Vacancy } from './vacancy';
+import { recordEvent, type OpenShift, type StaffingRow, type Vacancy } from './vacancy';
 
 async function alertCoordinators(
   tx: Context,
@@ -19,7 +20,24 @@ async function alertCoordinators(
   });
 }
 
-export async function pushUrgent(tx: Context, vacancy: Vacancy, gaps: OpenShift[]): Promise<void> {
+/** The next gap that is not urgent yet, and when it will be. Of a long-term request, only the first day can be. */
+export function nextToTurnUrgent(
+  { request, gaps }: Vacancy,
+  { urgentUntil }: StaffingRow,
+): { startsAt: Instant; urgentAt: Instant } | null {
+  const { pattern, favouritesUntil } = request;
+  const gap = gaps.find(({ startsAt }) => startsAt >= (urgentUntil ?? ''));
+  if (!gap || (pattern && ukDateOf(gap.startsAt) !== pattern.from)) return null;
+  const { startsAt } = gap;
+  return { startsAt, urgentAt: latest(addMinutes(startsAt, 1 - DAY), favouritesUntil ?? '') };
+}
+
+export async function pushUrgent(
+  tx: Context,
+  vacancy: Vacancy,
+  gaps: OpenShift[],
+  once: Pick<Notice, 'onceKey'> = { onceKey: `urgent ${vacancy.request.id}` },
+): Promise<void> {
   const { id } = vacancy.request;
   const claimable = gaps.filter((gap) => gap.startsAt > tx.now);
   const seekers = await seekersWhere(
@@ -32,7 +50,7 @@ export async function pushUrgent(tx: Context, vacancy: Vacancy, gaps: OpenShift[
     title: `Urgent: ${vacancy.title}`,
     body: `${describeGaps(gaps)}. Claim it while there is a place.`,
     link: seekerLink(vacancy, claimable),
-    onceKey: `urgent ${id}`,
+    ...once,
   });
   await alertCoordinators(tx, vacancy, gaps, 'Urgent');
   await recordEvent(
