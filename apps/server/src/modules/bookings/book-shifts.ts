@@ -87,7 +87,7 @@ function requireRightRoute({ source }: BookingOrder, shifts: KnownShift[]): void
 }
 
 /** Empty when something changed between the read and the write. */
-async function tryToBook(ctx: Context, order: BookingOrder): Promise<Booking[]> {
+async function tryToBook(ctx: Context, order: BookingOrder, isLocked = false): Promise<Booking[]> {
   const { workerId, shiftIds, source } = order;
   const [known] = await queryPrepared<Known>(ctx.db, READ_FACTS, [
     ctx.tenantId,
@@ -109,6 +109,8 @@ async function tryToBook(ctx: Context, order: BookingOrder): Promise<Booking[]> 
   };
   const refusal = checkWhole(worker, shifts, attempt);
   if (refusal) throw conflict(refusal.code, refusal.message);
+  // The write guards only the headcount, so places held for a waitlist need the locks.
+  if (!isLocked && shifts.some((shift) => shift.waitlist?.length)) return [];
 
   return queryPrepared(ctx.db, WRITE_BOOKINGS, [
     workerId,
@@ -137,7 +139,7 @@ function bookUnderLocks(ctx: Context, order: BookingOrder): Promise<Booking[]> {
       .orderBy('id')
       .forNoKeyUpdate()
       .execute();
-    return tryToBook(tx, order);
+    return tryToBook(tx, order, true);
   });
 }
 

@@ -1,6 +1,8 @@
 import { bookingRoutes } from '@flexshift/contract/bookings';
 import { offerRoutes, placementRoutes } from '@flexshift/contract/placements';
-import { expect, test } from 'vitest';
+import { sql } from 'kysely';
+import { expect, test, vi } from 'vitest';
+import { onPostgres } from '#test/databases';
 import { bookedDays, inboxOf, postLongTerm } from '#test/requests';
 import { startWorld } from '#test/world';
 import { inviteWorkers } from './invite';
@@ -9,6 +11,7 @@ import { withdrawWorker } from './withdraw-worker';
 const { list, accept, decline, waitlists, setWaiting } = offerRoutes;
 const { claim, cancel } = bookingRoutes;
 const { people, setStanding, invite, commit, role } = placementRoutes;
+const BLOCKED = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
 const offersOf = async (seeker) => (await seeker.call(list)).items;
 
 async function regular(world) {
@@ -140,4 +143,52 @@ test('withdrawing a worker clears their bookings, placements, offers and waitlis
   expect(await bookedDays(seeker, id)).toEqual([]);
   for (const route of [list, waitlists, placementRoutes.list])
     expect((await seeker.call(route)).items).toEqual([]);
+});
+
+test.runIf(onPostgres())(
+  'of two places freed together, a crowd takes only the one that nobody is waiting for',
+  async () => {
+    const world = await startWorld();
+    const id = await world.shift('2027-01-12T09:00', '2027-01-12T17:00', { headcount: 2 });
+    const [waiting, ...others] = await Promise.all([...Array(6)].map(() => world.seeker()));
+    const [holders, crowd] = [others.slice(0, 2), others.slice(2)];
+    const bookings = await Promise.all(holders.map((holder) => holder.call(claim, { id })));
+    await waiting.call(setWaiting, { id, waiting: true });
+
+    await Promise.all(holders.map((holder, index) => holder.call(cancel, bookings[index])));
+    // Each of them sees both places free before any of them takes one.
+    const claims = await world.db.transaction().execute(async (db) => {
+      await db.selectFrom('shift').select('id').where('id', '=', id).forUpdate().execute();
+      const sent = crowd.map((seeker) => seeker.send(claim, { id }));
+      await vi.waitUntil(
+        async () => (await BLOCKED.execute(world.db)).rows.length === crowd.length,
+        10_000,
+      );
+      return sent;
+    });
+    const replies = await Promise.all(claims);
+    expect(replies.filter((reply) => reply.statusCode === 200)).toHaveLength(1);
+    await world.sweep();
+    expect(await waiting.call(accept, (await offersOf(waiting))[0])).toMatchObject({
+      shiftCount: 1,
+    });
+  },
+);
+
+test('two places freed together go to the first two in line, however they race', async () => {
+  const world = await startWorld();
+  const id = await world.shift('2027-01-12T09:00', '2027-01-12T17:00', { headcount: 2 });
+  const seekers = await Promise.all([...Array(5)].map(() => world.seeker()));
+  const [holders, [first, second, third]] = [seekers.slice(0, 2), seekers.slice(2)];
+  const bookings = await Promise.all(holders.map((holder) => holder.call(claim, { id })));
+  for (const seeker of [first, second, third]) await seeker.call(setWaiting, { id, waiting: true });
+
+  await Promise.all(holders.map((holder, index) => holder.call(cancel, bookings[index])));
+  await Promise.all([
+    world.sweep(),
+    second.call(claim, { id }),
+    third.refusal(claim, { id }),
+    first.call(claim, { id }),
+  ]);
+  expect(await offersOf(third)).toEqual([]);
 });

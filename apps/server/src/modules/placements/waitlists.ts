@@ -162,10 +162,19 @@ export function advanceWaitlists(ctx: Context): Promise<void> {
       tx.db,
     );
     if (rows.length === 0) return;
-    for (const shift of await loadShiftFacts(
-      tx,
-      rows.map(({ shiftId }) => shiftId),
-    ))
-      await offerPlaces(tx, shift);
+    // Held still, so that no place is offered as it is being taken. A busy shift waits for the next sweep.
+    const still = await tx.db
+      .selectFrom('shift')
+      .select('id')
+      .where(
+        'id',
+        'in',
+        rows.map(({ shiftId }) => shiftId),
+      )
+      .forShare()
+      .skipLocked()
+      .execute();
+    const ids = still.map(({ id }) => id);
+    for (const shift of await loadShiftFacts(tx, ids)) await offerPlaces(tx, shift);
   });
 }
