@@ -23,7 +23,8 @@ export function useChatSocket(): ChatSocket {
 
 /** Holds a workspace member's socket open, and gives their count of unread messages. */
 export function useLiveUnread(): number {
-  const isMember = useMe().workspaceId !== null;
+  const { workspaceId, workerStatus } = useMe();
+  const isMember = workspaceId !== null && workerStatus !== 'left';
   const socket = useChatSocket();
   useEffect(() => (isMember ? socket.open() : undefined), [isMember, socket]);
   const channels = useApiQuery(chatRoutes.channels, {}, { enabled: isMember });

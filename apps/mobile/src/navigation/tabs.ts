@@ -16,6 +16,8 @@ const shifts = tab('ShiftBoard', 'Shifts', 'search');
 const hub = tab('HubTrips', 'Hub', 'map');
 const schedule = tab('Schedule', 'Schedule', 'calendar');
 const earnings = tab('Earnings', 'Earnings', 'credit-card');
+const rota = { ...schedule, label: 'Rota' };
+const pay = { ...earnings, label: 'Pay' };
 const requests = tab('Requests', 'Requests', 'clipboard');
 const messages = tab('Messages', 'Messages', 'message-circle');
 
@@ -56,7 +58,7 @@ export function tabsFor({ role, workerStatus, providerStatus }: Me): Tab[] {
         more,
       ];
     case 'wsEmployee':
-      return [{ ...schedule, label: 'Rota' }, { ...earnings, label: 'Pay' }, messages, more];
+      return workerStatus === 'left' ? [pay, rota, more] : [rota, pay, messages, more];
   }
 }
 

@@ -1,7 +1,9 @@
 import type { ReplyOf } from '@flexshift/contract/core/route';
 import { employeeRoutes } from '@flexshift/contract/staff';
 import { formatDate, formatHours, formatPence } from '@flexshift/rules/format';
+import { FORMER_USER } from '@flexshift/rules/vocabulary';
 import type { ReactNode } from 'react';
+import { InviteButton } from '@/components/accounts/InviteButton';
 import { ResetLinkButton } from '@/components/accounts/ResetLinkButton';
 import { FormButton } from '@/components/form';
 import { QualificationsPanel } from '@/components/qualifications/QualificationsPanel';
@@ -70,9 +72,14 @@ function Details({ employee }: Props): ReactNode {
   );
 }
 
-function Access({ employee: { id, name, signInEmail } }: Props): ReactNode {
+function Access({ employee: { id, name, email, signInEmail, leftOn } }: Props): ReactNode {
   return (
-    <Section title="Access and leaving">
+    <Section
+      title={leftOn ? 'Access' : 'Access and leaving'}
+      hint={
+        leftOn ? 'A leaver who can sign in sees only their own pay and past shifts.' : undefined
+      }
+    >
       {!!signInEmail && <ResetLinkButton email={signInEmail} />}
       {!!signInEmail && (
         <ActionButton
@@ -88,18 +95,23 @@ function Access({ employee: { id, name, signInEmail } }: Props): ReactNode {
           success="Access removed"
         />
       )}
-      <ActionButton
-        route={employeeRoutes.leave}
-        input={{ id }}
-        label="Record leaving"
-        variant="dangerTinted"
-        confirm={{
-          title: `Has ${name} left?`,
-          message:
-            'Today becomes their last day. They are signed out and taken off future shifts. The next pay run pays what they are owed, holiday included; send them that payslip from Pay. This cannot be undone.',
-        }}
-        success="Recorded as a leaver"
-      />
+      {!!leftOn && !signInEmail && (
+        <InviteButton workerId={id} name={name} email={email ?? undefined} />
+      )}
+      {!leftOn && (
+        <ActionButton
+          route={employeeRoutes.leave}
+          input={{ id }}
+          label="Record leaving"
+          variant="dangerTinted"
+          confirm={{
+            title: `Has ${name} left?`,
+            message:
+              'Today becomes their last day. They are taken off future shifts and out of Messages. The next pay run pays what they are owed, holiday included, and they can still sign in to read that payslip. This cannot be undone.',
+          }}
+          success="Recorded as a leaver"
+        />
+      )}
     </Section>
   );
 }
@@ -130,7 +142,7 @@ export default function EmployeeScreen({ id }: { id: string }): ReactNode {
             {!employee.leftOn && <Onboarding employee={employee} />}
             {!employee.leftOn && <QualificationsPanel workerId={id} />}
             <Notes personId={id} notes={employee.notes} />
-            {!employee.leftOn && <Access employee={employee} />}
+            {employee.name !== FORMER_USER && <Access employee={employee} />}
           </>
         )}
       </QueryView>

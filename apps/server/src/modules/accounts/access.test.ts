@@ -6,8 +6,8 @@ import {
   teamRoutes,
 } from '@flexshift/contract/accounts';
 import { authRoutes } from '@flexshift/contract/auth';
+import { employeeRoutes } from '@flexshift/contract/staff';
 import { expect, test } from 'vitest';
-import { changeStatus } from '#modules/workers/change-status';
 import { createWorker } from '#modules/workers/create-worker';
 import { clientFor } from '#test/client';
 import { startMailServer, tokenIn } from '#test/mail-server';
@@ -179,7 +179,7 @@ test('an invitation works once, and not after it expires, is replaced or loses i
   await expectDead(late);
 });
 
-test("an invited employee's account takes their worker id, unless they have left", async () => {
+test("an invited employee's account takes their worker id, unless they have left since", async () => {
   const world = await startWorld();
   const { id, admin } = await world.workspace('Test Kitchens');
   const hire = () =>
@@ -190,7 +190,7 @@ test("an invited employee's account takes their worker id, unless they have left
     tokenIn((await admin.call(invitationRoutes.create, { ...person, workerId: who })).link);
 
   const leaverToken = await invite(leaverId);
-  await changeStatus(world.context(id), leaverId, 'left', { summary: 'Left' });
+  await admin.call(employeeRoutes.leave, { id: leaverId });
   expect(
     (
       await world.anyone.refusal(invitationRoutes.accept, {

@@ -7,7 +7,7 @@ import { recordAudit } from '#modules/audit/record-audit';
 import { createAccount } from '#modules/auth/create-account';
 import { hashPassword } from '#modules/auth/passwords';
 import { startSession } from '#modules/auth/sessions';
-import { lockWorker } from '#modules/workers/find-worker';
+import { lockWorker, type Worker } from '#modules/workers/find-worker';
 import { AGENCY_ID, type Context, type SignedIn } from '#platform/context';
 import { inTransaction } from '#platform/database/transaction';
 import { conflict, invalid, notFound } from '#platform/refusal';
@@ -20,12 +20,17 @@ type Input<Name extends keyof typeof invitationRoutes> = InputOf<(typeof invitat
 
 const LIFE_MINUTES = 7 * DAY;
 
+/** A leaver may, to read their payslips. */
+function mayHaveAccount({ status, deletedAt }: Worker): boolean {
+  return status === 'active' || (status === 'left' && !deletedAt);
+}
+
 async function requireInvitable(ctx: Context, { email, workerId }: Input<'create'>): Promise<void> {
   const accounts = ctx.db.selectFrom('account').select('id').where('tenantId', '=', ctx.tenantId);
   if (workerId) {
     if (ctx.tenantId === AGENCY_ID) throw notFound('employee');
-    if ((await lockWorker(ctx, workerId)).status !== 'active')
-      throw conflict('wrong_status', 'Only a current employee can be invited');
+    if (!mayHaveAccount(await lockWorker(ctx, workerId)))
+      throw conflict('wrong_status', 'Only an employee or a leaver can be invited');
     if (await accounts.where('id', '=', workerId).executeTakeFirst())
       throw conflict('has_account', 'They already have an account');
   }
@@ -107,7 +112,7 @@ export async function acceptInvitation(ctx: Context, input: Input<'accept'>): Pr
       .executeTakeFirstOrThrow(badLink);
     const theirs = { ...tx, tenantId };
     const worker = workerId ? await lockWorker(theirs, workerId) : undefined;
-    if (worker && worker.status !== 'active') throw badLink();
+    if (worker && !mayHaveAccount(worker)) throw badLink();
     const account = await createAccount(theirs, {
       ...{ role, passwordHash, email: input.email },
       id: worker?.id,

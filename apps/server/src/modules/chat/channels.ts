@@ -5,6 +5,7 @@ import type { Context, SignedIn } from '#platform/context';
 import { wholeList } from '#platform/paging';
 import { conflict, invalid } from '#platform/refusal';
 import { findChannel, findMessages } from './read-messages';
+import { requireMember } from './require-member';
 
 const MAX_CHANNELS = 100;
 
@@ -31,6 +32,7 @@ export async function addChannel(
 }
 
 export async function listChannels(ctx: SignedIn): Promise<Page<Channel>> {
+  await requireMember(ctx);
   const channels = await ctx.db
     .selectFrom('channel')
     .leftJoin('channelReader as reader', (join) =>
@@ -63,6 +65,7 @@ export async function markRead(
   ctx: SignedIn,
   { id, position }: { id: string; position: number },
 ): Promise<{ ok: true }> {
+  await requireMember(ctx);
   const { lastPosition } = await findChannel(ctx, id);
   await ctx.db
     .insertInto('channelReader')

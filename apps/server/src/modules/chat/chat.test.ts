@@ -6,7 +6,8 @@ import { employeeRoutes } from '@flexshift/contract/staff';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { buildServer } from '#server';
-import { startWorld } from '#test/world';
+import { clientFor } from '#test/client';
+import { PASSWORD, startWorld } from '#test/world';
 
 async function startChat() {
   const world = await startWorld();
@@ -169,4 +170,20 @@ test('removal and signing out close a socket at once, and missed events make all
   expect((await employee.refusal(chatRoutes.channels)).status).toBe(401);
   world.services.events.emit('reconnected', null);
   expect(await stays.closed).toBe(1012);
+});
+
+test('a leaver is shut out of chat at once, though they can sign in again', async () => {
+  const { world, admin, employee, channelId, connect, join } = await startChat();
+  const open = await join(employee.accessToken);
+  await admin.call(employeeRoutes.leave, { id: employee.id });
+  expect(await open.closed).toBe(4401);
+
+  const { accessToken } = await world.anyone.call(authRoutes.login, {
+    email: employee.email,
+    password: PASSWORD,
+  });
+  expect(await (await connect(accessToken)).closed).toBe(4403);
+  const leaver = clientFor(world.app, accessToken);
+  for (const route of [chatRoutes.channels, chatRoutes.messages, chatRoutes.markRead])
+    expect((await leaver.refusal(route, { id: channelId, position: 1 })).status).toBe(403);
 });

@@ -3,9 +3,10 @@ import { wholeNumber, type Page } from '@flexshift/contract/core/fields';
 import type { InputOf } from '@flexshift/contract/core/route';
 import { FORMER_USER } from '@flexshift/rules/vocabulary';
 import { sql, type RawBuilder } from 'kysely';
-import type { Context } from '#platform/context';
+import type { Context, SignedIn } from '#platform/context';
 import { fetchSize, pageOf, readCursor } from '#platform/paging';
 import { notFound } from '#platform/refusal';
+import { requireMember } from './require-member';
 
 export function findChannel(ctx: Context, id: string): Promise<{ lastPosition: number }> {
   return ctx.db
@@ -16,7 +17,7 @@ export function findChannel(ctx: Context, id: string): Promise<{ lastPosition: n
     .executeTakeFirstOrThrow(() => notFound('channel'));
 }
 
-/** Newest first. An employee who has left has no account, but still has a name. */
+/** Newest first. An employee whose access was removed has no account, but still has a name. */
 async function selectMessages(
   ctx: Context,
   which: RawBuilder<unknown>,
@@ -36,9 +37,10 @@ export function findMessages(ctx: Context, ids: string[]): Promise<Message[]> {
 }
 
 export async function listMessages(
-  ctx: Context,
+  ctx: SignedIn,
   input: InputOf<typeof chatRoutes.messages>,
 ): Promise<Page<Message>> {
+  await requireMember(ctx);
   const { lastPosition } = await findChannel(ctx, input.id);
   const [before] = readCursor(input, [wholeNumber(1, 2 ** 31 - 1)]) ?? [lastPosition + 1];
   const rows = await selectMessages(

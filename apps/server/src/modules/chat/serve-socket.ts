@@ -5,6 +5,7 @@ import { ValidationError } from 'yup';
 import { systemContext, type Actor, type Services } from '#platform/context';
 import { asWorkspace } from '#platform/database/isolation';
 import { forbidden, invalid, Refusal, unauthenticated } from '#platform/refusal';
+import { requireMember } from './require-member';
 import { liveSessions, Rooms, sendFrame } from './rooms';
 import { sendMessage } from './send-message';
 
@@ -86,6 +87,7 @@ class Conversation {
     const { workspace } = this.request.query as Frame;
     if (!members.some((role) => role === actor.role) || workspace !== actor.tenantId)
       throw forbidden('You are not a member of that workspace');
+    await requireMember({ db: this.services.pool, actor });
     if (this.socket.readyState !== this.socket.OPEN) return;
     this.rooms.join(this.socket, actor);
     this.actor = actor;

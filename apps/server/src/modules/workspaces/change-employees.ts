@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { revokeInvitations } from '#modules/accounts/invitations';
 import { removeAccount } from '#modules/accounts/remove-account';
 import { recordAudit } from '#modules/audit/record-audit';
+import { endSessions } from '#modules/auth/sessions';
 import { changeStatus } from '#modules/workers/change-status';
 import { createWorker, type NewWorker } from '#modules/workers/create-worker';
 import { lockWorker } from '#modules/workers/find-worker';
@@ -111,5 +112,8 @@ export async function recordLeaver(ctx: Context, { id }: { id: string }): Promis
     );
   await changeStatus(ctx, id, 'left', { summary: 'Left' });
   await unassignDrafts(ctx, id);
-  return removeAccess(ctx, { id });
+  await revokeInvitations(ctx, { workerId: id });
+  // This closes their chat. They can sign in again, to see their own pay and nothing else.
+  await endSessions(ctx, id);
+  return { ok: true };
 }

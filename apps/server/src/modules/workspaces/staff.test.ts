@@ -1,7 +1,11 @@
 import { invitationRoutes } from '@flexshift/contract/accounts';
 import { authRoutes } from '@flexshift/contract/auth';
+import { payslipRoutes } from '@flexshift/contract/earnings';
+import { adjustmentRoutes } from '@flexshift/contract/payroll';
 import { candidateRoutes, employeeRoutes, joinRoutes } from '@flexshift/contract/staff';
 import { expect, test } from 'vitest';
+import { clientFor } from '#test/client';
+import { runPayroll } from '#test/payroll';
 import { PASSWORD, ROLE, startWorld } from '#test/world';
 
 const zoe = {
@@ -115,7 +119,7 @@ test('candidates and employees are paged and searched, and a candidate can be er
   ).toEqual([]);
 });
 
-test('removing access keeps the employee and lets them be invited again; leaving does not', async () => {
+test('removing access keeps the employee and lets them be invited again; leaving voids an invitation', async () => {
   const { world, workspace, admin } = await startWorkspace();
   const employee = await workspace.employee();
   const { id, email, name } = employee;
@@ -136,4 +140,29 @@ test('removing access keeps the employee and lets them be invited again; leaving
     { id, leftOn: '2027-01-04' },
   ]);
   expect((await admin.refusal(employeeRoutes.leave, { id })).code).toBe('has_left');
+  const again = await admin.call(invitationRoutes.create, { email, name, workerId: id });
+  await world.anyone.call(invitationRoutes.accept, {
+    token: /[\w-]+$/.exec(again.link)![0],
+    email,
+    password: PASSWORD,
+  });
+});
+
+test('a leaver can sign in to read their last payslip, until their access is removed', async () => {
+  const { world, workspace, admin } = await startWorkspace();
+  const { id, email } = await workspace.employee();
+  await admin.call(adjustmentRoutes.add, {
+    workerId: id,
+    kind: 'sickPay',
+    amountPence: 5000,
+    reason: 'Two days',
+  });
+  await admin.call(employeeRoutes.leave, { id });
+  const { run } = await runPayroll(world, '2027-01-04', admin);
+
+  const { accessToken } = await world.anyone.call(authRoutes.login, { email, password: PASSWORD });
+  const leaver = clientFor(world.app, accessToken);
+  expect(await leaver.call(payslipRoutes.get, run)).toMatchObject({ grossPence: 5000 });
+  await admin.call(employeeRoutes.removeAccess, { id });
+  expect((await leaver.refusal(payslipRoutes.get, run)).status).toBe(401);
 });
