@@ -33,13 +33,14 @@ interface Known {
   tables: PayTables;
 }
 
+// The sub-select hides the number of shifts, or PostgreSQL would plan every claim afresh.
 export const READ_FACTS = `
   select wanted.shifts, ${payTablesSql('$1', 'r.role_id = any(wanted.roles)')} as tables,
     (select ${workerFactsSql('wanted.first', 'wanted.last')} from worker w where w.id = $2 and w.tenant_id = $1) as worker
   from (
     select json_agg(${SHIFT_FACTS} order by s.starts_at) as shifts, array_agg(s.role_id) as roles,
       min(s.starts_at) as first, max(s.starts_at) as last
-    from ${SHIFT_TABLES} where s.tenant_id = $1 and s.id = any($3)
+    from ${SHIFT_TABLES} where s.tenant_id = $1 and s.id = any((select $3::uuid[])::uuid[])
   ) wanted`;
 
 // One statement is one transaction. It books only if nothing that the check relied on has changed,
