@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Brand } from '@/components/Brand';
 import { Button, QueryView, Stack } from '@/components/ui';
+import { loadIcons } from '@/components/ui/Icon';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { AccountContext } from '@/contexts/AccountContext';
 import { useApiQuery } from '@/hooks/useApiQuery';
@@ -22,18 +23,19 @@ import { currentSession, restoreSession } from '@/services/session';
 import { signOut } from '@/services/sign-in';
 import { useStore } from '@/services/store';
 import { currentToast } from '@/services/toast';
-import { loadFonts, themeChoice, useTheme } from '@/theme';
+import { loadFonts, themeChoice, ThemeContext, useChosenTheme } from '@/theme';
 
 const ACCOUNT_REFRESH_MS = 60_000;
 
 export function App(): ReactNode {
-  const { colours, isDark } = useTheme();
+  const theme = useChosenTheme();
   const [isReady, setReady] = useState(false);
   useEffect(watchConnection, []);
   useEffect(() => {
     // Whatever cannot be restored starts afresh, which is better than not starting.
     void Promise.allSettled([
       loadFonts(),
+      loadIcons(),
       restoreSession(),
       readLaunchLink(),
       themeChoice.restore(),
@@ -43,11 +45,13 @@ export function App(): ReactNode {
   }, []);
 
   return (
-    <SafeAreaProvider style={{ backgroundColor: colours.page }}>
-      <StatusBar style={isDark ? 'light' : 'dark'} />
-      {isReady && <SessionRoot />}
-      <ToastHost />
-    </SafeAreaProvider>
+    <ThemeContext value={theme}>
+      <SafeAreaProvider style={{ backgroundColor: theme.colours.page }}>
+        <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+        {isReady && <SessionRoot />}
+        <ToastHost />
+      </SafeAreaProvider>
+    </ThemeContext>
   );
 }
 

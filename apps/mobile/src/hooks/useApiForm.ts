@@ -13,6 +13,8 @@ import { object, ObjectSchema, Schema, type AnyObjectSchema, type ISchema } from
 import type { ApiError } from '@/services/api/errors';
 import { useApiMutation, type MutationOptions } from './useApiMutation';
 
+const CHECK_FIELDS = 'Check the fields marked in red';
+
 export interface FormOptions<R extends Route, Values> extends MutationOptions<R> {
   /** Starting values, with those that have no field, such as the id in the path. */
   defaults?: DefaultValues<NoInfer<Values>>;
@@ -72,9 +74,10 @@ export function useApiForm<R extends Route, Values extends FieldValues = InputOf
         () => {},
       );
     },
-    (errors) => setProblem(firstUnshown(errors, shownFields) ?? 'Check the fields marked in red'),
+    (errors) => setProblem(firstUnshown(errors, shownFields) ?? CHECK_FIELDS),
   );
-  return { ...form, submit: () => submit(), problem, shownFields };
+  const isPutRight = problem === CHECK_FIELDS && Object.keys(form.formState.errors).length === 0;
+  return { ...form, submit: () => submit(), problem: isPutRight ? null : problem, shownFields };
 }
 
 /** Turns each empty field into whatever its rule takes for "nothing". */

@@ -10,13 +10,16 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTheme } from '@/theme';
 import { AppMapContext, mapFor, TABS, type AppMap } from './app-map';
+import { coverable, coveringOptions } from './covering';
 import { takeLaunchPath } from './launch-link';
+import { LazyScreen, loadScreen } from './LazyScreen';
 import { screens } from './registry';
 import type { ScreenDefinition } from './screen';
-import { LazyScreen, loadScreen, ScreenHost } from './ScreenHost';
+import { ScreenHost } from './ScreenHost';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
+const screenOptions = { headerShown: false, ...coveringOptions };
 const PRELOAD_AFTER_MS = 1500;
 
 interface AppNavigatorProps {
@@ -44,7 +47,11 @@ export function AppNavigator({ me }: AppNavigatorProps): ReactNode {
           formatter: (options) => [options?.title, 'Flexshift'].filter(Boolean).join(' · '),
         }}
       >
-        <Stack.Navigator initialRouteName={map.root} screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          initialRouteName={map.root}
+          screenOptions={screenOptions}
+          screenLayout={coverable}
+        >
           {me && <Stack.Screen name={TABS} component={TabNavigator} />}
           {map.stacked.map((name) => (
             <Stack.Screen key={name} name={name}>

@@ -1,19 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Activity, useEffect, useMemo, useState, type ComponentType, type ReactNode } from 'react';
-import { Platform } from 'react-native';
-import { Button, EmptyState, Loading, Screen } from '@/components/ui';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { ScreenContext } from '@/contexts/ScreenContext';
-import { useOnline } from '@/hooks/useOnline';
+import { createStore } from '@/services/store';
 import { CrashGuard } from './CrashGuard';
-import type { ScreenDefinition } from './screen';
-
-const loaded = new Map<ScreenDefinition, ComponentType>();
-
-export async function loadScreen(definition: ScreenDefinition): Promise<ComponentType> {
-  const component = (await definition.load()).default as ComponentType;
-  loaded.set(definition, component);
-  return component;
-}
 
 interface ScreenHostProps {
   isRoot: boolean;
@@ -22,50 +11,14 @@ interface ScreenHostProps {
 }
 
 export function ScreenHost({ isRoot, headerEnd, children }: ScreenHostProps): ReactNode {
-  const isFocused = useIsFocused();
+  // A screen is first shown as it was left. Only then is it told, and so refetches.
+  const isOnTop = useDeferredValue(useIsFocused());
+  const [isFocused] = useState(() => createStore(isOnTop));
+  useEffect(() => isFocused.set(isOnTop), [isFocused, isOnTop]);
   const place = useMemo(() => ({ isRoot, isFocused, headerEnd }), [isRoot, isFocused, headerEnd]);
-  // In a browser a covered list measures its rows as 0 high, and so would mount them all.
-  const mode = Platform.OS === 'web' && !isFocused ? 'hidden' : 'visible';
   return (
     <ScreenContext value={place}>
-      <Activity mode={mode}>
-        <CrashGuard>{children}</CrashGuard>
-      </Activity>
+      <CrashGuard>{children}</CrashGuard>
     </ScreenContext>
-  );
-}
-
-interface LazyScreenProps {
-  definition: ScreenDefinition;
-  params?: object;
-}
-
-/** Unlike `React.lazy`, this tries again after a download has failed. */
-export function LazyScreen({ definition, params }: LazyScreenProps): ReactNode {
-  const [Component, setComponent] = useState(() => loaded.get(definition));
-  const [hasFailed, setFailed] = useState(false);
-  const isOnline = useOnline();
-  useEffect(() => setFailed(false), [isOnline]);
-  useEffect(() => {
-    if (Component || hasFailed) return;
-    loadScreen(definition).then(
-      (component) => setComponent(() => component),
-      () => setFailed(true),
-    );
-  }, [definition, Component, hasFailed]);
-
-  if (Component) return <Component {...params} />;
-  if (!hasFailed) return <Loading />;
-  return (
-    <Screen title="Not available">
-      <EmptyState
-        icon="wifi-off"
-        title="This screen could not be downloaded"
-        hint="Check your connection. If it keeps happening, reload the page."
-        action={
-          <Button label="Try again" variant="tinted" small onPress={() => setFailed(false)} />
-        }
-      />
-    </Screen>
   );
 }

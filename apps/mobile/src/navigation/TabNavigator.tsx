@@ -1,13 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InboxButton } from '@/components/notices/InboxButton';
-import { EmptyState, Icon, Screen } from '@/components/ui';
-import { useLiveUnread } from '@/hooks/useChat';
+import { EmptyState, Screen } from '@/components/ui';
 import { usePush } from '@/hooks/usePush';
-import { space, useIsDesktop, useTheme, weights } from '@/theme';
+import { useIsDesktop } from '@/theme';
+import { coverable } from './covering';
+import { LazyScreen } from './LazyScreen';
 import type { ScreenDefinition } from './screen';
-import { LazyScreen, ScreenHost } from './ScreenHost';
+import { ScreenHost } from './ScreenHost';
+import { TabBar } from './TabBar';
 import { useAppMap } from './useNav';
 
 const Tabs = createBottomTabNavigator();
@@ -15,46 +16,16 @@ const inboxButton = <InboxButton />;
 
 export function TabNavigator(): ReactNode {
   const { tabs, screens } = useAppMap();
-  const { colours, tones } = useTheme();
-  const isDesktop = useIsDesktop();
-  const { bottom } = useSafeAreaInsets();
+  const tabBarPosition = useIsDesktop() ? 'left' : 'bottom';
   usePush();
-  const unread = useLiveUnread();
   return (
     <Tabs.Navigator
-      screenOptions={{
-        headerShown: false,
-        tabBarHideOnKeyboard: true,
-        tabBarActiveTintColor: tones.primary.text,
-        tabBarInactiveTintColor: colours.secondary,
-        ...(isDesktop
-          ? {
-              tabBarPosition: 'left',
-              tabBarActiveBackgroundColor: tones.primary.tint,
-              tabBarStyle: { minWidth: 220, width: 220 },
-              tabBarLabelStyle: { ...weights.medium, fontSize: 15 },
-            }
-          : {
-              tabBarLabelPosition: 'below-icon',
-              tabBarStyle: { height: 64 + bottom, paddingTop: space.xs },
-              tabBarItemStyle: { marginHorizontal: -space.xs },
-              tabBarLabelStyle: { ...weights.medium, fontSize: 12, lineHeight: 16 },
-            }),
-      }}
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={coverable}
+      screenOptions={{ headerShown: false, tabBarPosition }}
     >
-      {tabs.map(({ screen, label, icon, isLocked }) => (
-        <Tabs.Screen
-          key={screen}
-          name={screen}
-          options={{
-            tabBarLabel: label,
-            tabBarAccessibilityLabel: isLocked ? `${label}, locked` : label,
-            tabBarBadge: screen === 'Messages' && unread > 0 ? unread : undefined,
-            tabBarIcon: ({ focused }) => (
-              <Icon name={icon} size={22} tone={focused ? 'primary' : 'secondary'} />
-            ),
-          }}
-        >
+      {tabs.map(({ screen, label, isLocked }) => (
+        <Tabs.Screen key={screen} name={screen}>
           {({ route }) => (
             <ScreenHost isRoot headerEnd={inboxButton}>
               {isLocked ? (

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useSyncExternalStore } from 'react';
 
 /** A value that code outside React can read, change and watch. */
-interface Store<Value> {
+export interface Store<Value> {
   get: () => Value;
   set: (value: Value) => void;
   subscribe: (listener: () => void) => () => void;
@@ -14,6 +14,7 @@ export function createStore<Value>(initial: Value): Store<Value> {
   return {
     get: () => current,
     set(value) {
+      if (Object.is(value, current)) return;
       current = value;
       listeners.forEach((listener) => listener());
     },

@@ -1,5 +1,6 @@
-import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
-import { createSavedStore, createStore, useStore } from '@/services/store';
+import { createContext, use } from 'react';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { createSavedStore, useStore } from '@/services/store';
 import { darkTheme, lightTheme, type Theme } from './tokens';
 
 export { loadFonts, weights } from './fonts';
@@ -7,20 +8,16 @@ export { contentWidth, radius, space, TOUCH_TARGET, type Space, type Tone } from
 
 export const themeChoice = createSavedStore<'system' | 'light' | 'dark'>('theme', 'system');
 
-function chosenTheme(): Theme {
-  const choice = themeChoice.get();
-  return (choice === 'system' ? Appearance.getColorScheme() : choice) === 'dark'
-    ? darkTheme
-    : lightTheme;
+export const ThemeContext = createContext(lightTheme);
+
+/** For the root of the app, which gives it to everything else. */
+export function useChosenTheme(): Theme {
+  const [choice, system] = [useStore(themeChoice), useColorScheme()];
+  return (choice === 'system' ? system : choice) === 'dark' ? darkTheme : lightTheme;
 }
 
-// One listener serves every component. On the web, useColorScheme adds one for each, at each render.
-const currentTheme = createStore(chosenTheme());
-themeChoice.subscribe(() => currentTheme.set(chosenTheme()));
-Appearance.addChangeListener(() => currentTheme.set(chosenTheme()));
-
 export function useTheme(): Theme {
-  return useStore(currentTheme);
+  return use(ThemeContext);
 }
 
 /** Makes a hook that gives the styles for the current theme. */

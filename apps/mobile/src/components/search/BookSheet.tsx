@@ -2,13 +2,19 @@ import { searchRoutes, type Work } from '@flexshift/contract/search';
 import type { ReactNode } from 'react';
 import { Divider, QueryView, Sheet } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { useStore, type Store } from '@/services/store';
 import { BookButton } from './BookButton';
 import { SiteFacts } from './SiteFacts';
 import { CancellingNote, WorkPay } from './WorkPay';
 import { WorkSummary } from './WorkSummary';
 
-/** Confirms a booking from its card. */
-export function BookSheet({
+/** Confirms a booking from its card. It is open while some work is chosen. */
+export function BookSheet({ chosen }: { chosen: Store<Work | null> }): ReactNode {
+  const work = useStore(chosen);
+  return work && <Confirmation work={work} onClose={() => chosen.set(null)} />;
+}
+
+function Confirmation({
   work: { id, trip },
   onClose,
 }: {

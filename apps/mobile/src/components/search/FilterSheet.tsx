@@ -2,14 +2,14 @@ import { searchRoutes, type SearchCriteria } from '@flexshift/contract/search';
 import { EVERY_DAY, weekdayName } from '@flexshift/rules/pattern';
 import { dayPartNames, formatTally, RADIUS_STEPS, workKindNames } from '@flexshift/rules/search';
 import { nationNames } from '@flexshift/rules/vocabulary';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { ChoiceField, DateField, MoneyField, SwitchField, TextField } from '@/components/form';
-import { Callout, optionsOf, Sheet, SheetButtons } from '@/components/ui';
+import { Callout, IconButton, optionsOf, Sheet, SheetButtons } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useToday } from '@/hooks/useNow';
-import { readCriteria } from './criteria';
+import { filtersOf, readCriteria } from './criteria';
 import type { ChangeCriteria } from './useCriteria';
 
 const distances = [
@@ -43,7 +43,18 @@ interface FilterSheetProps {
   onClose: () => void;
 }
 
-export function FilterSheet({ criteria, kinds, onApply, onClose }: FilterSheetProps): ReactNode {
+export function FilterButton(props: Omit<FilterSheetProps, 'onClose'>): ReactNode {
+  const [isOpen, setOpen] = useState(false);
+  const count = filtersOf(props.criteria).length;
+  return (
+    <>
+      <IconButton icon="sliders" label="Filters" count={count} onPress={() => setOpen(true)} />
+      {isOpen && <FilterSheet {...props} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+function FilterSheet({ criteria, kinds, onApply, onClose }: FilterSheetProps): ReactNode {
   const today = useToday();
   const form = useForm<Filters>({ defaultValues: { ...noFilters, ...criteria } });
   const filters = useWatch({ control: form.control });

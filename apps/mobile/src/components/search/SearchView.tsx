@@ -1,13 +1,14 @@
 import { searchRoutes, type SearchCriteria, type Work } from '@flexshift/contract/search';
 import { formatTally, type SearchSort } from '@flexshift/rules/search';
 import { useState, type ReactNode } from 'react';
-import { Chips, IconButton, ListScreen, optionsOf, Stack, type IconName } from '@/components/ui';
+import { Chips, ListScreen, optionsOf, Stack, type IconName } from '@/components/ui';
 import { useApiList, useApiQuery } from '@/hooks/useApiQuery';
 import { useNav } from '@/navigation/useNav';
+import { createStore } from '@/services/store';
 import { BookSheet } from './BookSheet';
-import { filtersOf, paramsOf, type SearchParams } from './criteria';
+import { paramsOf, type SearchParams } from './criteria';
 import { FilterChips } from './FilterChips';
-import { FilterSheet } from './FilterSheet';
+import { FilterButton } from './FilterSheet';
 import { OffersNote } from './OffersNote';
 import { RoleSearch } from './RoleSearch';
 import { Suggestions } from './Suggestions';
@@ -40,8 +41,8 @@ export function SearchView({
 }: SearchViewProps): ReactNode {
   const nav = useNav();
   const [criteria, change] = useCriteria(title, params, defaultSort);
-  const [isFiltering, setFiltering] = useState(false);
-  const [booking, setBooking] = useState<Work | null>(null);
+  // Not state, which would render the whole board before its sheet could open.
+  const [chosen] = useState(() => createStore<Work | null>(null));
   const search = { ...criteria, kinds: kinds ?? criteria.kinds };
   const list = useApiList(searchRoutes.search, search);
   const tally = useApiQuery(
@@ -66,14 +67,7 @@ export function SearchView({
         <RoleSearch
           role={criteria.role}
           onChange={(role) => change({ ...criteria, role })}
-          end={
-            <IconButton
-              icon="sliders"
-              label="Filters"
-              count={filtersOf(criteria).length}
-              onPress={() => setFiltering(true)}
-            />
-          }
+          end={<FilterButton criteria={criteria} kinds={kinds} onApply={change} />}
         />
       }
       header={
@@ -92,7 +86,7 @@ export function SearchView({
       list={list}
       loading="Finding work…"
       renderItem={(work) => (
-        <WorkCard work={work} isApproximate={isApproximate} onBook={setBooking} />
+        <WorkCard work={work} isApproximate={isApproximate} onBook={chosen.set} />
       )}
       empty={{
         ...empty,
@@ -100,15 +94,7 @@ export function SearchView({
         action: <Suggestions criteria={search} onChoose={followSuggestion} />,
       }}
     >
-      {isFiltering && (
-        <FilterSheet
-          criteria={criteria}
-          kinds={kinds}
-          onApply={change}
-          onClose={() => setFiltering(false)}
-        />
-      )}
-      {booking && <BookSheet work={booking} onClose={() => setBooking(null)} />}
+      <BookSheet chosen={chosen} />
     </ListScreen>
   );
 }

@@ -3,6 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { useOnline } from '@/hooks/useOnline';
 import { OFFLINE_MESSAGE } from '@/services/api/errors';
 import { makeStyles, radius, space } from '@/theme';
+import { Count } from './Count';
 import { Icon, type IconName } from './Icon';
 import { Text, useInk, type Ink } from './Text';
 import { Touchable } from './Touchable';
@@ -100,13 +101,7 @@ export function IconButton({
   return (
     <Touchable {...props} aria-label={label} style={[styles.icon, props.disabled && styles.faded]}>
       <Icon name={icon} size={22} tone={tone} />
-      {count > 0 && (
-        <View style={styles.count}>
-          <Text variant="caption" weight="semibold" tone="onFill" maxFontSizeMultiplier={1}>
-            {count > 9 ? '9+' : count}
-          </Text>
-        </View>
-      )}
+      <Count value={count} style={styles.count} />
     </Touchable>
   );
 }
@@ -134,14 +129,5 @@ const useStyles = makeStyles(({ colours, tones }) => ({
   off: { backgroundColor: colours.inset, borderWidth: 0 },
   icon: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.chip },
   faded: { opacity: 0.35 },
-  count: {
-    position: 'absolute',
-    top: 3,
-    right: 2,
-    minWidth: 18,
-    paddingHorizontal: space.xs,
-    alignItems: 'center',
-    borderRadius: radius.card,
-    backgroundColor: colours.dangerFill,
-  },
+  count: { top: 3, right: 2 },
 }));

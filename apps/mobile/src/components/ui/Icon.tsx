@@ -1,8 +1,8 @@
 import Feather from '@expo/vector-icons/Feather';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { radius, useTheme, type Tone } from '@/theme';
-import { useInk, type Ink } from './Text';
+import { useInks, type Ink } from './Text';
 
 export type IconName = keyof typeof Feather.glyphMap;
 
@@ -12,8 +12,19 @@ interface IconProps {
   tone?: Ink;
 }
 
+export const loadIcons = Feather.loadFont;
+
+// One element, where the library's own component is three. A list shows dozens.
 export function Icon({ name, size = 20, tone = 'secondary' }: IconProps): ReactNode {
-  return <Feather aria-hidden name={name} size={size} color={useInk(tone)} />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, useInks()[tone], { fontSize: size }]}
+    >
+      {String.fromCodePoint(Feather.glyphMap[name] as number)}
+    </Text>
+  );
 }
 
 /** An icon on a tinted square. */
@@ -30,3 +41,7 @@ export function IconTile({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Feather.getFontFamily(), userSelect: 'none' },
+});

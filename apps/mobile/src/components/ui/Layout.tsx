@@ -1,18 +1,19 @@
 import { Children, type ReactNode } from 'react';
-import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { space, useIsDesktop, useTheme, type Space } from '@/theme';
 import { Text } from './Text';
 
 interface StackProps extends ViewProps {
   gap?: Space;
-  align?: ViewStyle['alignItems'];
+  align?: keyof typeof alignments;
   /** Takes the spare width of a `Row`. */
   grow?: boolean;
 }
 
 export function Stack({ gap = 'md', align, grow, style, ...props }: StackProps): ReactNode {
-  const layout = { gap: space[gap], alignItems: align };
-  return <View {...props} style={[layout, grow && { flex: 1 }, style]} />;
+  return (
+    <View {...props} style={[gaps[gap], align && alignments[align], grow && styles.grow, style]} />
+  );
 }
 
 interface RowProps extends StackProps {
@@ -24,11 +25,7 @@ interface RowProps extends StackProps {
 }
 
 export function Row({ spread, wrap, equal, style, children, ...props }: RowProps): ReactNode {
-  const layout: ViewStyle = {
-    flexDirection: 'row',
-    justifyContent: spread ? 'space-between' : undefined,
-    flexWrap: wrap ? 'wrap' : undefined,
-  };
+  const layout = [styles.row, spread && styles.spread, wrap && styles.wrap];
   return (
     <Stack gap="sm" align={equal ? 'flex-start' : 'center'} {...props} style={[layout, style]}>
       {equal ? Children.map(children, (child) => child && <Stack grow>{child}</Stack>) : children}
@@ -77,3 +74,21 @@ export function Section({ title, hint, action, children }: SectionProps): ReactN
     </Stack>
   );
 }
+
+// A browser turns these into classes once, where it converts an inline style at every render.
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
+const alignments = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  'flex-end': { alignItems: 'flex-end' },
+  baseline: { alignItems: 'baseline' },
+  stretch: { alignItems: 'stretch' },
+});
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  row: { flexDirection: 'row' },
+  spread: { justifyContent: 'space-between' },
+  wrap: { flexWrap: 'wrap' },
+});

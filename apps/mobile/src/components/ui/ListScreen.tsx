@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ApiList } from '@/hooks/useApiQuery';
 import { space } from '@/theme';
@@ -51,35 +51,37 @@ export function ListScreen<Item>({
     return previous && groupOf?.(previous) === group ? undefined : group;
   }
 
+  function renderRow({ item, index }: { item: Item; index: number }): ReactElement {
+    const heading = headingAbove(item, index);
+    return (
+      <Stack gap="sm" style={[column, { paddingTop: space.md }]}>
+        {!!heading && (
+          <Text variant="overline" role="heading" aria-level={2} style={{ marginTop: space.sm }}>
+            {heading}
+          </Text>
+        )}
+        {renderItem(item, index)}
+      </Stack>
+    );
+  }
+
+  // While the items stay the same, the rows wait for whatever else has changed, such as a sheet.
+  const rows = { data: items, renderItem: renderRow };
+  const earlierRows = useDeferredValue(rows);
+
   return (
     <ScreenFrame {...frame}>
       <FlashList
         {...usePullToRefresh()}
         tabIndex={0}
-        data={items}
+        {...(earlierRows.data === items ? earlierRows : rows)}
         keyExtractor={keyOf}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={() =>
-          list.hasNextPage && !list.isFetching && !list.isError && list.fetchNextPage()
-        }
-        renderItem={({ item, index }) => {
-          const heading = headingAbove(item, index);
-          return (
-            <Stack gap="sm" style={[column, { paddingTop: space.md }]}>
-              {!!heading && (
-                <Text
-                  variant="overline"
-                  role="heading"
-                  aria-level={2}
-                  style={{ marginTop: space.sm }}
-                >
-                  {heading}
-                </Text>
-              )}
-              {renderItem(item, index)}
-            </Stack>
-          );
+        onEndReached={() => list.hasNextPage && !list.error && list.fetchNextPage()}
+        onViewableItemsChanged={({ viewableItems }) => {
+          const indexes = viewableItems.flatMap(({ index }) => index ?? []);
+          if (indexes.length > 0) list.showRows(Math.min(...indexes), Math.max(...indexes));
         }}
         ListHeaderComponent={
           <Stack gap="lg" style={[column, { paddingTop: header ? space.lg : space.xs }]}>

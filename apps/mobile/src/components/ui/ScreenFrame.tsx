@@ -8,6 +8,7 @@ import { useOnline } from '@/hooks/useOnline';
 import { OFFLINE_MESSAGE } from '@/services/api/errors';
 import { contentWidth, makeStyles, space } from '@/theme';
 import { IconButton } from './Button';
+import { Deferred } from './Deferred';
 import { Icon } from './Icon';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
@@ -73,7 +74,6 @@ export function ScreenFrame({
   const paddingTop = useSafeAreaInsets().top;
   const paddingBottom = useBottomInset();
   const column = columnOf(wide);
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
     <KeyboardAvoidingView behavior="padding" role="main" style={styles.page}>
@@ -100,7 +100,12 @@ export function ScreenFrame({
         )}
       </View>
       <OfflineBanner />
-      <View style={styles.body}>{children}</View>
+      <View style={styles.body}>
+        <Deferred>
+          <PageTitle title={title} />
+          {children}
+        </Deferred>
+      </View>
       {!!footer && (
         <View style={[styles.footer, { paddingBottom }]}>
           <Stack gap="sm" style={[column, styles.footerContent]}>
@@ -110,6 +115,13 @@ export function ScreenFrame({
       )}
     </KeyboardAvoidingView>
   );
+}
+
+/** Names the browser's tab. It renders the navigator again, so it waits with the body. */
+function PageTitle({ title }: { title: string }): ReactNode {
+  const navigation = useNavigation();
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  return null;
 }
 
 function OfflineBanner(): ReactNode {

@@ -1,5 +1,6 @@
 import { createContext, use, type ReactNode } from 'react';
 import { ScreenContext } from '@/contexts/ScreenContext';
+import { useStore } from '@/services/store';
 import { space } from '@/theme';
 import { Button, IconButton, type ButtonProps } from './Button';
 import { Row, Stack } from './Layout';
@@ -14,7 +15,7 @@ interface SheetProps extends Omit<SheetSurfaceProps, 'heading'> {
 }
 
 export function Sheet({ open = true, footer, ...props }: SheetProps): ReactNode {
-  const { isFocused } = use(ScreenContext);
+  const isFocused = useStore(use(ScreenContext).isFocused);
   if (!open || !isFocused) return null;
   const heading = (
     <Row style={{ marginRight: -space.md }}>

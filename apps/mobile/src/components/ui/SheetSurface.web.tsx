@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { makeStyles, radius, space, useIsDesktop } from '@/theme';
+import { Deferred } from './Deferred';
 import type { SheetSurfaceProps } from './SheetSurface';
 import { ToastHost } from './ToastHost';
 
@@ -27,7 +28,7 @@ export function SheetSurface({
         <View style={[styles.sheet, isDesktop && styles.dialog]}>
           <View style={styles.heading}>{heading}</View>
           <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-            {children}
+            <Deferred>{children}</Deferred>
           </ScrollView>
           {!!footer && <View style={styles.footer}>{footer}</View>}
         </View>

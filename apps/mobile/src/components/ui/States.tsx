@@ -1,8 +1,7 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
+import type { ApiQuery } from '@/hooks/useApiQuery';
 import { useOnline } from '@/hooks/useOnline';
-import type { ApiError } from '@/services/api/errors';
 import { space } from '@/theme';
 import { Button } from './Button';
 import { Callout } from './Facts';
@@ -56,20 +55,13 @@ export function Loading({ caption = 'Loading…' }: { caption?: string }): React
   );
 }
 
-interface QueryState<Data> {
-  data: Data | undefined;
-  error: ApiError | null;
-  isFetching: UseQueryResult['isFetching'];
-  refetch: () => unknown;
-}
-
 /** Saved data stays on show through a failure, unless the server says that it is gone. */
-export function shownDataOf<Data>({ data, error }: QueryState<Data>): Data | undefined {
+export function shownDataOf<Data>({ data, error }: ApiQuery<Data>): Data | undefined {
   return error && !error.isTemporary ? undefined : data;
 }
 
 interface QueryViewProps<Data> {
-  query: QueryState<Data>;
+  query: ApiQuery<Data>;
   /** `Loading your payslips…` */
   loading?: string;
   children: (data: Data) => ReactNode;
@@ -79,7 +71,7 @@ interface QueryViewProps<Data> {
 export function QueryView<Data>({ query, loading, children }: QueryViewProps<Data>): ReactNode {
   const isOnline = useOnline();
   const data = shownDataOf(query);
-  const error = isOnline && !query.isFetching ? query.error : null;
+  const error = isOnline && !query.isRetrying ? query.error : null;
   const retry = <Button label="Try again" variant="tinted" small onPress={query.refetch} />;
 
   if (data !== undefined) {

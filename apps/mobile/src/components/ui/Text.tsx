@@ -1,12 +1,24 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { makeStyles, useTheme, weights, type Tone } from '@/theme';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { makeStyles, weights, type Tone } from '@/theme';
 
 export type Ink = Tone | 'heading' | 'body' | 'secondary' | 'onFill';
 
+export const useInks = makeStyles(({ colours: { heading, body, secondary, onFill }, tones }) => ({
+  heading: { color: heading },
+  body: { color: body },
+  secondary: { color: secondary },
+  onFill: { color: onFill },
+  primary: { color: tones.primary.text },
+  success: { color: tones.success.text },
+  warning: { color: tones.warning.text },
+  danger: { color: tones.danger.text },
+  open: { color: tones.open.text },
+  neutral: { color: tones.neutral.text },
+}));
+
 export function useInk(ink: Ink): string {
-  const { colours, tones } = useTheme();
-  return ink in tones ? tones[ink as Tone].text : colours[ink as Exclude<Ink, Tone>];
+  return useInks()[ink].color;
 }
 
 interface TextProps extends NativeTextProps {
@@ -28,22 +40,31 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const styles = useStyles();
-  const color = useInk(tone ?? 'body');
+  const inks = useInks();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...props}
       style={[
         styles[variant],
-        weight && weights[weight],
-        tone && { color },
-        align && { textAlign: align },
-        grow ? { flex: 1 } : { flexShrink: 1 },
+        weight && shapes[weight],
+        tone && inks[tone],
+        align && shapes[align],
+        grow ? shapes.grow : shapes.shrink,
         style,
       ]}
     />
   );
 }
+
+const shapes = StyleSheet.create({
+  ...weights,
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  grow: { flex: 1 },
+  shrink: { flexShrink: 1 },
+});
 
 const useStyles = makeStyles(({ colours: { heading, body, secondary } }) => ({
   display: { ...weights.bold, fontSize: 36, lineHeight: 44, letterSpacing: -0.8, color: heading },

@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { TOUCH_TARGET } from '@/theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -14,11 +20,12 @@ export function Touchable({ style, onPress, ...props }: TouchableProps): ReactNo
       role="button"
       {...props}
       onPress={() => onPress?.()}
-      style={({ pressed }) => [
-        { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
-        style,
-        pressed && { opacity: 0.6 },
-      ]}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+  pressed: { opacity: 0.6 },
+});

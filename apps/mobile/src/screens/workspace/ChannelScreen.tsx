@@ -24,7 +24,8 @@ import { space } from '@/theme';
 function useMarkRead(id: string, position: number, hasUnread: boolean): void {
   const client = useQueryClient();
   const isInFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-  const isDue = [hasUnread, isInFront, use(ScreenContext).isFocused, useOnline()].every(Boolean);
+  const isOnTop = useStore(use(ScreenContext).isFocused);
+  const isDue = [hasUnread, isInFront, isOnTop, useOnline()].every(Boolean);
   useEffect(() => {
     if (!isDue || position === 0) return;
     callApi(chatRoutes.markRead, { id, position }).then(

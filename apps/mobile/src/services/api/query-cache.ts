@@ -4,11 +4,11 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient, type QueryKey } from '@tanstack/react-query';
 import {
   removeOldestQuery,
-  type PersistedClient,
   type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import { currentSession, type Session } from '../session';
 import type { ApiError } from './errors';
+import { serializeNewest } from './saved-queries';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -18,7 +18,6 @@ declare module '@tanstack/react-query' {
 
 const KEY_PREFIX = 'cache:';
 const KEEP_FOR_MS = 14 * 24 * 60 * 60 * 1000;
-const MAX_SAVED_QUERIES = 80;
 
 interface AccountCache {
   /** Differs for each sign-in, even of the same account. */
@@ -77,14 +76,6 @@ function createCache(session: Session | null): AccountCache {
       },
     },
   };
-}
-
-function serializeNewest(saved: PersistedClient): string {
-  const queries = [...saved.clientState.queries]
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .slice(0, MAX_SAVED_QUERIES)
-    .map((query) => ({ ...query, state: { ...query.state, status: 'success', error: null } }));
-  return JSON.stringify({ ...saved, clientState: { mutations: [], queries } });
 }
 
 /** Removes from the device whatever any account but the signed-in one has left on it. */
