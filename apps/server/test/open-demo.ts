@@ -10,6 +10,8 @@ import { buildServer, openServices } from '#server';
 
 export type Demo = Awaited<ReturnType<typeof openDemo>>;
 
+export const ROUTES = modules.flatMap((module) => module.handlers ?? []).map(({ route }) => route);
+
 /** Makes the demo on a database, or picks it up, without listening. */
 export async function openDemo(database: Database, settings: Settings, firstDay: string) {
   const clock = new DemoClock();
@@ -27,11 +29,12 @@ export async function openDemo(database: Database, settings: Settings, firstDay:
 
   return {
     app,
+    clock,
     services,
     timeline,
     runTasks: () => background.drainTasks(),
     db: database.db,
-    routes: modules.flatMap((module) => module.handlers ?? []).map((handler) => handler.route),
+    routes: ROUTES,
     /** A demo account, such as `seeker3`, with a session. */
     async signIn(login: string) {
       const account = await database.db
@@ -41,14 +44,16 @@ export async function openDemo(database: Database, settings: Settings, firstDay:
         .executeTakeFirstOrThrow();
       return { ...account, login, ...(await startSession(systemContext(services), account)) };
     },
-    /** Undoes whatever the requests made inside it change. Inside, read through `services.pool`. */
+    /** Undoes whatever the requests made inside it change, and any move of the clock. Inside, read through `services.pool`. */
     async rolledBack<Result>(work: () => Promise<Result>) {
       const transaction = await database.db.startTransaction().execute();
+      const { offsetMs } = clock;
       services.pool = transaction;
       try {
         return await work();
       } finally {
         services.pool = database.db;
+        clock.offsetMs = offsetMs;
         await transaction.rollback().execute();
       }
     },

@@ -25,6 +25,25 @@ export interface Call {
   input: Record<string, unknown>;
   status: number;
   message?: string;
+  changedRows?: boolean;
+}
+
+/** Whether some work writes a row, other than a session's counter. Call it inside `rolledBack`. */
+export async function watchingWrites<Result>(demo: Demo, work: () => Promise<Result>) {
+  const count = () =>
+    sql<{
+      rows: number;
+    }>`select sum(n_tup_ins + n_tup_del + case relname when 'session' then 0 else n_tup_upd end) as rows
+      from pg_stat_xact_user_tables`
+      .execute(demo.services.pool)
+      // A statement that failed has undone the whole transaction.
+      .then(
+        ({ rows }) => rows[0]!.rows,
+        () => 0,
+      );
+  const before = await count();
+  const result = await work();
+  return { result, changedRows: (await count()) > before };
 }
 
 /** The ids that an account might own, by table. */
@@ -73,7 +92,12 @@ export async function createCallFinder(demo: Demo) {
   const send = ({ route, account, input }: Pick<Call, 'route' | 'account' | 'input'>) =>
     demo.rolledBack(() => clientFor(demo.app, account.accessToken).send(route, input));
 
-  async function* attempts(route: Route, account: Account) {
+  const sendWatching = ({ route, account, input }: Pick<Call, 'route' | 'account' | 'input'>) =>
+    demo.rolledBack(() =>
+      watchingWrites(demo, () => clientFor(demo.app, account.accessToken).send(route, input)),
+    );
+
+  async function* attempts(route: Route, account: Account, mustWrite: boolean) {
     const ids = owned.get(account)!;
     const resembles = (table: string) =>
       Number(route.path.includes(table.split('_').at(-1)!.slice(0, 5)));
@@ -90,13 +114,15 @@ export async function createCallFinder(demo: Demo) {
         let status = 0;
         for (const optionals of [false, true]) {
           const input = sampleInput(route, { now: demo.services.clock.now(), idFor, optionals });
-          const response = await send({ route, account, input });
+          const call = { route, account, input };
+          const { result: response, changedRows } = mustWrite
+            ? await sendWatching(call)
+            : { result: await send(call), changedRows: undefined };
           status = response.statusCode;
           yield {
-            route,
-            account,
-            input,
+            ...call,
             status,
+            changedRows,
             message: status === 200 ? undefined : response.json().message,
           };
           if (status === 404) break;
@@ -106,14 +132,15 @@ export async function createCallFinder(demo: Demo) {
     }
   }
 
-  async function find(route: Route): Promise<Call> {
+  /** With `mustWrite`, it looks past a call that succeeds by finding nothing to do. */
+  async function find(route: Route, mustWrite = false): Promise<Call> {
     const rank = ({ status }: Call) => [404, 403, 422, 409, 200].indexOf(status);
     let best: Call | undefined;
     for (const account of accounts.filter(
       ({ role }) => route.access === 'public' || route.access.includes(role),
     )) {
-      for await (const call of attempts(route, account)) {
-        if (call.status === 200 || call.status >= 500) return call;
+      for await (const call of attempts(route, account, mustWrite)) {
+        if ((call.status === 200 && call.changedRows !== false) || call.status >= 500) return call;
         if (!best || rank(call) > rank(best)) best = call;
       }
     }
