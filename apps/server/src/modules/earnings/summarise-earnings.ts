@@ -8,7 +8,7 @@ import { holidayBalance } from '#modules/holiday/holiday-balance';
 import { hasPayDetails } from '#modules/pay-details/read-pay-details';
 import { whosePay } from '#modules/pay-details/whose-pay';
 import { latestRun, runWeekFor } from '#modules/payroll/runs';
-import { estimateNetPay } from '#modules/payroll/take-home';
+import { loadNetPayEstimate } from '#modules/payroll/take-home';
 import type { SignedIn } from '#platform/context';
 import { loadPayslips, summaryOf } from './payslips';
 
@@ -46,12 +46,8 @@ export async function summariseEarnings(ctx: SignedIn): Promise<Earnings> {
   const holidayAccruedPence = thisWeek?.holidayPence ?? 0;
   const holiday = await holidayBalance(ctx, id);
   const rolledUpPence = holiday.rolledUp ? holidayAccruedPence : 0;
-  const { taxPence, netPence } = await estimateNetPay(
-    ctx,
-    id,
-    weekStart,
-    grossPence + rolledUpPence,
-  );
+  const netPayOf = await loadNetPayEstimate(ctx, id, weekStart);
+  const { taxPence, netPence } = netPayOf(grossPence + rolledUpPence);
   const taxRefundPence = Math.max(-taxPence, 0);
   const [latest] = await loadPayslips(ctx, id, 1);
   const lastWeek = addDays(weekStart, -7);

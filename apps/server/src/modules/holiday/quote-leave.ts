@@ -5,7 +5,7 @@ import { sumOf } from '@flexshift/rules/money';
 import { weekStartOf } from '@flexshift/rules/time/dates';
 import { HOUR } from '@flexshift/rules/time/instants';
 import { paydayOf } from '@flexshift/rules/time/payday';
-import { estimateTakeHome } from '#modules/payroll/take-home';
+import { loadNetPayEstimate } from '#modules/payroll/take-home';
 import type { SignedIn } from '#platform/context';
 import { findHolder } from './holder';
 import { planLeave } from './plan-leave';
@@ -52,9 +52,8 @@ export async function quoteLeave(ctx: SignedIn, request: LeaveRequest): Promise<
     const otherPence =
       (expected.weeks.find((week) => week.weekStart === weekStart)?.payPence ?? 0) +
       expectedPrice(expected, history, weekStart, minutesIn(booked)).pence;
-    takeHomePence +=
-      (await estimateTakeHome(ctx, holder.id, weekStart, otherPence + pence)) -
-      (await estimateTakeHome(ctx, holder.id, weekStart, otherPence));
+    const netPayOf = await loadNetPayEstimate(ctx, holder.id, weekStart);
+    takeHomePence += netPayOf(otherPence + pence).netPence - netPayOf(otherPence).netPence;
   }
   return {
     pence: sumOf(weeks, (week) => week.pence),

@@ -5,14 +5,14 @@ import type { Context } from '#platform/context';
 import { loadNextPay } from './payees';
 import { latestRun } from './runs';
 
-/** What a worker would take home if this were all their pay for a week. */
-export async function estimateNetPay(
+type NetPayOf = (grossPence: number) => Pick<Deductions, 'taxPence' | 'netPence'>;
+
+/** Gives what a worker would take home if some amount were all their pay for a week. */
+export async function loadNetPayEstimate(
   ctx: Context,
   workerId: string,
   weekStart: PlainDate,
-  grossPence: number,
-): Promise<Pick<Deductions, 'taxPence' | 'netPence'>> {
-  if (grossPence <= 0) return { taxPence: 0, netPence: 0 };
+): Promise<NetPayOf> {
   const { payday, payee } = await loadNextPay(ctx, workerId, weekStart);
   const latest = await latestRun(ctx);
   // Weeks that have not been run would look like weeks without pay, and promise a refund.
@@ -20,14 +20,6 @@ export async function estimateNetPay(
     const { taxCode } = taxBasisFor(payday.table, payee, payday.taxYear);
     payee.notice = { taxCode, week1: true, effectiveFrom: payday.payDate };
   }
-  return deductionsFor(payday, payee, grossPence);
-}
-
-export async function estimateTakeHome(
-  ctx: Context,
-  workerId: string,
-  weekStart: PlainDate,
-  grossPence: number,
-): Promise<number> {
-  return (await estimateNetPay(ctx, workerId, weekStart, grossPence)).netPence;
+  return (grossPence) =>
+    grossPence > 0 ? deductionsFor(payday, payee, grossPence) : { taxPence: 0, netPence: 0 };
 }

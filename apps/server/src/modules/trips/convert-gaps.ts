@@ -8,7 +8,6 @@ import { recordAudit } from '#modules/audit/record-audit';
 import { notify } from '#modules/notices/notify';
 import { movePlaces } from '#modules/requests/change-shifts';
 import { lockRequest } from '#modules/requests/own-request';
-import { isAdult, matches, seekersWhere } from '#modules/staffing/matching';
 import {
   loadVacancy,
   recordEvent,
@@ -19,7 +18,9 @@ import {
 import type { Context } from '#platform/context';
 import { inTransaction } from '#platform/database/transaction';
 import { wholeList } from '#platform/paging';
+import { queueTask } from '#platform/jobs';
 import { conflict } from '#platform/refusal';
+import { announceTrips } from './announce-trips';
 import { createTrip } from './create-trip';
 
 type Conversion = InputOf<typeof tripRoutes.convert>;
@@ -85,17 +86,14 @@ export function convertGaps(ctx: Context, input: Conversion): Promise<{ tripIds:
 
     const { id: firstId, shifts } = trips[0] as (typeof trips)[number];
     const made = `${countOf(trips.length, 'Hub trip')} of ${input.days} days`;
-    const seekers = await seekersWhere(
-      tx,
-      sql`w.mode <> 'flex'`,
-      isAdult(tx.now),
-      matches(tx, vacancy, shifts, 'any'),
-    );
-    await notify(tx, seekers, {
-      kind: 'shift',
-      title: `Work away: ${vacancy.title}`,
-      body: `${made} from ${formatDay(shifts[0]?.startsAt ?? tx.now)}, with transport and accommodation.`,
-      link: `/trips/${firstId}`,
+    await queueTask(tx, announceTrips, {
+      tripId: firstId,
+      notice: {
+        kind: 'shift',
+        title: `Work away: ${vacancy.title}`,
+        body: `${made} from ${formatDay(shifts[0]?.startsAt ?? tx.now)}, with transport and accommodation.`,
+        link: `/trips/${firstId}`,
+      },
     });
     const summary = `${countOf(sumOf(input.runs, (run) => run.places) * input.days, 'unfilled place')} became ${made}, open to seekers across the UK`;
     await notify(

@@ -1,5 +1,6 @@
 import { tripRoutes } from '@flexshift/contract/trips';
 import { handle, type Module } from '#platform/module';
+import { announceTrips } from './announce-trips';
 import { cancelStrandedTrips, cancelTrip } from './cancel-trip';
 import { convertGaps, listTripRuns } from './convert-gaps';
 import { createTrip } from './create-trip';
@@ -15,6 +16,7 @@ export const trips: Module = {
     handle(tripRoutes.convert, convertGaps),
     handle(tripRoutes.join, joinTrip),
   ],
+  tasks: [announceTrips],
   sweeps: [{ name: 'cancel stranded trips', agencyOnly: true, run: cancelStrandedTrips }],
   invariants: [
     {

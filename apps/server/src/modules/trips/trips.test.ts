@@ -43,6 +43,7 @@ test('gaps become trips that keep their uplift, and go back when a trip is cance
 
   const { tripIds } = await coordinator.call(tripRoutes.convert, { id, days: 3, runs, ...travel });
   expect(await openPlaces()).toBe(2);
+  await world.runTasks();
   expect(await noticesOf(world, traveller)).toEqual([
     'Work away: Warehouse operative at Test Depot',
   ]);
