@@ -1,5 +1,5 @@
 import type { InferType } from 'yup';
-import { currentPassword, newPassword, tokens } from './auth';
+import { currentPassword, newPassword, secondFactorCode, tokens } from './auth';
 import {
   byId,
   done,
@@ -53,7 +53,7 @@ export const accountRoutes = {
     access: accountRoles,
     input: object({ password: currentPassword, newPassword }),
     reply: done,
-    refusals: ['wrong_password'],
+    refusals: ['wrong_password', 'weak_password'],
   }),
   signOutEverywhere: route({
     method: 'POST',
@@ -103,9 +103,9 @@ export const resetRoutes = {
     path: '/auth/reset-password',
     summary: 'Set a new password with a reset link. Every other session ends',
     access: 'public',
-    input: object({ token, newPassword }),
+    input: object({ token, newPassword, code: secondFactorCode.optional() }),
     reply: tokens,
-    refusals: ['bad_link'],
+    refusals: ['bad_link', 'weak_password', 'code_needed', 'wrong_code'],
   }),
 };
 
@@ -143,7 +143,7 @@ export const invitationRoutes = {
     access: 'public',
     input: object({ token, email, password: newPassword }),
     reply: tokens,
-    refusals: ['bad_link', 'email_taken'],
+    refusals: ['bad_link', 'email_taken', 'weak_password'],
   }),
 };
 

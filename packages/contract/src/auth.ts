@@ -1,10 +1,13 @@
 import { workerStatuses } from '@flexshift/rules/vocabulary';
 import type { InferType } from 'yup';
-import { done, email, object, oneOf, string, text } from './core/fields';
+import { done, email, flag, list, number, object, oneOf, string, text } from './core/fields';
 import { accountRoles, route } from './core/route';
 
-export const newPassword = string.min(12).max(128).label('Password');
+export const MIN_PASSWORD_LENGTH = 12;
+export const newPassword = string.min(MIN_PASSWORD_LENGTH).max(128).label('Password');
 export const currentPassword = string.required().max(128).label('Password');
+/** Six digits from an authenticator app, or a recovery code. */
+export const secondFactorCode = text(40).label('Code');
 
 export const tokens = object({ accessToken: string, refreshToken: string });
 export type Tokens = InferType<typeof tokens>;
@@ -42,15 +45,16 @@ export const authRoutes = {
       password: newPassword,
     }),
     reply: tokens,
-    refusals: ['email_taken'],
+    refusals: ['email_taken', 'weak_password'],
   }),
   login: route({
     method: 'POST',
     path: '/auth/login',
-    summary: 'Sign in. A wrong email or password is a 401',
+    summary: 'Sign in. A wrong email or password is a 401. Two-step sign-in also needs `code`',
     access: 'public',
-    input: object({ email, password: currentPassword }),
+    input: object({ email, password: currentPassword, code: secondFactorCode.optional() }),
     reply: tokens,
+    refusals: ['code_needed', 'wrong_code'],
   }),
   refresh: route({
     method: 'POST',
@@ -74,5 +78,51 @@ export const authRoutes = {
     summary: 'The signed-in account',
     access: accountRoles,
     reply: me,
+  }),
+};
+
+const secondFactorSetUp = object({
+  /** The secret in base 32, which `uri` and its QR code also hold. */
+  key: string,
+  uri: string,
+  qrSvg: string,
+  recoveryCodes: list(string),
+});
+export type SecondFactorSetUp = InferType<typeof secondFactorSetUp>;
+
+export const secondFactorRoutes = {
+  read: route({
+    method: 'GET',
+    path: '/account/second-factor',
+    summary: 'Whether signing in also needs a code from an authenticator app',
+    access: accountRoles,
+    reply: object({ isOn: flag, recoveryCodesLeft: number }),
+  }),
+  setUp: route({
+    method: 'POST',
+    path: '/account/second-factor',
+    summary: 'Make a secret and recovery codes, which are shown once and work when confirmed',
+    access: accountRoles,
+    input: object({ password: currentPassword }),
+    reply: secondFactorSetUp,
+    refusals: ['wrong_password', 'already_on'],
+  }),
+  confirm: route({
+    method: 'POST',
+    path: '/account/second-factor/confirm',
+    summary: "Turn two-step sign-in on with the app's first code, and sign out your other devices",
+    access: accountRoles,
+    input: object({ code: secondFactorCode }),
+    reply: done,
+    refusals: ['wrong_code', 'not_set_up'],
+  }),
+  remove: route({
+    method: 'POST',
+    path: '/account/second-factor/remove',
+    summary: 'Turn two-step sign-in off, and sign out your other devices',
+    access: accountRoles,
+    input: object({ password: currentPassword }),
+    reply: done,
+    refusals: ['wrong_password'],
   }),
 };

@@ -3,8 +3,10 @@ import { existsSync } from 'node:fs';
 import { newPassword } from '@flexshift/contract/auth';
 import { email, text } from '@flexshift/contract/core/fields';
 import { accountByEmail, createResetLink } from '#modules/accounts/reset-password';
-import { createAccount } from '#modules/auth/create-account';
-import { hashPassword } from '#modules/auth/passwords';
+import { createAccount, type Account } from '#modules/auth/create-account';
+import { hashNewPassword } from '#modules/auth/new-password';
+import { removeSecondFactor } from '#modules/auth/second-factor';
+import { endSessions } from '#modules/auth/sessions';
 import { modules } from '#modules/index';
 import { importPostcodes } from '#modules/postcodes/import-postcodes';
 import type { Progress } from '#platform/backup/format';
@@ -19,7 +21,19 @@ export type Options = Record<string, string | undefined>;
 type Command = (ctx: Context, options: Options, progress: Progress) => Promise<string>;
 
 export type CommandName =
-  'createCoordinator' | 'resetPassword' | 'importPostcodes' | 'backup' | 'check';
+  | 'createCoordinator'
+  | 'resetPassword'
+  | 'removeSecondFactor'
+  | 'signOut'
+  | 'importPostcodes'
+  | 'backup'
+  | 'check';
+
+async function accountIn(ctx: Context, options: Options): Promise<Account> {
+  const account = await accountByEmail(ctx, email.validateSync(options.email));
+  if (!account) throw new SetupError(`Nobody signs in as ${options.email}`);
+  return account;
+}
 
 export const commands: Record<CommandName, Command> = {
   async createCoordinator(ctx, options) {
@@ -34,7 +48,7 @@ export const commands: Record<CommandName, Command> = {
       role: 'coordinator',
       email: address,
       name,
-      passwordHash: await hashPassword(password),
+      passwordHash: await hashNewPassword(password, address),
     });
     return `${address} is now a coordinator.${options.password ? '' : `\nTheir password is ${password}\nChange it in the app, under More.`}`;
   },
@@ -42,10 +56,19 @@ export const commands: Record<CommandName, Command> = {
   importPostcodes: (ctx, { file = '' }, progress) => importPostcodes(ctx, file, progress),
 
   async resetPassword(ctx, options) {
-    const account = await accountByEmail(ctx, email.validateSync(options.email));
-    if (!account) throw new SetupError(`Nobody signs in as ${options.email}`);
-    const { link } = await createResetLink(ctx, account);
+    const { link } = await createResetLink(ctx, await accountIn(ctx, options));
     return `Open this ${link.startsWith('/') ? "path on the server's address" : 'link'} within a day. It works once.\n${link}`;
+  },
+
+  async removeSecondFactor(ctx, options) {
+    if (!(await removeSecondFactor(ctx, (await accountIn(ctx, options)).id)))
+      throw new SetupError(`${options.email} does not use two-step sign-in`);
+    return `${options.email} is signed out everywhere, and now signs in with the password alone.`;
+  },
+
+  async signOut(ctx, options) {
+    await endSessions(ctx, (await accountIn(ctx, options)).id);
+    return `${options.email} is signed out everywhere.`;
   },
 
   async backup(ctx, { file = '' }, progress) {

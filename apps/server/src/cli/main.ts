@@ -73,6 +73,20 @@ program
   );
 
 program
+  .command('remove-second-factor')
+  .description('turn off two-step sign-in for someone who has lost their phone and recovery codes')
+  .argument('<email>')
+  .action(async (email: string) =>
+    console.log(await runCommand(settings(), 'removeSecondFactor', { email })),
+  );
+
+program
+  .command('sign-out')
+  .description("end all of one account's sessions")
+  .argument('<email>')
+  .action(async (email: string) => console.log(await runCommand(settings(), 'signOut', { email })));
+
+program
   .command('backup')
   .description('write a consistent backup, even while the server runs')
   .argument('<file>')

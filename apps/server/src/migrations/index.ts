@@ -24,6 +24,7 @@ import workspaces from './022-workspaces';
 import chat from './023-chat';
 import demo from './024-demo';
 import searchIndexes from './025-search-indexes';
+import secondFactor from './030-second-factor';
 import frozenWording from './035-frozen-wording';
 
 /** A released migration never changes: add another at the end. */
@@ -53,5 +54,6 @@ export const migrations: Migrations = {
   '023-chat': chat,
   '024-demo': demo,
   '025-search-indexes': searchIndexes,
+  '030-second-factor': secondFactor,
   '035-frozen-wording': frozenWording,
 };

@@ -1,4 +1,4 @@
-import { createCipheriv, createDecipheriv, createHmac, randomBytes } from 'node:crypto';
+import { createCipheriv, createDecipheriv, createHash, createHmac, randomBytes } from 'node:crypto';
 
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
@@ -32,6 +32,11 @@ export function createSecrets(signingKey: Buffer, encryptionKey: Buffer): Secret
       ]).toString();
     },
   };
+}
+
+/** For storing a long random token. A password needs `hashPassword`. */
+export function digestOf(token: string): string {
+  return createHash('sha256').update(token).digest('base64url');
 }
 
 export function signatureOf(key: Buffer, text: string): string {

@@ -13,6 +13,11 @@ export const accountsScreens = {
       icon: 'shield',
     },
   }),
+  SecondFactor: screen({
+    path: 'two-step-sign-in',
+    access: accountRoles,
+    load: () => import('@/screens/shared/SecondFactorScreen'),
+  }),
   Settings: screen({
     path: 'settings',
     access: managers,

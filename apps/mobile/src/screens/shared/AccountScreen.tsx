@@ -5,6 +5,7 @@ import { NewPasswordField } from '@/components/accounts/NewPasswordField';
 import { FormSheet, PasswordField, TextField } from '@/components/form';
 import { ActionButton, Card, IconLine, Menu, MenuRow, Screen, Text } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
+import { useNav } from '@/navigation/useNav';
 import { signOut } from '@/services/sign-in';
 
 const ofWorkers = [
@@ -28,6 +29,7 @@ const effectsOfDeleting: Record<AccountRole, string[]> = {
 
 export default function AccountScreen(): ReactNode {
   const me = useMe();
+  const nav = useNav();
   const [sheet, setSheet] = useState<'name' | 'email' | 'password' | 'delete' | null>(null);
   const onClose = (): void => setSheet(null);
   return (
@@ -41,6 +43,12 @@ export default function AccountScreen(): ReactNode {
           onPress={() => setSheet('email')}
         />
         <MenuRow icon="lock" title="Change password" onPress={() => setSheet('password')} />
+        <MenuRow
+          icon="smartphone"
+          title="Two-step sign-in"
+          description="Add a code from an authenticator app"
+          onPress={() => nav.go('SecondFactor')}
+        />
       </Menu>
       <Card>
         <Text variant="title">Lost a phone?</Text>

@@ -1,5 +1,7 @@
 import { authRoutes } from '@flexshift/contract/auth';
 import type { ReactNode } from 'react';
+import { useCodePrompt } from '@/components/accounts/useCodePrompt';
+import { CodeField } from '@/components/accounts/CodeField';
 import { Brand } from '@/components/Brand';
 import { DemoAccounts } from '@/components/demo/DemoAccounts';
 import { PasswordField, SubmitButton, TextField } from '@/components/form';
@@ -12,7 +14,8 @@ import { audiences } from './audiences';
 
 export default function WelcomeScreen(): ReactNode {
   const nav = useNav();
-  const form = useApiForm(authRoutes.login, { onSuccess: signIn });
+  const { isAsked, onError } = useCodePrompt();
+  const form = useApiForm(authRoutes.login, { onSuccess: signIn, onError });
   return (
     <Screen title="Welcome" hideHeader>
       <Stack gap="xs" style={{ paddingVertical: space.lg }}>
@@ -31,6 +34,7 @@ export default function WelcomeScreen(): ReactNode {
         returnKeyType="go"
         onSubmitEditing={form.submit}
       />
+      {isAsked && <CodeField form={form} name="code" />}
       <Stack gap="sm">
         <SubmitButton form={form} label="Sign in" busyLabel="Signing in…" />
         <Button

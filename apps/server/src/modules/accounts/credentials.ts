@@ -1,7 +1,8 @@
 import type { accountRoutes } from '@flexshift/contract/accounts';
 import type { InputOf } from '@flexshift/contract/core/route';
 import { confirmPassword } from '#modules/auth/confirm-password';
-import { hashPassword } from '#modules/auth/passwords';
+import { describeMe } from '#modules/auth/describe-me';
+import { hashNewPassword } from '#modules/auth/new-password';
 import { endSessions } from '#modules/auth/sessions';
 import type { Context, SignedIn } from '#platform/context';
 import { inTransaction, isDatabaseError } from '#platform/database/transaction';
@@ -27,7 +28,9 @@ export async function changePassword(
   { password, newPassword }: InputOf<typeof accountRoutes.changePassword>,
 ): Promise<{ ok: true }> {
   await confirmPassword(ctx, password);
-  await changeCredentials(ctx, ctx.actor.id, { passwordHash: await hashPassword(newPassword) });
+  const { id, email } = await describeMe(ctx);
+  const passwordHash = await hashNewPassword(newPassword, email, 'newPassword');
+  await changeCredentials(ctx, id, { passwordHash });
   return { ok: true };
 }
 

@@ -5,14 +5,15 @@ import { formatDayTime } from '@flexshift/rules/format';
 import { addMinutes, DAY } from '@flexshift/rules/time/instants';
 import { recordAudit } from '#modules/audit/record-audit';
 import { createAccount } from '#modules/auth/create-account';
-import { hashPassword } from '#modules/auth/passwords';
+import { hashNewPassword } from '#modules/auth/new-password';
 import { startSession } from '#modules/auth/sessions';
 import { lockWorker, type Worker } from '#modules/workers/find-worker';
 import { AGENCY_ID, type Context, type SignedIn } from '#platform/context';
 import { inTransaction } from '#platform/database/transaction';
 import { conflict, invalid, notFound } from '#platform/refusal';
+import { digestOf } from '#platform/secrets';
 import { throttle } from '#platform/throttle';
-import { badLink, digestOf, newLink } from './links';
+import { badLink, newLink } from './links';
 import { canEmail, queueMail } from './mail';
 import { readTenant } from './settings';
 
@@ -103,7 +104,7 @@ export function readInvitation(
 export async function acceptInvitation(ctx: Context, input: Input<'accept'>): Promise<Tokens> {
   // Hashing is slow by design, so a stranger's guess is turned away before it.
   await readInvitation(ctx, input);
-  const passwordHash = await hashPassword(input.password);
+  const passwordHash = await hashNewPassword(input.password, input.email);
   return inTransaction(ctx, async (tx) => {
     const { tenantId, role, workerId, name } = await tx.db
       .deleteFrom('invitation')

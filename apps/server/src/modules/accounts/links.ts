@@ -1,10 +1,7 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import type { Context } from '#platform/context';
 import { invalid, type Refusal } from '#platform/refusal';
-
-export function digestOf(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
-}
+import { digestOf } from '#platform/secrets';
 
 /** The address comes from the settings: a request's Host header is the sender's to choose. */
 export function newLink(ctx: Context, screen: string): { link: string; digest: string } {

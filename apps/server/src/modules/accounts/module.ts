@@ -5,8 +5,15 @@ import {
   settingsRoutes,
   teamRoutes,
 } from '@flexshift/contract/accounts';
+import { secondFactorRoutes } from '@flexshift/contract/auth';
 import { sql } from 'kysely';
 import { confirmPassword } from '#modules/auth/confirm-password';
+import {
+  confirmSecondFactor,
+  describeSecondFactor,
+  removeSecondFactor,
+  setUpSecondFactor,
+} from '#modules/auth/second-factor';
 import { endSessions } from '#modules/auth/sessions';
 import type { Context } from '#platform/context';
 import { handle, type Module } from '#platform/module';
@@ -32,7 +39,7 @@ function forgetExpiredLinks({ db, now }: Context): Promise<unknown> {
     delete from password_reset where expires_at <= ${now}`.execute(db);
 }
 
-// A workspace's transaction would roll back the count of wrong passwords along with the refusal.
+// A workspace's transaction would roll back the count of wrong passwords or codes along with the refusal.
 const passwordGuarded = [
   handle(accountRoutes.changeEmail, changeEmail),
   handle(accountRoutes.changePassword, changePassword),
@@ -41,11 +48,19 @@ const passwordGuarded = [
     await deleteAccount(ctx, ctx.actor);
     return { ok: true };
   }),
+  handle(secondFactorRoutes.setUp, setUpSecondFactor),
+  handle(secondFactorRoutes.confirm, confirmSecondFactor),
+  handle(secondFactorRoutes.remove, async (ctx, { password }) => {
+    await confirmPassword(ctx, password);
+    await removeSecondFactor(ctx, ctx.actor.id);
+    return { ok: true };
+  }),
 ].map((handler) => ({ ...handler, crossesTenants: true as const }));
 
 export const accounts: Module = {
   handlers: [
     ...passwordGuarded,
+    handle(secondFactorRoutes.read, describeSecondFactor),
     handle(accountRoutes.exportData, exportData),
     handle(accountRoutes.rename, renameAccount),
     handle(accountRoutes.signOutEverywhere, async (ctx) => {

@@ -4,7 +4,8 @@ import type { InputOf } from '@flexshift/contract/core/route';
 import { addMinutes, DAY, HOUR } from '@flexshift/rules/time/instants';
 import { recordAudit } from '#modules/audit/record-audit';
 import type { Account } from '#modules/auth/create-account';
-import { hashPassword } from '#modules/auth/passwords';
+import { hashNewPassword } from '#modules/auth/new-password';
+import { requireSecondFactor } from '#modules/auth/second-factor';
 import { startSession } from '#modules/auth/sessions';
 import { notify } from '#modules/notices/notify';
 import type { Context, SignedIn } from '#platform/context';
@@ -12,9 +13,10 @@ import { inTransaction } from '#platform/database/transaction';
 import { queueTask } from '#platform/jobs';
 import type { Caller, Task } from '#platform/module';
 import { invalid } from '#platform/refusal';
+import { digestOf } from '#platform/secrets';
 import { throttle } from '#platform/throttle';
 import { changeCredentials } from './credentials';
-import { badLink, digestOf, newLink } from './links';
+import { badLink, newLink } from './links';
 import { canEmail, sendMail } from './mail';
 
 export function accountByEmail(ctx: Context, email: string): Promise<Account | undefined> {
@@ -93,18 +95,27 @@ export function issueResetLink(
   });
 }
 
+/** A link stands in for the password alone, and is kept until the second factor has passed too. */
 export async function completeReset(
   ctx: Context,
-  { token, newPassword }: InputOf<typeof resetRoutes.complete>,
+  { token, newPassword, code }: InputOf<typeof resetRoutes.complete>,
 ): Promise<Tokens> {
+  const account = await ctx.db
+    .selectFrom('passwordReset')
+    .innerJoin('account', 'account.id', 'accountId')
+    .select(['account.id', 'account.tenantId', 'email'])
+    .where('digest', '=', digestOf(token))
+    .where('expiresAt', '>', ctx.now)
+    .executeTakeFirstOrThrow(badLink);
+  const passwordHash = await hashNewPassword(newPassword, account.email, 'newPassword');
+  await requireSecondFactor(ctx, account.id, code);
   return inTransaction(ctx, async (tx) => {
-    const { accountId: id, tenantId } = await tx.db
+    await tx.db
       .deleteFrom('passwordReset')
       .where('digest', '=', digestOf(token))
-      .where('expiresAt', '>', tx.now)
       .returningAll()
       .executeTakeFirstOrThrow(badLink);
-    await changeCredentials(tx, id, { passwordHash: await hashPassword(newPassword) });
-    return startSession(tx, { id, tenantId });
+    await changeCredentials(tx, account.id, { passwordHash });
+    return startSession(tx, account);
   });
 }

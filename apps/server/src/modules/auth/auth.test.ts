@@ -1,6 +1,9 @@
 import { authRoutes } from '@flexshift/contract/auth';
 import { decodeJwt, SignJWT } from 'jose';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { commands } from '#cli/commands';
+import { systemContext } from '#platform/context';
 import { clientFor } from '#test/client';
 import { PASSWORD, startWorld } from '#test/world';
 
@@ -67,6 +70,30 @@ test('signing out ends that session at once, and no other', async () => {
   await anyone.call(logout, provider);
   expect(await provider.refusal(me)).toMatchObject({ status: 401 });
   expect(await elsewhere.call(me)).toMatchObject({ role: 'provider' });
+});
+
+test.each([
+  ['idle for 30 days', 'refreshedAt', 30],
+  ['90 days old', 'startedAt', 90],
+] as const)('a session that is %s cannot be refreshed', async (_, column, days) => {
+  const { anyone, db, provider } = await startWorld();
+  const age = (hours: number) =>
+    db
+      .updateTable('session')
+      .set(column, sql`now() - make_interval(hours => ${hours})`)
+      .execute();
+  await age(days * 24 - 1);
+  const renewed = await anyone.call(refresh, provider);
+  await age(days * 24 + 1);
+  expect(await anyone.refusal(refresh, renewed)).toMatchObject({ status: 401 });
+});
+
+test('an operator signs one account out everywhere', async () => {
+  const { coordinator, provider, services } = await startWorld();
+  await provider.call(me);
+  await commands.signOut(systemContext(services), { email: provider.email }, () => {});
+  expect(await provider.refusal(me)).toMatchObject({ status: 401 });
+  await coordinator.call(me);
 });
 
 test('an expired, altered or wrongly signed token is refused', async () => {

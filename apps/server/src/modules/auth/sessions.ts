@@ -15,7 +15,7 @@ declare module '#platform/database/events' {
 }
 
 const ACCESS_TOKEN_LIFE = '15m';
-export const SESSION_IDLE_LIMIT = sql`interval '30 days'`;
+export const SESSION_HAS_LAPSED = sql<boolean>`(refreshed_at < now() - interval '30 days' or started_at < now() - interval '90 days')`;
 
 export interface AccessClaims {
   actor: Actor;
@@ -103,7 +103,7 @@ export async function refreshSession(
         .selectFrom('session')
         .selectAll()
         .where('id', '=', given.sessionId)
-        .where('refreshedAt', '>', sql<string>`now() - ${SESSION_IDLE_LIMIT}`)
+        .where((row) => row.not(SESSION_HAS_LAPSED))
         .forUpdate()
         .executeTakeFirst();
       if (!session) return null;

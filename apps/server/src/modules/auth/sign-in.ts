@@ -7,7 +7,9 @@ import type { Caller } from '#platform/module';
 import { unauthenticated } from '#platform/refusal';
 import { forgive, throttle } from '#platform/throttle';
 import { createAccount } from './create-account';
-import { hashPassword, passwordMatches } from './passwords';
+import { hashNewPassword } from './new-password';
+import { passwordMatches } from './passwords';
+import { requireSecondFactor } from './second-factor';
 import { startSession } from './sessions';
 
 export async function register(
@@ -17,7 +19,7 @@ export async function register(
 ): Promise<Tokens> {
   await throttle(ctx, [{ key: `register ${caller.address}`, attempts: 500 }]);
   const { role, email, name = email, workspaceName = '' } = input;
-  const passwordHash = await hashPassword(input.password);
+  const passwordHash = await hashNewPassword(input.password, email);
   return inTransaction(ctx, async (tx) => {
     const tenantId = role === 'wsAdmin' ? await createWorkspace(tx, workspaceName) : tx.tenantId;
     return startSession(
@@ -29,7 +31,7 @@ export async function register(
 
 export async function logIn(
   ctx: Context,
-  { email, password }: InputOf<typeof authRoutes.login>,
+  { email, password, code }: InputOf<typeof authRoutes.login>,
   caller: Caller,
 ): Promise<Tokens> {
   // Only failures count, and mostly against one email: a whole warehouse can share an address.
@@ -47,5 +49,6 @@ export async function logIn(
   if (!(await passwordMatches(account?.passwordHash, password)) || !account)
     throw unauthenticated('Wrong email or password');
   await forgive(ctx, limits);
+  await requireSecondFactor(ctx, account.id, code);
   return startSession(ctx, account);
 }

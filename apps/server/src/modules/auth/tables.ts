@@ -21,7 +21,18 @@ declare module '#platform/database/schema' {
       accountId: string;
       generation: Generated<number>;
       usedGeneration: Generated<number>;
+      startedAt: Generated<Instant>;
       refreshedAt: Generated<Instant>;
+    };
+    secondFactor: {
+      accountId: string;
+      tenantId: string;
+      sealedSecret: string;
+      recoveryDigests: string[];
+      /** False until a first code shows that the authenticator has the secret. */
+      isOn: Generated<boolean>;
+      /** The 30-second step of the latest code to be accepted. */
+      lastStep: number;
     };
   }
 }
