@@ -26,6 +26,7 @@ import demo from './024-demo';
 import searchIndexes from './025-search-indexes';
 import secondFactor from './030-second-factor';
 import frozenWording from './035-frozen-wording';
+import laterRoleNames from './036-later-role-names';
 
 /** A released migration never changes: add another at the end. */
 export const migrations: Migrations = {
@@ -56,4 +57,5 @@ export const migrations: Migrations = {
   '025-search-indexes': searchIndexes,
   '030-second-factor': secondFactor,
   '035-frozen-wording': frozenWording,
+  '036-later-role-names': laterRoleNames,
 };

@@ -18,6 +18,8 @@ const placesByCode = new Map(
   ]),
 );
 
+export const localities = [...new Set((table as Row[]).map(([, locality]) => locality))];
+
 /** Places a full or partial postcode by the bundled table. Null when it is no UK postcode. */
 export function placeByDistrict(text: string): Place | null {
   const parsed = parsePostcode(text);

@@ -1,5 +1,6 @@
 import type { Qualification } from '@flexshift/rules/vocabulary';
 import roles from './catalogue.json' with { type: 'json' };
+import laterNames from './later-names.json' with { type: 'json' };
 
 export interface CatalogueRole {
   id: string;
@@ -13,4 +14,8 @@ export interface CatalogueRole {
 }
 
 /** The roles that a new agency starts with. Model-written; coordinators edit their own copy. */
-export const roleCatalogue = roles as CatalogueRole[];
+export const roleCatalogue = (roles as CatalogueRole[]).map((role) => ({
+  ...role,
+  // These stand apart because a migration gives them to tenants that were set up without them.
+  everydayNames: [...role.everydayNames, ...laterNames[role.id as keyof typeof laterNames]],
+}));

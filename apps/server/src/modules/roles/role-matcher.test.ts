@@ -1,6 +1,8 @@
+import { createHash } from 'node:crypto';
 import { qualifications } from '@flexshift/rules/vocabulary';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import roleQueries from '../../../test/role-queries.json' with { type: 'json' };
 import { referenceRows } from '../../../../../test/reference-data';
 import { roleCatalogue } from './catalogue';
 import { createRoleMatcher, meantAmong } from './role-matcher';
@@ -13,62 +15,27 @@ const topThree = (text) =>
 const meant = (text) => meantAmong(match(text)).map(({ role }) => role.id);
 const shareOf = (items, passes) => items.filter(passes).length / items.length;
 
-/** Drops, doubles, swaps or replaces a letter in the middle of the longest word. */
-function withTypo(text, kind) {
-  const [word] = text.split(' ').sort((a, b) => b.length - a.length);
-  if (word.length < 5) return text;
-  const at = Math.floor(word.length / 2);
-  const [a, b] = word.slice(at);
-  return text.replace(
-    word,
-    word.slice(0, at) + [b, a + a + b, b + a, 'e' + b][kind % 4] + word.slice(at + 2),
-  );
-}
+/** Model-written after the catalogue and the matcher. Never change either to suit one of them. */
+const everydayQueries = Object.entries(roleQueries).flatMap(([id, texts]) =>
+  texts.map((text) => ({ id, text })),
+);
 
-/** Model-written apart from the catalogue, and never used to change it. */
-const everydayQueries = Object.entries({
-  'warehouse-operative':
-    'warehous jobs|wharehouse|amazon warehouse|warehouse nights|wh operative|distribution warehouse staff',
-  'picker-packer': 'picking and packing|pick pack|order pickers|picker/packer',
-  'forklift-driver':
-    'folk lift driver|f.l.t|forklift truck operator|counter balance driver|forklifts',
-  'parcel-sorter': 'royal mail sorting|sorting parcels|post man',
-  'delivery-driver':
-    'van driving|parcel courier|delivary driver|supermarket delivery driver|multidrop',
-  'hgv-class-1-driver': 'hgv1|class one driver|artic lorry|c+e driver',
-  'hgv-class-2-driver': 'hgv 2|class2|rigid truck driver',
-  'bus-coach-driver': 'mini bus|coach driving|pcv licence',
-  'care-assistant': 'carers|care asistant|looking after elderly|old peoples home|caring',
-  'support-worker': 'suport worker|disability support|autism carer',
-  'healthcare-assistant': 'health care assistant|nhs hca|band 2 healthcare|nursing aux',
-  'registered-nurse': 'nursing|qualified nurse|rgn nights|nurce',
-  'mental-health-nurse': 'rmn nurse|psychiatry nurse',
-  'kitchen-porter': 'washing dishes|potwasher|kitchin porter|kitchen help',
-  'chef-de-partie': 'cheff|sous-chef|agency chef|pub chef',
-  'waiting-staff': 'waitressing|waiting on|table service|resturant',
-  bartender: 'bar tender|pub work|barstaff|behind the bar',
-  barista: 'barrista|coffee|café',
-  'room-attendant': 'house keeping|hotel housekeeper|room cleaner',
-  'retail-assistant': 'shop jobs|sales associate|retail staff|clothes shop',
-  'checkout-operator': 'on the tills|checkouts|casheir',
-  'shelf-stacker': 'stacking shelves|stock replenisher|shelf filling',
-  cleaner: 'cleanner|evening cleaning|office cleaning|cleaning lady|part time cleaner',
-  'refuse-collector': 'bin men|bin collection|recycling',
-  'event-steward': 'football steward|festivals|events|stewards',
-  'security-officer': 'secuirty|sia guard|night security|site security',
-  'door-supervisor': 'door man|nightclub bouncer',
-  'construction-labourer': 'labouring|site work|cscs labourer|laborers',
-  'plant-operator': 'mini digger|360 excavator operator|tele handler',
-  electrician: 'electrical|sparkie|electrican',
-  'production-operative': 'factory jobs|production|factory operative|factroy',
-  'machine-operator': 'cnc operator|machine operative',
-  'fruit-picker': 'picking strawberries|harvesting|veg picking',
-  'farm-worker': 'farm jobs|milking cows|farm labour',
-  gardener: 'landscaping|gardner|lawn mowing',
-  administrator: 'office admin|adminstrator|clerical assistant',
-  receptionist: 'recepionist|gp receptionist|front desk clerk',
-  'call-centre-agent': 'callcentre|call centre advisor|answering phones',
-}).flatMap(([id, texts]) => texts.split('|').map((text) => ({ id, text })));
+/** Drops, doubles, swaps, replaces or adds a letter, anywhere in a word of four letters or more. */
+function withTypo(text, [place, kind, letter]) {
+  const places = [...text.matchAll(/[a-z]{4,}/gi)].flatMap((word) =>
+    Array.from(word[0], (_, at) => word.index + at),
+  );
+  if (places.length === 0) return text;
+  const at = places[place % places.length];
+  const [a, b = ''] = text.slice(at);
+  const other = String.fromCharCode(97 + letter);
+  const slips = [b, a + a + b, b + a, other + b, a + other + b];
+  return text.slice(0, at) + slips[kind] + text.slice(at + 2);
+}
+const typos = fc.tuple(fc.nat(999), fc.nat(4), fc.nat(25));
+
+/** The other half may be studied. Look at no title of this half, or it stops being a test. */
+const isHeldOut = ({ title }) => createHash('sha256').update(title).digest()[0] % 2 === 1;
 
 describe('the role catalogue', () => {
   test('has unique slugs, known qualifications and real occupation codes', (context) => {
@@ -95,12 +62,27 @@ describe('matching role text', () => {
     ['CLEANERS', 'cleaner'],
     ['wiater', 'waiting-staff'],
     ["driver's mate", 'drivers-mate'],
+    ['shef', 'chef-de-partie'],
+    ['electrishun', 'electrician'],
+    ['cleanerjobs', 'cleaner'],
+    ['ware howse', 'warehouse-operative'],
+    ['hgv2', 'hgv-class-2-driver'],
+    ['part time warehouse nigths near me', 'warehouse-operative'],
+    ['driver jobs in derby', 'delivery-driver'],
+    ['night porter', 'hotel-porter'],
   ])('%s finds %s first', (text, id) => expect(match(text)[0].role.id).toBe(id));
 
   test('a precise name means one role, a broad word several, and other work none', () => {
     expect(meant('kitchen porter')).toEqual(['kitchen-porter']);
     expect(meant('hgv').sort()).toEqual(['hgv-class-1-driver', 'hgv-class-2-driver']);
-    expect(meant('astronaut')).toEqual([]);
+    expect(meant('construction')).toHaveLength(12);
+    for (const text of ['astronaut', 'lawyer', 'train driver', 'xyzzy', 'part time jobs near me'])
+      expect(meant(text), text).toEqual([]);
+  });
+
+  test("an agency's own role wins over work that the catalogue lacks", () => {
+    const own = { id: 'cabbie', name: 'Cabbie', sector: 'Driving', everydayNames: ['taxi driver'] };
+    expect(createRoleMatcher([...roleCatalogue, own])('taxi driver')[0].role).toBe(own);
   });
 
   test('any text gives an ordered answer', () => {
@@ -115,20 +97,23 @@ describe('matching role text', () => {
 
   test('nine in ten everyday queries find their role in the top three', (context) => {
     const found = ({ id, text }) => topThree(text).some((role) => role.id === id);
-    const mistyped = everydayQueries.map(({ id, text }, n) => ({ id, text: withTypo(text, n) }));
+    const slips = fc.sample(fc.noBias(typos), everydayQueries.length);
+    const mistyped = everydayQueries.map(({ id, text }, n) => ({
+      id,
+      text: withTypo(text, slips[n]),
+    }));
     const [asTyped, withTypos] = [shareOf(everydayQueries, found), shareOf(mistyped, found)];
     context.annotate(JSON.stringify({ queries: everydayQueries.length, asTyped, withTypos }));
     expect(asTyped).toBeGreaterThanOrEqual(0.9);
-    expect(withTypos).toBeGreaterThanOrEqual(0.8);
+    expect(withTypos).toBeGreaterThanOrEqual(0.9);
   });
 
-  // A group's titles include trades that no role here covers, such as bell hanger, so this is the
-  // harsher measure. The even rows were used for tuning, and only the odd rows are scored.
+  // A group's titles include trades that no role here covers, so this is the harsher measure.
   test('most official job titles find a role of their occupation group', (context) => {
     const codes = new Set(roleCatalogue.map(({ socCode }) => socCode));
     const titles = referenceRows(context, 'jobs/soc2020_related_titles.csv')
       .filter((row) => codes.has(row.soc2020))
-      .filter((_, row) => row % 2 === 1);
+      .filter(isHeldOut);
     const share = shareOf(titles, ({ title, soc2020 }) =>
       topThree(title).some(({ socCode }) => socCode === soc2020),
     );

@@ -1,4 +1,9 @@
-import MiniSearch, { type SearchResult } from 'minisearch';
+import { groupBy } from '@flexshift/rules/group';
+import { sumOf } from '@flexshift/rules/money';
+import { OTHER_WORK } from './other-work';
+import { bestOf, readQuery, type QueryWord } from './read-query';
+import { Vocabulary } from './vocabulary';
+import { FILLER, wordsOf } from './words';
 
 export interface MatchableRole {
   id: string;
@@ -17,117 +22,151 @@ export interface RoleMatch<Role> {
 
 export type RoleMatcher<Role> = (text: string) => RoleMatch<Role>[];
 
-/** Words that people add to a search without changing what they mean. */
-const FILLER = new Set(
-  `a an and any as at for i in looking me near need of on or the to want with
-   job role shift vacancy vacancie position work staff member general agency casual local seasonal
-   full part time fulltime parttime temp temporary day night evening morning weekend`.split(/\s+/),
-);
-const MAX_WORDS = 8;
-
-function wordsOf(text: string): string[] {
-  return text
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\p{M}'’.&+]/gu, '')
-    .split(/[^\p{L}\p{N}]+/u)
-    .map((word) => word.replace(/men$/, 'man').replace(/(?<=..[^s])s$/, ''))
-    .filter((word) => word !== '' && !FILLER.has(word));
+interface Name<Role> {
+  /** Null for work that no role covers. */
+  role: Role | null;
+  text: string;
+  words: string[];
+  /** A role's own name counts for more than an everyday one, and its sector for less. */
+  standing: number;
 }
 
-/** Adds each pair of neighbours run together, so that `fork lift` and `forklift` meet. */
-function withJoinedPairs(words: string[]): string[] {
-  return [...words, ...words.slice(1).map((word, index) => words[index] + word)];
+/** Where a word, or two run together, stands in a name. `positions` has a bit for each word. */
+interface Use<Role> {
+  name: Name<Role>;
+  positions: number;
 }
 
-/** Swapping two letters is the commonest typo, but costs two edits in the index's fuzzy search. */
-function withSwaps(word: string): string[] {
-  return Array.from(
-    word.slice(1),
-    (next, at) => word.slice(0, at) + next + word[at] + word.slice(at + 2),
-  );
+/** How well a name holds each word of the query, and which of its own words do that. */
+interface Hit {
+  fits: number[];
+  positions: number;
+}
+
+const FILLER_WEIGHT = 0.3;
+const UNKNOWN_WEIGHT = 2;
+const SURELY_OTHER_WORK = 0.85;
+const LEAST_CLOSENESS = 0.15;
+
+function namesOf<Role extends MatchableRole>(roles: readonly Role[]): Name<Role>[] {
+  const name = (role: Role | null, text: string, standing = 1): Name<Role> => ({
+    ...{ role, text, standing },
+    words: wordsOf(text),
+  });
+  return [
+    ...roles.flatMap((role) => [
+      name(role, role.name, 1.1),
+      ...role.everydayNames.map((text) => name(role, text)),
+      name(role, role.sector, 0.85),
+    ]),
+    ...OTHER_WORK.map((text) => name(null, text, 0.99)),
+  ];
+}
+
+class RoleIndex<Role extends MatchableRole> {
+  private readonly uses = new Map<string, Use<Role>[]>();
+  /** A word that few roles use says more. */
+  private readonly weights = new Map<string, number>();
+  private readonly vocabulary: Vocabulary;
+
+  constructor(roles: readonly Role[]) {
+    const names = namesOf(roles);
+    for (const name of names) {
+      for (const [at, word] of name.words.entries()) {
+        this.addUse(word, { name, positions: 1 << at });
+        if (at > 0) this.addUse(name.words[at - 1] + word, { name, positions: 3 << (at - 1) });
+      }
+    }
+    for (const [word, uses] of this.uses) {
+      const users = new Set(uses.map(({ name }) => name.role)).size;
+      this.weights.set(word, FILLER.has(word) ? FILLER_WEIGHT : Math.log(1 + roles.length / users));
+    }
+    const whole = new Set([...names.flatMap((name) => name.words), ...FILLER]);
+    this.vocabulary = new Vocabulary(whole, this.uses.keys());
+  }
+
+  match(text: string): RoleMatch<Role>[] {
+    const words = readQuery(this.vocabulary, text);
+    const weights = words.map((word) => this.weightOf(word));
+    const total = sumOf(weights, (weight) => weight);
+    const shareOf = (fits: number[]): number =>
+      fits.reduce((sum, fit, at) => sum + fit * weights[at]!, 0) / total;
+
+    const scored = Array.from(this.hitsOf(words), ([name, { fits, positions }]) => ({
+      name,
+      fits,
+      score: this.scoreOf(name, positions, shareOf(fits)),
+    })).sort((a, b) => b.score - a.score);
+    if (scored[0]?.name.role === null && scored[0].score > SURELY_OTHER_WORK) return [];
+
+    const matches: RoleMatch<Role>[] = [];
+    for (const [role, names] of groupBy(scored, ({ name }) => name.role)) {
+      if (!role) continue;
+      const [best] = names;
+      // A role gains where its names cover the text between them, and a little where many fit.
+      const covered = shareOf(
+        words.map((_, at) => Math.max(...names.map(({ fits }) => fits[at]!))),
+      );
+      const breadth = Math.log1p(sumOf(names, ({ score }) => score));
+      const closeness = 0.75 * best.score + 0.25 * covered + 0.03 * breadth;
+      if (closeness >= LEAST_CLOSENESS)
+        matches.push({ role, matchedName: best.name.text, closeness });
+    }
+    return matches.sort((a, b) => b.closeness - a.closeness);
+  }
+
+  private addUse(word: string, use: Use<Role>): void {
+    const uses = this.uses.get(word);
+    if (uses) uses.push(use);
+    else this.uses.set(word, [use]);
+  }
+
+  private weightOf({ readings, isFiller }: QueryWord): number {
+    if (isFiller) return FILLER_WEIGHT;
+    if (readings.size === 0) return UNKNOWN_WEIGHT;
+    return this.weights.get(bestOf(readings)[0]) ?? FILLER_WEIGHT;
+  }
+
+  private hitsOf(words: QueryWord[]): Map<Name<Role>, Hit> {
+    const hits = new Map<Name<Role>, Hit>();
+    const fillerLast = [...words.entries()].sort(([, a], [, b]) => +a.isFiller - +b.isFiller);
+    for (const [at, { readings, isFiller }] of fillerLast) {
+      for (const [word, fit] of readings) {
+        for (const { name, positions } of this.uses.get(word) ?? []) {
+          if (isFiller && !hits.has(name) && FILLER.has(word)) continue;
+          const hit = hits.get(name) ?? { fits: words.map(() => 0), positions: 0 };
+          hit.fits[at] = Math.max(hit.fits[at]!, fit);
+          hit.positions |= positions;
+          hits.set(name, hit);
+        }
+      }
+    }
+    return hits;
+  }
+
+  /** A name's share of the query, less something for its own words that were not asked for. */
+  private scoreOf({ words, standing }: Name<Role>, positions: number, share: number): number {
+    const weightOf = (word: string): number => this.weights.get(word)!;
+    const asked = words.filter((_, at) => positions & (1 << at));
+    const used = sumOf(asked, weightOf) / sumOf(words, weightOf);
+    // `nurse` means a dental nurse, but `letter` hardly means a letter sorter, nor a doubtful typo either.
+    const hasLastWord = positions >> (words.length - 1) > 0;
+    const leeway = Math.min(1, share / 0.82) ** 5 * (hasLastWord ? 0.75 : 0.45);
+    return share * (leeway + (1 - leeway) * used) * standing;
+  }
 }
 
 /** Finds roles from what people type: everyday names, abbreviations, plurals, prefixes, typos. */
 export function createRoleMatcher<Role extends MatchableRole>(
   roles: readonly Role[],
 ): RoleMatcher<Role> {
-  const names = roles.flatMap((role) =>
-    [role.name, ...role.everydayNames, role.sector].map((name, position, all) => ({
-      role,
-      name,
-      wordCount: wordsOf(name).length,
-      weight: position === 0 ? 1.05 : position === all.length - 1 ? 0.6 : 1,
-    })),
-  );
-  const index = new MiniSearch({
-    fields: ['name'],
-    tokenize: (name) => withJoinedPairs(wordsOf(name)),
-    searchOptions: { tokenize: (word) => [word] },
-  });
-  index.addAll(names.map(({ name }, id) => ({ id, name })));
-
-  /** How well each name holds the word, by the name's position in `names`. */
-  function fitsOf(word: string, joined: string[]): Map<number, number> {
-    const exact = index.search({ queries: [word, ...joined] });
-    const stem = word.replace(/(?<=.{4})(ing|er|or|ist|ion|ed)$/, '');
-    // A word that is spelt right is not also tried as a typo: `carer` is no `career`.
-    const mayBeTypo = exact.length === 0 && word.length >= 4;
-    const tiers: [fit: number, results: SearchResult[]][] = [
-      [0.5, mayBeTypo ? index.search(word, { fuzzy: word.length < 7 ? 1 : 2 }) : []],
-      [0.6, index.search(stem, { prefix: true })],
-      [0.75, mayBeTypo ? index.search(word, { fuzzy: 1 }) : []],
-      [0.75, mayBeTypo ? index.search({ queries: withSwaps(word) }) : []],
-      [exact.length > 0 ? 0.6 : 0.8, index.search(word, { prefix: true })],
-      [1, exact],
-    ];
-    return new Map(tiers.flatMap(([fit, results]) => results.map(({ id }) => [id, fit])));
-  }
-
-  return (text) => {
-    const words = wordsOf(text).slice(0, MAX_WORDS);
-    const terms = words.map((word, at) => {
-      const joined = [words[at - 1]?.concat(word), words[at + 1]?.replace(/^/, word)];
-      const fits = fitsOf(
-        word,
-        joined.filter((pair) => pair !== undefined),
-      );
-      const roleCount = new Set(Array.from(fits.keys(), (id) => names[id]?.role)).size;
-      // A word that few roles use says more. One that none uses still counts a little against all.
-      return { fits, weight: roleCount === 0 ? 1 : Math.log(1 + roles.length / roleCount) };
-    });
-    const totalWeight = terms.reduce((total, { weight }) => total + weight, 0);
-
-    const idsByRole = new Map<Role, number[]>();
-    for (const id of new Set(terms.flatMap(({ fits }) => [...fits.keys()]))) {
-      const { role } = names[id]!;
-      idsByRole.set(role, [...(idsByRole.get(role) ?? []), id]);
-    }
-    const shareOf = (ids: number[]): number =>
-      terms.reduce(
-        (total, { fits, weight }) =>
-          total + weight * Math.max(...ids.map((id) => fits.get(id) ?? 0)),
-        0,
-      ) / totalWeight;
-
-    return Array.from(idsByRole, ([role, ids]) => {
-      const scored = ids.map((id) => {
-        const { name, wordCount, weight } = names[id]!;
-        const used = Math.min(1, terms.filter(({ fits }) => fits.has(id)).length / wordCount);
-        return { name, score: shareOf([id]) * (0.7 + 0.3 * used) * weight };
-      });
-      const best = scored.reduce((a, b) => (b.score > a.score ? b : a));
-      return {
-        role,
-        matchedName: best.name,
-        closeness: (best.score + shareOf(ids)) / 2 + 0.002 * ids.length,
-      };
-    }).sort((a, b) => b.closeness - a.closeness);
-  };
+  // Most who load a catalogue never search it by text.
+  let index: RoleIndex<Role> | undefined;
+  return (text) => (index ??= new RoleIndex(roles)).match(text);
 }
 
 /** The matches that a search should cover: the best one and those nearly as good. */
 export function meantAmong<Role>(matches: RoleMatch<Role>[]): RoleMatch<Role>[] {
-  const bar = Math.max(0.3, (matches[0]?.closeness ?? 0) * 0.76);
+  const bar = Math.max(0.4, (matches[0]?.closeness ?? 0) * 0.78);
   return matches.filter(({ closeness }) => closeness >= bar);
 }

@@ -1,6 +1,10 @@
 import { roleRoutes } from '@flexshift/contract/roles';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { migrations } from '#migrations/index';
 import { startWorld } from '#test/world';
+import { roleCatalogue } from './catalogue';
+import firstRoles from './catalogue.json' with { type: 'json' };
 
 const fields = {
   name: 'Ghillie’s Helper',
@@ -31,4 +35,26 @@ test("a coordinator adds and renames a role, in the agency's catalogue alone", a
     404,
   );
   expect((await provider.refusal(roleRoutes.create, fields)).status).toBe(403);
+});
+
+test('an agency set up with the first catalogue gains the later names, and keeps its own edits', async () => {
+  const { coordinator, db } = await startWorld();
+  const edits = {
+    cleaner: ['scrubber', 'Coffee bar'],
+    welder: Array.from({ length: 59 }, (_, n) => `welder ${n}`),
+  };
+  for (const role of firstRoles)
+    await coordinator.call(roleRoutes.update, {
+      ...role,
+      everydayNames: edits[role.id] ?? role.everydayNames,
+    });
+  await sql.raw(migrations['036-later-role-names']).execute(db);
+
+  const { items } = await coordinator.call(roleRoutes.list);
+  const namesOf = (id, roles = items) => roles.find((role) => role.id === id).everydayNames;
+  expect(namesOf('plumber')).toEqual(namesOf('plumber', roleCatalogue));
+  expect(namesOf('cleaner').slice(0, 3)).toEqual([...edits.cleaner, 'cleaning assistant']);
+  expect(namesOf('cleaner')).not.toContain('office cleaner');
+  expect(namesOf('barista')).not.toContain('coffee bar');
+  expect(namesOf('welder')).toEqual([...edits.welder, 'weld']);
 });
