@@ -40,8 +40,8 @@ export class Background {
   }
 
   async start(): Promise<void> {
-    const { jobs } = this.services;
-    await jobs.work<QueuedTask>(
+    const { jobs, events } = this.services;
+    const worker = await jobs.work<QueuedTask>(
       TASK_QUEUE,
       { pollingIntervalSeconds: 0.5, batchSize: 20 },
       async (batch) => {
@@ -53,6 +53,7 @@ export class Background {
         }
       },
     );
+    events.subscribe('taskQueued', () => jobs.notifyWorker(worker));
     await jobs.work(SWEEP_QUEUE, () => this.sweep().catch((error: Error) => this.report(error)));
     await jobs.schedule(SWEEP_QUEUE, '* * * * *');
     await jobs.send(SWEEP_QUEUE, {});

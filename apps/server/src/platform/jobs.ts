@@ -1,7 +1,14 @@
 import { CompiledQuery } from 'kysely';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
+import type { Events } from './database/events';
 import type { Db } from './database/schema';
+
+declare module './database/events' {
+  interface Topics {
+    taskQueued: null;
+  }
+}
 
 export const TASK_QUEUE = 'task';
 export const SWEEP_QUEUE = 'sweep';
@@ -40,10 +47,11 @@ export async function openJobs(db: Db, log: Logger, working: boolean): Promise<J
 
 /** Queues a task on the open transaction, so it runs only if its cause is committed. */
 export async function queueTask<Payload extends object>(
-  ctx: { db: Db; tenantId: string; services: { jobs: Jobs } },
+  ctx: { db: Db; tenantId: string; services: { jobs: Jobs; events: Events } },
   task: { name: string; run(ctx: never, payload: Payload): unknown },
   payload: Payload,
 ): Promise<void> {
   const queued: QueuedTask = { name: task.name, tenantId: ctx.tenantId, payload };
   await ctx.services.jobs.send(TASK_QUEUE, queued, { db: connectionFor(ctx.db) });
+  await ctx.services.events.publish(ctx.db, 'taskQueued', null);
 }

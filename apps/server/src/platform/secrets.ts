@@ -1,4 +1,11 @@
-import { createCipheriv, createDecipheriv, createHash, createHmac, randomBytes } from 'node:crypto';
+import {
+  createCipheriv,
+  createDecipheriv,
+  createHash,
+  createHmac,
+  createSecretKey,
+  randomBytes,
+} from 'node:crypto';
 
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
@@ -12,24 +19,25 @@ export interface Secrets {
 }
 
 export function createSecrets(signingKey: Buffer, encryptionKey: Buffer): Secrets {
+  const key = createSecretKey(encryptionKey);
   return {
     signingKey,
     seal(text, owner) {
       const iv = randomBytes(IV_BYTES);
-      const cipher = createCipheriv('aes-256-gcm', encryptionKey, iv).setAAD(Buffer.from(owner));
+      const cipher = createCipheriv('aes-256-gcm', key, iv).setAAD(Buffer.from(owner));
       return Buffer.concat([iv, cipher.update(text), cipher.final(), cipher.getAuthTag()]).toString(
         'base64',
       );
     },
     open(sealed, owner) {
       const bytes = Buffer.from(sealed, 'base64');
-      const decipher = createDecipheriv('aes-256-gcm', encryptionKey, bytes.subarray(0, IV_BYTES))
+      const decipher = createDecipheriv('aes-256-gcm', key, bytes.subarray(0, IV_BYTES))
         .setAAD(Buffer.from(owner))
         .setAuthTag(bytes.subarray(-TAG_BYTES));
-      return Buffer.concat([
-        decipher.update(bytes.subarray(IV_BYTES, -TAG_BYTES)),
-        decipher.final(),
-      ]).toString();
+      const text = decipher.update(bytes.subarray(IV_BYTES, -TAG_BYTES));
+      // It has no more to give, but checks the tag.
+      decipher.final();
+      return text.toString();
     },
   };
 }

@@ -3,6 +3,7 @@ import { runHoliday, type Owed, type RunHoliday } from '@flexshift/rules/holiday
 import { addDays, type PlainDate } from '@flexshift/rules/time/dates';
 import { sql } from 'kysely';
 import type { Context } from '#platform/context';
+import { arrayOf } from '#platform/database/array-of';
 import { loadBooks, lockBooks, saveBooks, type BooksByWorker } from './books';
 import { LEAVER_STATUSES } from './holder';
 import { loadPayHistories, STILL_ACCRUING } from './pay-history';
@@ -58,7 +59,7 @@ async function loadOwed(
       w.status = any(${LEAVER_STATUSES})
         and (select max(work_date) > ${sunday} from timesheet where worker_id = w.id) is not true as is_leaver
     from worker w left join leave l on l.worker_id = w.id
-    where w.id = any(${workerIds}) and w.tenant_id = ${ctx.tenantId}
+    where w.id = any(${arrayOf('uuid', workerIds)}) and w.tenant_id = ${ctx.tenantId}
       and (l.days is not null or w.status = any(${LEAVER_STATUSES})
         or w.id in (select worker_id from absence where tenant_id = ${ctx.tenantId} and ${STILL_ACCRUING}))`.execute(
     ctx.db,
@@ -109,11 +110,11 @@ async function planReleases(
     select worker_id as id, a.pence - coalesce(held.pence, 0) as pence, a.minutes - coalesce(held.minutes, 0) as minutes
     from holiday_account a left join (
       select worker_id, sum(pending_pence) as pence, sum(pending_minutes) as minutes, bool_or(rolled_up) as rolled_up
-      from holiday_week where worker_id = any(${workerIds}) and (pending_pence > 0 or pending_minutes > 0)
+      from holiday_week where worker_id = any(${arrayOf('uuid', workerIds)}) and (pending_pence > 0 or pending_minutes > 0)
         and (week_start > ${weekStart} or rolled_up)
       group by worker_id
     ) held using (worker_id)
-    where a.worker_id = any(${workerIds}) and a.tenant_id = ${ctx.tenantId}
+    where a.worker_id = any(${arrayOf('uuid', workerIds)}) and a.tenant_id = ${ctx.tenantId}
       and held.rolled_up is not true and a.minutes > coalesce(held.minutes, 0)`.execute(ctx.db);
   return new Map(
     rows.map(({ id, pence, minutes }) => [

@@ -3,15 +3,6 @@ import type { Db } from '#platform/database/schema';
 
 // A run moves millions of values, and the driver's handling of each would be most of its cost.
 
-/** An array as one parameter, for values that need no quoting. */
-export function arrayOf(
-  type: 'int' | 'uuid' | 'date' | 'boolean',
-  values: readonly (string | number | boolean | null)[],
-): RawBuilder<unknown> {
-  const elements = values.includes(null) ? values.map((value) => value ?? 'null') : values;
-  return sql`${`{${elements.join()}}`}::${sql.raw(type)}[]`;
-}
-
 /** Narrows a read to a batch, whose ids are in order. It costs less to plan than the ids do. */
 export function withinBatch(workerIds: string[]): RawBuilder<boolean> {
   return sql`worker_id between ${workerIds[0]} and ${workerIds.at(-1)}`;

@@ -12,7 +12,7 @@ import { storeLines, storeTotals } from './store-lines';
 import type { PayLine, RunRow } from './tables';
 
 // Batches being priced while an earlier one is written.
-const BATCHES_AHEAD = 2;
+const BATCHES_AHEAD = 3;
 
 /** Sends a run back to the start of its draft. Call it with the runs locked. */
 export async function restartDraft(

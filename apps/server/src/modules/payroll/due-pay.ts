@@ -3,7 +3,8 @@ import type { PlainDate } from '@flexshift/rules/time/dates';
 import { sql, type RawBuilder } from 'kysely';
 import { workersOwedHoliday } from '#modules/holiday/run-holiday';
 import type { Context } from '#platform/context';
-import { arrayOf, readFound } from './bulk-sql';
+import { arrayOf } from '#platform/database/array-of';
+import { readFound } from './bulk-sql';
 import type { RunRow } from './tables';
 
 // What a run has to pay. A draft only reads it. Approval claims it in the statement that reads
@@ -26,9 +27,9 @@ export interface DueAdjustment extends Adjustment {
 
 /** Everyone who may belong in the run, or is in its draft, in id order. */
 export async function workersDue(ctx: Context, { id, weekStart }: RunRow): Promise<string[]> {
-  const { rows } = await sql<{ ids: string[] | null }>`
-    select json_agg(worker_id order by worker_id) as ids from (
-      select distinct worker_id from work_entry
+  const { rows } = await sql<{ ids: string[] }>`
+    select array_to_json(array(select worker_id from (
+      select worker_id from work_entry
       where tenant_id = ${ctx.tenantId} and payroll_run_id is null and week_start <= ${weekStart}
       union select worker_id from pay_adjustment where tenant_id = ${ctx.tenantId} and payroll_run_id is null
       union select worker_id from pay_line where run_id = ${id}
@@ -37,7 +38,7 @@ export async function workersDue(ctx: Context, { id, weekStart }: RunRow): Promi
       union select worker_id from pay_detail d where tenant_id = ${ctx.tenantId} and pension_choice = 'out'
         and 'member' = (select pension_status from pay_line
           where worker_id = d.worker_id and week_start < ${weekStart} order by week_start desc limit 1)
-    ) due`.execute(ctx.db);
+    ) due order by worker_id)) as ids`.execute(ctx.db);
   return rows[0]?.ids ?? [];
 }
 

@@ -5,8 +5,9 @@ import { addMinutes, DAY } from '@flexshift/rules/time/instants';
 import { sql } from 'kysely';
 import { unseal } from '#modules/pay-details/sealed';
 import type { Context } from '#platform/context';
+import { arrayOf } from '#platform/database/array-of';
 import { notFound } from '#platform/refusal';
-import { arrayOf, readFound, withinBatch } from './bulk-sql';
+import { readFound, withinBatch } from './bulk-sql';
 import { firstOpenWeek, latestRun } from './runs';
 import { loadPayday } from './settings';
 

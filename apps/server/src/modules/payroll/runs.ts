@@ -8,7 +8,7 @@ import { notFound } from '#platform/refusal';
 import type { RunRow } from './tables';
 
 /** Workers priced, written or exported at a time. It bounds memory, and how long anything waits. */
-export const BATCH_SIZE = 1000;
+export const BATCH_SIZE = 2000;
 
 export function batchesOf<Item>(items: Item[]): Item[][] {
   return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, batch) =>

@@ -1,8 +1,9 @@
 import { concernBits, concerns } from '@flexshift/rules/payroll/concerns';
 import { sql } from 'kysely';
 import type { Context } from '#platform/context';
+import { arrayOf } from '#platform/database/array-of';
 import type { Tables } from '#platform/database/schema';
-import { arrayOf, withinBatch } from './bulk-sql';
+import { withinBatch } from './bulk-sql';
 import type { PayLine, RunRow } from './tables';
 
 const COLUMN_TYPES: Record<keyof PayLine, 'int' | 'text' | 'uuid' | 'date' | 'boolean'> = {
@@ -50,16 +51,19 @@ const COLUMNS = Object.keys(COLUMN_TYPES) as (keyof PayLine)[];
 const MONEY = ['grossPence', 'netPence', 'employerNiPence', 'employerPensionPence'] as const;
 
 async function insertLines(ctx: Context, run: RunRow, lines: PayLine[]): Promise<void> {
-  const arrays = COLUMNS.map((column) => {
-    const values = lines.map((line) => line[column]);
-    const type = COLUMN_TYPES[column];
-    return type === 'text' ? sql`${values}::text[]` : arrayOf(type, values);
-  });
-  await sql`
-    insert into pay_line (tenant_id, run_id, week_start, ${sql.join(COLUMNS.map((column) => sql.ref(column)))})
-    select ${run.tenantId}, ${run.id}, ${run.weekStart}, * from unnest(${sql.join(arrays)})`.execute(
-    ctx.db,
+  // Every line has its fields in one order, and reading them by position is several times quicker.
+  const columns = Object.keys(lines[0] ?? {}) as (keyof PayLine)[];
+  const rows = lines.map(Object.values);
+  const values = columns.map(
+    (column, at) =>
+      sql`unnest(${arrayOf(
+        COLUMN_TYPES[column],
+        rows.map((row) => row[at]),
+      )})`,
   );
+  await sql`
+    insert into pay_line (tenant_id, run_id, week_start, ${sql.join(columns.map((column) => sql.ref(column)))})
+    select ${run.tenantId}, ${run.id}, ${run.weekStart}, ${sql.join(values)}`.execute(ctx.db);
 }
 
 /** Makes a batch of workers' stored lines match these, writing only what differs. Gives the changes of money. */
