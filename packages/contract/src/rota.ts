@@ -60,10 +60,16 @@ export const rotaRoutes = {
   week: route({
     method: 'GET',
     path: '/workspace/rota',
-    summary: "A week's shifts and drafts in date order, with the scheduled hours and wages",
+    summary:
+      "A week's shifts and drafts in date order, with the scheduled hours and wages, and who is on leave",
     access,
     input: week,
-    reply: object({ shifts: list(rotaShift), minutes: number, wagesPence: number }),
+    reply: object({
+      shifts: list(rotaShift),
+      minutes: number,
+      wagesPence: number,
+      leave: list(object({ employeeId: string, employeeName: string, date: string })),
+    }),
   }),
   add: route({
     method: 'POST',

@@ -1,3 +1,4 @@
+import type { ReplyOf } from '@flexshift/contract/core/route';
 import { rotaRoutes, type RotaShift } from '@flexshift/contract/rota';
 import { countOf, formatDay, formatHours, formatPence } from '@flexshift/rules/format';
 import { groupBy } from '@flexshift/rules/group';
@@ -7,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 import {
   ActionButton,
   Button,
+  Callout,
   EmptyState,
   Figures,
   QueryView,
@@ -35,6 +37,20 @@ function DayByDay(props: { shifts: RotaShift[]; onOpen: (shift: RotaShift) => vo
       ))}
     </Stack>
   ));
+}
+
+// A week that an earlier release saved on the device has no `leave`.
+function OnLeave({ leave = [] }: Pick<ReplyOf<typeof rotaRoutes.week>, 'leave'>): ReactNode {
+  const lines = [...groupBy(leave, (day) => day.employeeId).values()].map(
+    (days) => `${days[0].employeeName}: ${days.map(({ date }) => formatDay(date)).join(', ')}`,
+  );
+  return (
+    lines.length > 0 && (
+      <Callout icon="sun" title="On holiday">
+        {lines.join('\n')}
+      </Callout>
+    )
+  );
 }
 
 function PublishButton({
@@ -86,8 +102,9 @@ export default function RotaScreen({ week = '' }: { week?: string }): ReactNode 
       footer={canPublish && <PublishButton weekStart={weekStart} shifts={shifts} />}
     >
       <QueryView query={rota} loading="Loading the rota…">
-        {({ minutes, wagesPence }) => (
+        {({ minutes, wagesPence, leave }) => (
           <>
+            <OnLeave leave={leave} />
             {shifts.length === 0 ? (
               <EmptyState
                 icon="calendar"

@@ -3,7 +3,7 @@ import type { rotaRoutes, RotaShift } from '@flexshift/contract/rota';
 import { scheduledMinutes } from '@flexshift/rules/attendance';
 import { payFor, sumOf } from '@flexshift/rules/money';
 import { basePayFor } from '@flexshift/rules/pay-rate';
-import type { PlainDate } from '@flexshift/rules/time/dates';
+import { addDays, type PlainDate } from '@flexshift/rules/time/dates';
 import { addMinutes, DAY, ukDateOf } from '@flexshift/rules/time/instants';
 import { sql } from 'kysely';
 import { loadPayTables } from '#modules/rates/pay-tables';
@@ -72,5 +72,15 @@ export async function readRota(
     shifts,
     minutes: sumOf(staffed, scheduledMinutes),
     wagesPence: await wagesFor(ctx, staffed),
+    leave: await ctx.db
+      .selectFrom('leaveDay as l')
+      .innerJoin('worker as w', 'w.id', 'l.workerId')
+      .select(['w.id as employeeId', 'w.name as employeeName', 'l.date'])
+      .where('l.tenantId', '=', ctx.tenantId)
+      .where('l.date', '>=', weekStart)
+      .where('l.date', '<', addDays(weekStart, 7))
+      .orderBy('w.name')
+      .orderBy('l.date')
+      .execute(),
   };
 }

@@ -1,4 +1,6 @@
 import { exceptionRoutes } from '@flexshift/contract/exceptions';
+import { leaveRoutes } from '@flexshift/contract/holiday';
+import { holidayAdminRoutes } from '@flexshift/contract/holiday-admin';
 import { rotaRoutes, type RotaInput } from '@flexshift/contract/rota';
 import { employeeRoutes } from '@flexshift/contract/staff';
 import { expect, test } from 'vitest';
@@ -46,6 +48,20 @@ test('a draft that is never published books nobody, tells nobody and is no no-sh
   ]);
   expect([await rows('booking'), await rows('timesheet')]).toEqual([[], []]);
   expect((await rows('notice')).filter(({ kind }) => kind === 'shift')).toEqual([]);
+});
+
+test('a week names who is on leave in it', async () => {
+  const { admin, eli } = await startRota();
+  const dates = ['2027-01-17', '2027-01-18'];
+  await admin.call(holidayAdminRoutes.correct, {
+    workerId: eli.id,
+    minutes: 480,
+    pence: 11200,
+    reason: 'Brought over',
+  });
+  await eli.call(leaveRoutes.book, { dates, minutes: 480 });
+  const { leave } = await admin.call(rotaRoutes.week, { weekStart: WEEK });
+  expect(leave).toEqual([{ employeeId: eli.id, employeeName: 'Eli', date: '2027-01-17' }]);
 });
 
 test('drafts meet the clash and rest checks, against each other and published shifts', async () => {
