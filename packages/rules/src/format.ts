@@ -40,14 +40,15 @@ export function formatPence(pence: number): string {
 
 /** Paid time, which comes in quarters: `7.25 h` */
 export function formatHours(minutes: number): string {
-  return `${minutes < 0 ? '−' : ''}${Number((Math.abs(minutes) / 60).toFixed(2))} h`;
+  const hours = Number((Math.abs(minutes) / 60).toFixed(2));
+  return `${minutes < 0 ? '−' : ''}${String(hours).replace(/^\d+/, (whole) => formatCount(Number(whole)))} h`;
 }
 
 /** Time to the minute: `5 h 48 min` */
 export function formatDuration(minutes: number): string {
   const hours = Math.floor(Math.abs(minutes) / 60);
   const rest = Math.abs(minutes) % 60;
-  const parts = [(hours > 0 || rest === 0) && `${hours} h`, rest > 0 && `${rest} min`];
+  const parts = [(hours > 0 || rest === 0) && `${formatCount(hours)} h`, rest > 0 && `${rest} min`];
   return (minutes < 0 ? '−' : '') + parts.filter(Boolean).join(' ');
 }
 

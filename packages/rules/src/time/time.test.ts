@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { referenceFile } from '../../../../test/reference-data';
-import { formatDayTime, formatDuration, formatPence } from '../format';
+import { formatDayTime, formatDuration, formatHours, formatPence } from '../format';
 import { holidayPayFor, payFor } from '../money';
 import { addDays, ageOn, isPlainDate, weekStartOf } from './dates';
 import { parseInstant, ukDateOf, ukInstant, ukTimeOf } from './instants';
@@ -64,6 +64,7 @@ test('money rounds half up, once, and is written the UK way', () => {
   expect(payFor(435, 1274)).toBe(9237);
   expect([payFor(600, 1200), holidayPayFor(600, 1200)]).toEqual([12000, 1448]);
   expect([formatPence(104000000), formatPence(-268)]).toEqual(['£1,040,000.00', '−£2.68']);
+  expect([formatHours(4869135), formatDuration(60075)]).toEqual(['81,152.25 h', '1,001 h 15 min']);
   expect([formatDuration(348), formatDuration(0), formatDuration(45)]).toEqual([
     '5 h 48 min',
     '0 h',

@@ -1,8 +1,14 @@
-import { payrollRoutes, type Run, type RunTotals } from '@flexshift/contract/payroll';
+import {
+  payrollRoutes,
+  payrollSettingRoutes,
+  type Run,
+  type RunTotals,
+} from '@flexshift/contract/payroll';
 import { countOf, formatCount, formatHours, formatPence } from '@flexshift/rules/format';
 import type { Concern } from '@flexshift/rules/payroll/concerns';
 import { formatTaxYear } from '@flexshift/rules/payroll/tax-year';
 import type { ReactNode } from 'react';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { useNav } from '@/navigation/useNav';
 import { formatPayday } from '../earnings/wording';
 import {
@@ -123,17 +129,24 @@ function Exceptions({ run, onConcern }: Omit<RunOverviewProps, 'totals'>): React
 }
 
 function Files({ run: { id, heldPence, totals } }: { run: Run }): ReactNode {
+  const settings = useApiQuery(payrollSettingRoutes.get).data;
+  const held = heldPence > 0 ? `. Another ${formatPence(heldPence)} is held` : '';
   const files = [
     [
       'bank',
       'Bank payments',
-      `${formatPence((totals?.netPence ?? 0) - heldPence)}, to upload to your bank`,
+      `${formatPence((totals?.netPence ?? 0) - heldPence)}, to upload to your bank${held}`,
     ],
     ['fps', 'HMRC figures', 'For your filing software, by payday'],
     ['journal', 'Journal', 'For your accounts'],
   ] as const;
   return (
     <Section title="Files" hint="This app neither moves money nor files with HMRC.">
+      {settings && !(settings.payeReference && settings.accountsOfficeReference) && (
+        <Callout tone="warning" title="HMRC needs your PAYE and Accounts Office references">
+          Add both in Payroll settings, on the Payroll screen, before you save the HMRC figures.
+        </Callout>
+      )}
       <Menu>
         {files.map(([kind, title, description]) => (
           <MenuRow
