@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { SavedSchedule } from '@/components/attendance/SavedSchedule';
 import { InboxButton } from '@/components/notices/InboxButton';
 import { EmptyState, Screen } from '@/components/ui';
 import { usePush } from '@/hooks/usePush';
@@ -18,8 +19,15 @@ export function TabNavigator(): ReactNode {
   const { tabs, screens } = useAppMap();
   const tabBarPosition = useIsDesktop() ? 'left' : 'bottom';
   usePush();
+  const hasSchedule = tabs.some(({ screen, isLocked }) => screen === 'Schedule' && !isLocked);
   return (
     <Tabs.Navigator
+      layout={({ children }) => (
+        <>
+          {children}
+          {hasSchedule && <SavedSchedule />}
+        </>
+      )}
       tabBar={(props) => <TabBar {...props} />}
       screenLayout={coverable}
       screenOptions={{ headerShown: false, tabBarPosition }}

@@ -5,6 +5,7 @@ import { weekStartOf } from '@flexshift/rules/time/dates';
 import { ukDateOf } from '@flexshift/rules/time/instants';
 import { paydayOf } from '@flexshift/rules/time/payday';
 import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
 import { Cancelling, MissedCheckInButton } from '@/components/attendance/BookingActions';
 import { BookingCard } from '@/components/attendance/BookingCard';
 import { CaseNotes } from '@/components/attendance/CaseNotes';
@@ -107,6 +108,15 @@ function OnTheDay({ booking }: { booking: Booking }): ReactNode {
                 {text}
               </IconLine>
             ),
+        )}
+        {!!contactPhone && (
+          <Button
+            label="Call the site"
+            icon="phone"
+            variant="tinted"
+            small
+            onPress={() => void Linking.openURL(`tel:${contactPhone.replace(/[^\d+]/g, '')}`)}
+          />
         )}
       </Card>
     </Section>
