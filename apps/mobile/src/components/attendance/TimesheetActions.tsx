@@ -1,4 +1,5 @@
 import { timesheetRoutes, type Timesheet } from '@flexshift/contract/timesheets';
+import { timeWithinSchedule, type CountedTime } from '@flexshift/rules/attendance';
 import type { ReactNode } from 'react';
 import { FormButton, TextField } from '../form';
 import { ActionButton, Row, Text } from '../ui';
@@ -41,12 +42,24 @@ export function ApproverButtons({ timesheet }: { timesheet: Timesheet }): ReactN
   );
 }
 
+/** Somebody whose hours were changed most often wants back those that they clocked. */
+function timeToAskFor(timesheet: Timesheet): CountedTime {
+  const { changeReason, checkInAt, checkOutAt } = timesheet;
+  if (!changeReason || !checkInAt || !checkOutAt) return timesheet;
+  return timeWithinSchedule(timesheet, {
+    checkInAt,
+    checkOutAt,
+    startedEarly: false,
+    finishedAt: null,
+  });
+}
+
 export function DisputeButton({ timesheet }: { timesheet: Timesheet }): ReactNode {
   return (
     <FormButton
       button={{ label: 'Dispute these hours', variant: 'secondary' }}
       route={timesheetRoutes.dispute}
-      defaults={{ id: timesheet.id, ...timesOf(timesheet) }}
+      defaults={{ id: timesheet.id, ...timesOf(timeToAskFor(timesheet)) }}
       title="When did you work?"
       submitLabel="Send dispute"
       success="Dispute sent"

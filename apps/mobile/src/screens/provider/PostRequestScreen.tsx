@@ -48,10 +48,10 @@ export default function PostRequestScreen(): ReactNode {
   });
   const sites = useApiQuery(siteRoutes.list, { limit: 2 }).data?.items;
   const onlySiteId = sites?.length === 1 ? sites[0]?.id : undefined;
-  const { resetField } = form;
+  const { setValue } = form;
   useEffect(() => {
-    if (onlySiteId) resetField('siteId', { defaultValue: onlySiteId });
-  }, [onlySiteId, resetField]);
+    if (onlySiteId) setValue('siteId', onlySiteId);
+  }, [onlySiteId, setValue]);
 
   const draft = useDebounced(draftOf(useWatch({ control: form.control })));
   const query = useApiQuery(requestRoutes.estimate, (draft ?? {}) as RequestInput, {
