@@ -1,10 +1,20 @@
 import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { createSavedStore, useStore } from '@/services/store';
+import { useTextScale } from './text-size';
 import { darkTheme, lightTheme, type Theme } from './tokens';
 
 export { loadFonts, weights } from './fonts';
-export { contentWidth, radius, space, TOUCH_TARGET, type Space, type Tone } from './tokens';
+export { atTextScale, useTextScale } from './text-size';
+export {
+  MAX_TEXT_SCALE,
+  contentWidth,
+  radius,
+  space,
+  TOUCH_TARGET,
+  type Space,
+  type Tone,
+} from './tokens';
 
 export const themeChoice = createSavedStore<'system' | 'light' | 'dark'>('theme', 'system');
 
@@ -29,6 +39,11 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   return function useStyles() {
     return useTheme().isDark ? dark : light;
   };
+}
+
+/** From here up, what sits side by side on a phone needs a line each. */
+export function useIsTextLarge(): boolean {
+  return useTextScale() >= 1.3;
 }
 
 export function useIsDesktop(): boolean {

@@ -78,4 +78,5 @@ export type Space = keyof typeof space;
 export const radius = { badge: 6, small: 8, card: 12, feature: 16, chip: 22, sheet: 24 } as const;
 
 export const TOUCH_TARGET = 44;
+export const MAX_TEXT_SCALE = 2;
 export const contentWidth = { normal: 640, wide: 1080 } as const;

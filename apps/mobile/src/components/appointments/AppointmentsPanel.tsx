@@ -59,7 +59,7 @@ function Meeting({ kind, appointment, workerId }: MeetingProps): ReactNode {
   const choose = (): void => setChoosing(true);
   return (
     <Card stripe={badge.tone}>
-      <Row spread>
+      <Row spread wrap>
         <Text variant="title">{appointmentKindNames[kind]}</Text>
         <Badge {...badge} />
       </Row>

@@ -34,7 +34,7 @@ export function PayslipBody({
   return (
     <>
       <Card stripe={badge.tone}>
-        <Row spread align="flex-start">
+        <Row folds spread align="flex-start">
           <Stack grow gap="none">
             <Text variant="title">{payslip.workerName}</Text>
             <Text tone="secondary">{formatPayWeek(payslip.weekStart)}</Text>

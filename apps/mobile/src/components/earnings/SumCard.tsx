@@ -35,7 +35,7 @@ export function SumCard({
           </Text>
         )}
       </Row>
-      <Row align="flex-end" gap="md">
+      <Row folds align="flex-end" gap="md">
         <Stack grow gap="none">
           {details.map((detail) => (
             <Text key={detail} tone="secondary">

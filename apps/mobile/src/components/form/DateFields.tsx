@@ -58,7 +58,7 @@ export function DateTimeField<Values extends FieldValues>({
           : text.split('T');
         const change = (...parts: string[]): void => onChange(parts.join('T').replace(/^T$/, ''));
         return (
-          <Row align="flex-start">
+          <Row folds align="flex-start">
             <Stack style={{ flex: 5 }}>
               <CalendarInput
                 {...{ min, max, invalid }}

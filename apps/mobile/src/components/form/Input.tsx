@@ -1,9 +1,20 @@
 import { use, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { makeStyles, radius, space, useTheme, weights } from '@/theme';
+import {
+  atTextScale,
+  makeStyles,
+  MAX_TEXT_SCALE,
+  radius,
+  space,
+  useTextScale,
+  useTheme,
+  weights,
+} from '@/theme';
 import { Icon, IconButton, Text, Touchable, type IconName } from '../ui';
 import { InSheetContext } from '../ui/Sheet';
 import { SheetTextInput } from '../ui/SheetSurface';
+
+const MULTILINE_HEIGHT = 92;
 
 export interface InputProps extends Omit<TextInputProps, 'style'> {
   /** Read out by screen readers. */
@@ -28,6 +39,7 @@ export function Input({
   const styles = useStyles();
   const { colours, isDark } = useTheme();
   const [isFocused, setFocused] = useState(false);
+  const minHeight = MULTILINE_HEIGHT * useTextScale();
   const Field = use(InSheetContext) ? SheetTextInput : TextInput;
   return (
     <View style={[styles.box, invalid ? styles.invalid : isFocused && styles.focused]}>
@@ -38,7 +50,11 @@ export function Input({
         placeholderTextColor={colours.secondary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         {...props}
-        style={[styles.text, props.multiline && styles.multiline]}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        style={atTextScale(
+          [styles.text, props.multiline && { minHeight, textAlignVertical: 'top' }],
+          MAX_TEXT_SCALE,
+        )}
         onFocus={() => setFocused(true)}
         onBlur={(event) => {
           setFocused(false);
@@ -133,7 +149,6 @@ const useStyles = makeStyles(({ colours, tones }) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 92, textAlignVertical: 'top' },
   affix: { fontSize: 16, flexShrink: 0, color: colours.secondary },
   end: { marginRight: -space.md },
 }));

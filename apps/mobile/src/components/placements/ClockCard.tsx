@@ -108,7 +108,7 @@ export function ClockCard({ clock }: { clock: EqualClock }): ReactNode {
   const tone = isQualified ? (comparablePayPence ? 'success' : 'danger') : waiting;
   return (
     <Card stripe={tone}>
-      <Row align="flex-start">
+      <Row folds align="flex-start">
         <Stack grow gap="none">
           <Text variant="title">{role === 'seeker' ? clock.companyName : clock.name}</Text>
           <Text>{clock.roleName + (role === 'coordinator' ? ` at ${clock.companyName}` : '')}</Text>

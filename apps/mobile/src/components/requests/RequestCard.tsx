@@ -20,12 +20,14 @@ export function RequestFacts({ request }: { request: RequestSummary }): ReactNod
   const isProvider = useMe().role === 'provider';
   return (
     <>
-      <Row align="flex-start">
+      <Row folds align="flex-start">
         <Text grow variant="title">
           {request.roleName}
         </Text>
-        {request.urgent && state === 'open' && <Badge label="Urgent" tone="danger" icon="zap" />}
-        <Badge {...stateBadges[state]} />
+        <Row>
+          {request.urgent && state === 'open' && <Badge label="Urgent" tone="danger" icon="zap" />}
+          <Badge {...stateBadges[state]} />
+        </Row>
       </Row>
       <Stack gap="xs">
         <IconLine icon="map-pin">

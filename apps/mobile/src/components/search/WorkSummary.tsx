@@ -45,7 +45,7 @@ export function WorkSummary({
           <Badge label={trip ? `${trip.days}-day trip` : workKindNames[kind]} tone="open" />
         )}
       </Row>
-      <Row align="flex-start" gap="md">
+      <Row folds align="flex-start" gap="md">
         <Text grow variant="section">
           {work.roleName}
         </Text>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useOnline } from '@/hooks/useOnline';
 import { OFFLINE_MESSAGE } from '@/services/api/errors';
-import { makeStyles, radius, space } from '@/theme';
+import { makeStyles, radius, space, useIsTextLarge } from '@/theme';
 import { Count } from './Count';
 import { Icon, type IconName } from './Icon';
 import { Text, useInk, type Ink } from './Text';
@@ -51,6 +51,7 @@ export function Button({
   const isOff = disabled || isOffline;
   const ink = isOff ? 'neutral' : inks[variant];
   const spinnerColour = useInk(ink);
+  const hasRoomForIcon = !useIsTextLarge() && !busy;
   return (
     <Touchable
       onPress={onPress}
@@ -65,7 +66,7 @@ export function Button({
       ]}
     >
       {busy && <ActivityIndicator aria-hidden size="small" color={spinnerColour} />}
-      {icon && !busy && <Icon name={icon} size={small ? 16 : 18} tone={ink} />}
+      {icon && hasRoomForIcon && <Icon name={icon} size={small ? 16 : 18} tone={ink} />}
       <View style={styles.wording}>
         <Text variant={small ? 'label' : 'title'} weight="semibold" tone={ink} align="center">
           {busy ? busyLabel : label}

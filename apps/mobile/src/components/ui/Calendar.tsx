@@ -3,7 +3,7 @@ import { addDays, datesThrough, weekStartOf, type PlainDate } from '@flexshift/r
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useToday } from '@/hooks/useNow';
-import { makeStyles, radius, useTheme, type Tone } from '@/theme';
+import { makeStyles, radius, space, useTheme, type Tone } from '@/theme';
 import { IconButton } from './Button';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
@@ -81,13 +81,14 @@ export function Calendar({
   return (
     <Stack gap="xs">
       <Stepper title={formatAs(month, 'LLLL yyyy')} unit="month" onStep={step} />
-      <Row wrap gap="none">
+      <Row wrap gap="none" style={styles.days}>
         {dates.slice(0, 7).map((date) => (
           <Text
             key={`${date} name`}
             aria-hidden
             variant="caption"
             align="center"
+            maxFontSizeMultiplier={1.3}
             style={styles.cell}
           >
             {formatAs(date, 'ccc')}
@@ -126,6 +127,8 @@ export function Calendar({
 }
 
 const useStyles = makeStyles(({ colours, tones }) => ({
+  // Reaches into its card's padding, so that seven days are each 44 points on the smallest phone.
+  days: { marginHorizontal: -space.md },
   cell: { width: '14.28%', minWidth: 0 },
   target: { alignItems: 'center', justifyContent: 'center' },
   disabled: { opacity: 0.4 },

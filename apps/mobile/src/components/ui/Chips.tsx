@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { makeStyles, radius, space } from '@/theme';
+import { makeStyles, radius, space, useIsTextLarge } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -139,6 +139,8 @@ export function Segments<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
+  if (useIsTextLarge() && options.length > 2)
+    return <Chips {...{ label, options, value, onChange }} scroll />;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {

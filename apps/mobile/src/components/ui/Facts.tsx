@@ -1,6 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles, radius, space, useTheme, type Tone } from '@/theme';
+import {
+  makeStyles,
+  MAX_TEXT_SCALE,
+  radius,
+  space,
+  useIsTextLarge,
+  useTextScale,
+  useTheme,
+  type Tone,
+} from '@/theme';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Divider, Row, Stack } from './Layout';
@@ -47,18 +56,26 @@ interface KeyValueProps {
 
 export function KeyValue({ label, value, hint, tone, total }: KeyValueProps): ReactNode {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
     <>
       {total && <Divider />}
-      <Row accessible gap="lg" align="flex-start">
-        <Stack grow gap="none">
-          <Text variant={total ? 'title' : 'body'}>{label}</Text>
-          {!!hint && <Text variant="caption">{hint}</Text>}
-        </Stack>
-        <Text variant={total ? 'section' : 'label'} tone={tone} align="right" style={styles.value}>
-          {value}
-        </Text>
-      </Row>
+      <Stack accessible gap="none">
+        <Row wrap={isTextLarge} align="flex-start" style={styles.pair}>
+          <Text grow={!isTextLarge} variant={total ? 'title' : 'body'}>
+            {label}
+          </Text>
+          <Text
+            variant={total ? 'section' : 'label'}
+            tone={tone}
+            align="right"
+            style={[styles.value, !isTextLarge && styles.beside]}
+          >
+            {value}
+          </Text>
+        </Row>
+        {!!hint && <Text variant="caption">{hint}</Text>}
+      </Stack>
     </>
   );
 }
@@ -69,11 +86,14 @@ interface IconLineProps {
   tone?: Ink;
 }
 
+const LINE_HEIGHT = 20;
+
 /** A fact with an icon before it: the time, the place. */
 export function IconLine({ icon, children, tone }: IconLineProps): ReactNode {
+  const height = LINE_HEIGHT * Math.min(useTextScale(), MAX_TEXT_SCALE);
   return (
     <Row align="flex-start">
-      <View style={{ paddingTop: 2 }}>
+      <View style={{ height, justifyContent: 'center' }}>
         <Icon name={icon} size={16} tone={tone} />
       </View>
       <Text tone={tone}>{children}</Text>
@@ -143,7 +163,9 @@ export function ProgressBar({ label, value, max, tone = 'primary' }: ProgressBar
 
 const useStyles = makeStyles(({ colours }) => ({
   figure: { flexGrow: 1, maxWidth: '100%', gap: 2 },
-  value: { maxWidth: '62%', fontVariant: ['tabular-nums'] },
+  pair: { columnGap: space.lg, rowGap: 0 },
+  value: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },
+  beside: { maxWidth: '62%' },
   callout: { padding: space.md, borderRadius: radius.card },
   track: { borderRadius: radius.small, backgroundColor: colours.inset },
   bar: { height: 8, borderRadius: radius.small },

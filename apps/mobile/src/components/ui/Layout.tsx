@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
-import { space, useIsDesktop, useTheme, type Space } from '@/theme';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { space, useIsDesktop, useIsTextLarge, useTheme, type Space } from '@/theme';
 import { Text } from './Text';
 
 interface StackProps extends ViewProps {
@@ -20,11 +20,28 @@ interface RowProps extends StackProps {
   /** Pushes the first and last children to the two ends. */
   spread?: boolean;
   wrap?: boolean;
-  /** Gives every child the same width. */
+  /** Gives every child the same width, and folds. */
   equal?: boolean;
+  /** Becomes a column when text is large. */
+  folds?: boolean;
 }
 
-export function Row({ spread, wrap, equal, style, children, ...props }: RowProps): ReactNode {
+export function Row({
+  spread,
+  wrap,
+  equal,
+  folds = equal,
+  style,
+  children,
+  ...props
+}: RowProps): ReactNode {
+  if (useIsTextLarge() && folds) {
+    return (
+      <Stack {...props} gap={equal ? 'sm' : 'xs'} align="stretch" style={style}>
+        {children}
+      </Stack>
+    );
+  }
   const layout = [styles.row, spread && styles.spread, wrap && styles.wrap];
   return (
     <Stack gap="sm" align={equal ? 'flex-start' : 'center'} {...props} style={[layout, style]}>
@@ -33,11 +50,9 @@ export function Row({ spread, wrap, equal, style, children, ...props }: RowProps
   );
 }
 
-const LARGE_TEXT_SCALE = 1.3;
-
 /** Two columns on a phone and four on a desktop, or half as many with large text. */
 export function Grid({ children }: { children: ReactNode }): ReactNode {
-  const isTextLarge = useWindowDimensions().fontScale >= LARGE_TEXT_SCALE;
+  const isTextLarge = useIsTextLarge();
   const columns = (useIsDesktop() ? 4 : 2) / (isTextLarge ? 2 : 1);
   const cell = { width: `${100 / columns}%`, padding: space.md / 2 } as const;
   return (

@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles, radius, space, useTheme, type Tone } from '@/theme';
+import { makeStyles, radius, space, useIsTextLarge, useTheme, type Tone } from '@/theme';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Divider, Row, Stack } from './Layout';
 import { Text } from './Text';
@@ -47,9 +47,10 @@ export function MenuRow({
   onPress,
 }: MenuRowProps): ReactNode {
   const styles = useStyles();
+  const hasRoomForIcon = !useIsTextLarge();
   const row = (
     <Row gap="md" style={styles.row}>
-      {start ?? (icon && <IconTile name={icon} tone={tone} />)}
+      {start ?? (icon && hasRoomForIcon && <IconTile name={icon} tone={tone} />)}
       <Stack grow gap="none">
         <Text variant="title" weight="medium" tone={tone === 'danger' ? tone : undefined}>
           {title}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { makeStyles, weights, type Tone } from '@/theme';
+import { atTextScale, makeStyles, MAX_TEXT_SCALE, weights, type Tone } from '@/theme';
 
 export type Ink = Tone | 'heading' | 'body' | 'secondary' | 'onFill';
 
@@ -30,6 +30,16 @@ interface TextProps extends NativeTextProps {
   grow?: boolean;
 }
 
+// Text that is large already grows less, as it does in the phone's own apps.
+const largestScales: Record<string, number> = {
+  display: 1.2,
+  largeTitle: 1.2,
+  figure: 1.3,
+  header: 1.4,
+  section: 1.6,
+  title: 1.8,
+};
+
 export function Text({
   variant = 'body',
   tone,
@@ -37,22 +47,27 @@ export function Text({
   align,
   grow,
   style,
+  maxFontSizeMultiplier,
   ...props
 }: TextProps): ReactNode {
   const styles = useStyles();
   const inks = useInks();
+  const maxScale = maxFontSizeMultiplier ?? largestScales[variant] ?? MAX_TEXT_SCALE;
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxScale}
       {...props}
-      style={[
-        styles[variant],
-        weight && shapes[weight],
-        tone && inks[tone],
-        align && shapes[align],
-        grow ? shapes.grow : shapes.shrink,
-        style,
-      ]}
+      style={atTextScale(
+        [
+          styles[variant],
+          weight && shapes[weight],
+          tone && inks[tone],
+          align && shapes[align],
+          grow ? shapes.grow : shapes.shrink,
+          style,
+        ],
+        maxScale,
+      )}
     />
   );
 }

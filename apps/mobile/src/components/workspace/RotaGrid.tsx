@@ -46,7 +46,7 @@ export function RotaGrid({ dates, shifts, onOpen }: RotaGridProps): ReactNode {
   );
   return (
     <Card>
-      <Row equal>
+      <Row equal folds={false}>
         <Text variant="overline">Employee</Text>
         {dates.map((date) => (
           <Text key={date} variant="overline">
@@ -57,7 +57,7 @@ export function RotaGrid({ dates, shifts, onOpen }: RotaGridProps): ReactNode {
       {rows.map((own) => (
         <Stack key={own[0].employeeId}>
           <Divider />
-          <Row equal>
+          <Row equal folds={false}>
             <Stack gap="none">
               <Text variant="label">{own[0].employeeName ?? NOBODY}</Text>
               <Text variant="caption">{formatHours(sumOf(own, scheduledMinutes))}</Text>

@@ -14,7 +14,7 @@ export function RotaShiftCard({
   const look = lookOf(shift);
   return (
     <Card stripe={look.tone} gap="xs" onPress={onPress}>
-      <Row>
+      <Row folds>
         <Text grow variant="title">
           {shift.employeeName ?? NOBODY}
         </Text>

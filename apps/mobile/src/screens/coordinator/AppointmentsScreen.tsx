@@ -139,7 +139,7 @@ function SlotCard({ slot }: { slot: DiaryEntry }): ReactNode {
     nav.openLink(`/${workspaceId ? 'candidates' : 'seekers'}/${appointment?.workerId}`);
   const facts = (
     <Stack gap="xs">
-      <Row>
+      <Row folds>
         <Text variant="title" grow>
           {appointment?.workerName ?? times}
         </Text>

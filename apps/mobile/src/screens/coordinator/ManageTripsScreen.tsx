@@ -53,7 +53,7 @@ function TripCard({ trip, isPast }: { trip: Trip; isPast: boolean }): ReactNode 
         )
       }
     >
-      <Row spread>
+      <Row folds spread>
         <Text weight="semibold" tone="primary">
           {formatDayTime(trip.startsAt)} · {trip.days} days
         </Text>

@@ -116,7 +116,7 @@ export default function RolesScreen(): ReactNode {
       }}
       renderItem={(role) => (
         <Card gap="sm" onPress={() => setEditing(role)}>
-          <Row spread>
+          <Row folds spread>
             <Text variant="title">{role.name}</Text>
             <Text variant="caption">
               {role.sector} · SOC {role.socCode}

@@ -19,7 +19,7 @@ function WeekGrid({
   onChange: (slots: number | null) => void;
 }): ReactNode {
   return EVERY_DAY.map((day) => (
-    <Row key={day} gap="xs">
+    <Row key={day} folds gap="xs">
       <Text variant="label" style={{ minWidth: 32 }}>
         {weekdayName(day)}
       </Text>

@@ -33,7 +33,7 @@ export default function LongTermRoleScreen({ id }: { id: string }): ReactNode {
           return (
             <>
               <Card stripe="open">
-                <Row align="flex-start">
+                <Row folds align="flex-start">
                   <Stack grow gap="none">
                     <Text variant="header">{role.roleName}</Text>
                     <Text tone="secondary">{role.companyName}</Text>
