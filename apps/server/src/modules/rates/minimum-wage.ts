@@ -3,6 +3,7 @@ import type { rateRoutes } from '@flexshift/contract/rates';
 import { formatDate, formatPence } from '@flexshift/rules/format';
 import { ukDateOf } from '@flexshift/rules/time/instants';
 import { recordAudit } from '#modules/audit/record-audit';
+import { queueBackPay } from '#modules/timesheets/reprice-timesheets';
 import type { Context } from '#platform/context';
 import { inTransaction } from '#platform/database/transaction';
 import { invalid } from '#platform/refusal';
@@ -13,6 +14,12 @@ const FIGURES = ['adultPence', 'youngAdultPence', 'youthPence'] as const;
 
 export function listMinimumWages(ctx: Context): Promise<Wage[]> {
   return ctx.db.selectFrom('minimumWage').selectAll().orderBy('effectiveFrom', 'desc').execute();
+}
+
+/** The minimum wage binds every workspace too. */
+async function payTodaysRise(ctx: Context, { effectiveFrom }: Wage): Promise<void> {
+  for (const { id } of await ctx.db.selectFrom('tenant').select('id').execute())
+    await queueBackPay({ ...ctx, tenantId: id }, { from: effectiveFrom });
 }
 
 export async function setMinimumWage(ctx: Context, wage: Wage): Promise<{ ok: true }> {
@@ -47,6 +54,7 @@ export async function setMinimumWage(ctx: Context, wage: Wage): Promise<{ ok: tr
       subjectId: 'minimum-wage',
       summary: `Minimum wage from ${formatDate(wage.effectiveFrom)} ${wage.announced ? 'announced' : 'confirmed'} as ${figures}`,
     });
+    if (wage.effectiveFrom === ukDateOf(tx.now)) await payTodaysRise(tx, wage);
   });
   return { ok: true };
 }

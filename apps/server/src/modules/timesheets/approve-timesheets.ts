@@ -58,7 +58,7 @@ async function payWhatIsCertain(ctx: Context, weekStart: PlainDate): Promise<voi
     .selectFrom('timesheet as t')
     .innerJoin('booking as b', 'b.id', 't.bookingId')
     .selectAll('b')
-    .select(['t.paidMinutes', OPEN_CASE.as('openCase')])
+    .select(['t.paidMinutes', 't.realMinutes', OPEN_CASE.as('openCase')])
     .where('t.tenantId', '=', ctx.tenantId)
     .where('t.weekStart', '<=', weekStart)
     .forNoKeyUpdate(['b', 't']);
@@ -88,7 +88,8 @@ async function payWhatIsCertain(ctx: Context, weekStart: PlainDate): Promise<voi
     // Hours that a manager recorded have no clocked time to fall back on.
     if (!booking.checkInAt) continue;
     const clocked = timeWithinSchedule(booking, clockingsOf(booking));
-    if (clocked.paidMinutes <= booking.paidMinutes) continue;
+    if (clocked.paidMinutes <= booking.paidMinutes && clocked.realMinutes <= booking.realMinutes)
+      continue;
     await setHours(
       { ...ctx, actor: null },
       booking.id,

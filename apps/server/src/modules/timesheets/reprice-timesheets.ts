@@ -92,7 +92,8 @@ export async function repriceWorker(ctx: Context, workerId: string): Promise<voi
 }
 
 interface BackdatedRate {
-  roleId: string;
+  /** Every role, for a minimum wage. */
+  roleId?: string;
   from: PlainDate;
 }
 
@@ -107,7 +108,7 @@ function workedSince(
     .where('tenantId', '=', ctx.tenantId)
     .where('state', 'in', ['pending', 'approved'])
     .where('workDate', '>=', from)
-    .where('roleId', '=', roleId)
+    .$if(roleId !== undefined, (query) => query.where('roleId', '=', roleId ?? ''))
     .limit(limit)
     .execute();
 }

@@ -30,11 +30,7 @@ export async function readStatedTime(
   ctx: Context,
   booking: BookingRow,
   changes: Changes,
-  current = {
-    countedFrom: booking.startsAt,
-    countedTo: booking.endsAt,
-    breakMinutes: booking.breakMinutes,
-  },
+  current = statedTime(booking.startsAt, booking.endsAt, booking.breakMinutes),
 ): Promise<CountedTime> {
   const {
     startedAt = current.countedFrom,
@@ -68,5 +64,10 @@ export async function readStatedTime(
       'finishedAt',
       `That overlaps another timesheet, for ${formatDay(clash.workDate)}`,
     );
-  return statedTime(startedAt, finishedAt, breakMinutes);
+  // Agreeing to times as they stand keeps their real minutes, which may run past the cap.
+  const isUnchanged =
+    startedAt === current.countedFrom &&
+    finishedAt === current.countedTo &&
+    breakMinutes === current.breakMinutes;
+  return isUnchanged ? current : statedTime(startedAt, finishedAt, breakMinutes);
 }
