@@ -59,11 +59,13 @@ export function rateInForce(
   band: AgeBand,
   date: PlainDate,
 ): PayRate | undefined {
-  const latestFor = (wanted: AgeBand): PayRate | undefined =>
-    rates.find(
-      (rate) => rate.roleId === roleId && rate.band === wanted && rate.effectiveFrom <= date,
-    );
-  return latestFor(band) ?? latestFor('all');
+  let forAllAges: PayRate | undefined;
+  for (const rate of rates) {
+    if (rate.roleId !== roleId || rate.effectiveFrom > date) continue;
+    if (rate.band === band) return rate;
+    if (rate.band === 'all') forAllAges ??= rate;
+  }
+  return forAllAges;
 }
 
 /** Hourly pay before any uplift. It is always above the minimum wage. */
