@@ -1,5 +1,6 @@
 import { ukDateOf, type Instant } from '@flexshift/rules/time/instants';
 import type { PlainDate } from '@flexshift/rules/time/dates';
+import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { businessNow, clockOffsetMs } from '@/services/clock';
 
@@ -15,10 +16,11 @@ export function useNow(): Instant {
     };
     tick();
     const timer = setInterval(tick, TICK_MS);
-    const unsubscribe = clockOffsetMs.subscribe(tick);
+    // Timers stop in the background.
+    const stops = [clockOffsetMs.subscribe(tick), focusManager.subscribe(tick)];
     return () => {
       clearInterval(timer);
-      unsubscribe();
+      stops.forEach((stop) => stop());
     };
   }, []);
   return now;

@@ -11,7 +11,7 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTheme } from '@/theme';
 import { AppMapContext, mapFor, TABS, type AppMap } from './app-map';
 import { coverable, coveringOptions } from './covering';
-import { takeLaunchPath } from './launch-link';
+import { keepArrivingLinks, takeLaunchPath } from './launch-link';
 import { LazyScreen, loadScreen } from './LazyScreen';
 import { screens } from './registry';
 import type { ScreenDefinition } from './screen';
@@ -30,10 +30,10 @@ interface AppNavigatorProps {
 export function AppNavigator({ me }: AppNavigatorProps): ReactNode {
   const [map] = useState(() => mapFor(me, screens));
   const [initialState] = useState<InitialState>(() => {
-    const stateAt = (path: string): InitialState | undefined => getStateFromPath(path, map.links);
-    const path = takeLaunchPath((wanted) => !!stateAt(wanted), !!me);
-    return (path && stateAt(path)) || { routes: [{ name: map.root }] };
+    const path = takeLaunchPath(map.links, !!me);
+    return (path && getStateFromPath(path, map.links)) || { routes: [{ name: map.root }] };
   });
+  useEffect(() => (map.root === TABS ? undefined : keepArrivingLinks(map.links)), [map]);
   const linking = useMemo(() => ({ prefixes: ['flexshift://'], config: map.links }), [map]);
   usePreloadedScreens(map);
 

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { Count } from '@/components/ui/Count';
 import { useLiveUnread } from '@/hooks/useChat';
@@ -9,7 +10,8 @@ import type { Tab } from './tabs';
 import { useAppMap } from './useNav';
 
 /** Along the bottom of a phone, and down the side of a desktop. A switch renders only two tabs. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const insets = useSafeAreaInsets();
   const styles = useStyles();
   const isDesktop = useIsDesktop();
   const unread = useLiveUnread();

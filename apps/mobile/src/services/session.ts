@@ -1,4 +1,5 @@
 import type { Tokens } from '@flexshift/contract/auth';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { secrets } from './device/secrets';
 import { createStore } from './store';
 
@@ -17,7 +18,10 @@ export async function readSavedSession(): Promise<Session | null> {
 }
 
 export async function restoreSession(): Promise<void> {
-  currentSession.set(await readSavedSession());
+  // An iPhone's keychain outlives the app, and a new install must not open as the last one's user.
+  const isNewInstall = (await AsyncStorage.getAllKeys()).length === 0;
+  if (isNewInstall) await endSession();
+  else currentSession.set(await readSavedSession());
 }
 
 export function saveSession(session: Session): Promise<void> {

@@ -23,10 +23,11 @@ export function account(fields: Partial<Me> = {}): Me {
   };
 }
 
-/** A fake server, and a device with nothing on it but this account's tokens. */
+/** A fake server, and an installed app that has saved nothing of this account but its tokens. */
 export async function freshDevice(me: Me | null = account()) {
   await endSession();
   await AsyncStorage.clear();
+  await AsyncStorage.setItem('theme', '"system"');
   onlineManager.setOnline(true);
   const api = new FakeApi();
   if (me) {

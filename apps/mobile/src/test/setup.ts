@@ -35,8 +35,9 @@ jest.mock('expo-haptics', () => ({
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after first unlock',
     getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => void keychain.set(key, value),
+    setItemAsync: jest.fn(async (key, value) => void keychain.set(key, value)),
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });

@@ -1,5 +1,11 @@
 import { createContext, use } from 'react';
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import {
+  Appearance,
+  Platform,
+  StyleSheet,
+  useColorScheme,
+  useWindowDimensions,
+} from 'react-native';
 import { createSavedStore, useStore } from '@/services/store';
 import { useTextScale } from './text-size';
 import { darkTheme, lightTheme, type Theme } from './tokens';
@@ -17,6 +23,13 @@ export {
 } from './tokens';
 
 export const themeChoice = createSavedStore<'system' | 'light' | 'dark'>('theme', 'system');
+
+// A phone's own pickers, keyboard and dialogs follow the choice too.
+themeChoice.subscribe(() => {
+  const choice = themeChoice.get();
+  if (Platform.OS !== 'web')
+    Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
+});
 
 export const ThemeContext = createContext(lightTheme);
 

@@ -35,3 +35,11 @@ test('a time is the one on the dial', async () => {
   const { chosen } = await dial({ mode: 'time', value: '09:00' }, '2026-07-01T20:30Z');
   expect(chosen).toBe('20:30');
 });
+
+test('a date that is no longer allowed opens at the nearest that is', async () => {
+  const { picker } = await dial(
+    { mode: 'date', value: '2027-01-10', min: '2027-02-01' },
+    '2027-02-02T12:00Z',
+  );
+  expect(picker.value).toEqual(new Date('2027-02-01T12:00Z'));
+});

@@ -49,10 +49,10 @@ export function CalendarInput({
   function open(): void {
     Keyboard.dismiss();
     const today = ukDateOf(businessNow());
-    const nearestAllowed = min && min > today ? min : max && max < today ? max : today;
-    const start = isDate
-      ? noonOn(value || nearestAllowed)
-      : new Date(`${today}T${value || '09:00'}Z`);
+    // Done gives back the starting date if the dial is not moved, so it must be an allowed one.
+    const day = value || today;
+    const nearestAllowed = min && min > day ? min : max && max < day ? max : day;
+    const start = isDate ? noonOn(nearestAllowed) : new Date(`${today}T${value || '09:00'}Z`);
     if (Platform.OS !== 'android') return setDialled(start);
     DateTimePickerAndroid.open({
       ...settings,
@@ -85,7 +85,7 @@ export function CalendarInput({
             {...settings}
             value={dialled}
             display={isDate ? 'inline' : 'spinner'}
-            locale="en-GB"
+            locale={isDate ? undefined : 'en-GB'}
             themeVariant={isDark ? 'dark' : 'light'}
             onValueChange={(_, date) => setDialled(date)}
           />

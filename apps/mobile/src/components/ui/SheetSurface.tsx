@@ -4,7 +4,7 @@ import BottomSheet, {
   BottomSheetTextInput,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import type { ComponentType, ReactNode, Ref } from 'react';
+import { createContext, use, type ComponentType, type ReactNode, type Ref } from 'react';
 import { Modal, type TextInput, type TextInputProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,6 +26,23 @@ export const SheetTextInput = BottomSheetTextInput as ComponentType<
   TextInputProps & { ref?: Ref<TextInput> }
 >;
 
+/** What a guarded sheet does instead of closing. */
+const GuardContext = createContext<(() => void) | undefined>(undefined);
+
+// The library takes a component, so one made during a render would be mounted afresh each time.
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  const ask = use(GuardContext);
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      pressBehavior={ask ? 0 : 'close'}
+      onPress={ask}
+    />
+  );
+}
+
 // A Modal, unlike the library's portal, keeps React's contexts and takes Android's back button.
 export function SheetSurface({
   heading,
@@ -36,37 +53,31 @@ export function SheetSurface({
 }: SheetSurfaceProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const backdrop = (props: BottomSheetBackdropProps): ReactNode => (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      pressBehavior={isGuarded ? 0 : 'close'}
-      onPress={isGuarded ? onClose : undefined}
-    />
-  );
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <GestureHandlerRootView>
-        <BottomSheet
-          accessible={false}
-          enablePanDownToClose={!isGuarded}
-          topInset={insets.top + space.xl}
-          keyboardBlurBehavior="restore"
-          backdropComponent={backdrop}
-          backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handle}
-          onClose={onClose}
-        >
-          <BottomSheetScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
+        <GuardContext value={isGuarded ? onClose : undefined}>
+          <BottomSheet
+            accessible={false}
+            enablePanDownToClose={!isGuarded}
+            topInset={insets.top + space.xl}
+            keyboardBlurBehavior="restore"
+            enableBlurKeyboardOnGesture
+            backdropComponent={Backdrop}
+            backgroundStyle={styles.background}
+            handleIndicatorStyle={styles.handle}
+            onClose={onClose}
           >
-            {heading}
-            {children}
-            {footer}
-          </BottomSheetScrollView>
-        </BottomSheet>
+            <BottomSheetScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
+            >
+              {heading}
+              {children}
+              {footer}
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </GuardContext>
         <ToastHost />
       </GestureHandlerRootView>
     </Modal>

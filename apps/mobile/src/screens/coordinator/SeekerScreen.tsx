@@ -7,6 +7,7 @@ import { Columns } from '@/components/home/Columns';
 import { QualificationsPanel } from '@/components/qualifications/QualificationsPanel';
 import { useRoleName } from '@/components/roles/RolePicker';
 import { PersonLine } from '@/components/seekers/PersonLine';
+import { RecordsMenu } from '@/components/seekers/RecordsMenu';
 import { Checklist, StandingButton } from '@/components/seekers/Review';
 import { RightToWorkButton, RightToWorkFacts } from '@/components/seekers/RightToWork';
 import { isApplicant } from '@/components/seekers/Steps';
@@ -15,7 +16,6 @@ import {
   Callout,
   Card,
   IconLine,
-  Menu,
   MenuRow,
   QueryView,
   Row,
@@ -92,26 +92,14 @@ function Records({ seeker }: { seeker: Seeker }): ReactNode {
         )}
       </Card>
       <QualificationsPanel workerId={id} />
-      <Menu title="Records">
-        <MenuRow
-          icon="credit-card"
-          title="Pay"
-          description="Pay details, tax code and payslips"
-          onPress={() => nav.openLink(`/payroll/workers/${id}`)}
-        />
-        <MenuRow
-          icon="sun"
-          title="Holiday"
-          description="Balance, leave and absences"
-          onPress={() => nav.openLink(`/holiday/workers/${id}`)}
-        />
+      <RecordsMenu workerId={id}>
         <MenuRow
           icon="list"
           title="History"
           description="Who changed what, and when"
           onPress={() => nav.openLink(`/audit?subjectId=${id}`)}
         />
-      </Menu>
+      </RecordsMenu>
       <Row equal>
         {!!seeker.email && <ResetLinkButton email={seeker.email} />}
         <StandingButton seeker={seeker} />

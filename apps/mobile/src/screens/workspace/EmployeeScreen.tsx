@@ -7,14 +7,13 @@ import { InviteButton } from '@/components/accounts/InviteButton';
 import { ResetLinkButton } from '@/components/accounts/ResetLinkButton';
 import { FormButton } from '@/components/form';
 import { QualificationsPanel } from '@/components/qualifications/QualificationsPanel';
+import { RecordsMenu } from '@/components/seekers/RecordsMenu';
 import {
   ActionButton,
   Badge,
   Callout,
   Card,
   IconLine,
-  Menu,
-  MenuRow,
   QueryView,
   Screen,
   Section,
@@ -25,7 +24,6 @@ import { Notes } from '@/components/workspace/Notes';
 import { Onboarding } from '@/components/workspace/Onboarding';
 import { EmployeeFields } from '@/components/workspace/StaffFields';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { useNav } from '@/navigation/useNav';
 
 interface Props {
   employee: ReplyOf<typeof employeeRoutes.get>;
@@ -117,7 +115,6 @@ function Access({ employee: { id, name, email, signInEmail, leftOn } }: Props): 
 }
 
 export default function EmployeeScreen({ id }: { id: string }): ReactNode {
-  const nav = useNav();
   const query = useApiQuery(employeeRoutes.get, { id }, { isPrivate: true });
   return (
     <Screen title={query.data?.name ?? 'Employee'}>
@@ -125,20 +122,7 @@ export default function EmployeeScreen({ id }: { id: string }): ReactNode {
         {(employee) => (
           <>
             <Details employee={employee} />
-            <Menu>
-              <MenuRow
-                icon="credit-card"
-                title="Pay"
-                description="Bank and tax details, adjustments and payslips"
-                onPress={() => nav.openLink(`/payroll/workers/${id}`)}
-              />
-              <MenuRow
-                icon="sun"
-                title="Holiday"
-                description="Balance, leave and absences"
-                onPress={() => nav.openLink(`/holiday/workers/${id}`)}
-              />
-            </Menu>
+            <RecordsMenu workerId={id} />
             {!employee.leftOn && <Onboarding employee={employee} />}
             {!employee.leftOn && <QualificationsPanel workerId={id} />}
             <Notes personId={id} notes={employee.notes} />

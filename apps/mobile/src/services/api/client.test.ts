@@ -1,11 +1,13 @@
 import { authRoutes } from '@flexshift/contract/auth';
 import { onlineManager } from '@tanstack/react-query';
+import { waitFor } from '@testing-library/react-native';
 import { Refusal } from '@/test/fake-api';
 import { account, freshDevice } from '@/test/launch';
 import { businessNow } from '../clock';
 import { currentSession, readSavedSession, restoreSession } from '../session';
 import { signOut } from '../sign-in';
 import { callApi } from './client';
+import { watchConnection } from './connection';
 
 const renewed = { accessToken: 'new-access', refreshToken: 'new-refresh' };
 const expired = { code: 'unauthenticated', message: 'Please sign in again' };
@@ -91,13 +93,16 @@ test('a call is abandoned after 10 seconds, without going offline', async () => 
   expect(onlineManager.isOnline()).toBe(true);
 });
 
-test('a call that cannot reach the server takes the app offline, and an answer brings it back', async () => {
+test('a call that cannot reach the server takes the app offline, until the probe is answered', async () => {
   api.isUnreachable = true;
   await expect(callMe()).rejects.toThrow("You're offline");
   expect(onlineManager.isOnline()).toBe(false);
   api.isUnreachable = false;
   await callMe();
-  expect(onlineManager.isOnline()).toBe(true);
+  expect(onlineManager.isOnline()).toBe(false);
+  const stop = watchConnection();
+  await waitFor(() => expect(onlineManager.isOnline()).toBe(true));
+  stop();
 });
 
 test("business time follows the server's clock, not the phone's", async () => {

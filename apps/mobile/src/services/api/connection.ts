@@ -14,9 +14,11 @@ export function watchConnection(): () => void {
     else probe();
   });
   const timer = setInterval(probe, PROBE_EVERY_MS);
-  const appState = AppState.addEventListener('change', (state) =>
-    focusManager.setFocused(state === 'active'),
-  );
+  const appState = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    // iOS sends no network events to an app in the background. The listener hears the answer.
+    if (state === 'active') void NetInfo.refresh();
+  });
   return () => {
     stopNetInfo();
     clearInterval(timer);

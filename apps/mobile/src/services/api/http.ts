@@ -44,13 +44,13 @@ export async function send<R extends Route>(
     });
   } catch {
     if (abort.signal.aborted) throw new ApiError(0, failures.timeout);
+    // Only the probe undoes this. If any reply could, one failing call would refetch all in a loop.
     onlineManager.setOnline(false);
     throw new ApiError(0, failures.offline);
   } finally {
     clearTimeout(timer);
   }
 
-  onlineManager.setOnline(true);
   const businessTime = response.headers[BUSINESS_TIME_HEADER];
   if (businessTime) followBusinessTime(businessTime);
   if (response.status >= 400) throw refusalIn(response, wantsFile);

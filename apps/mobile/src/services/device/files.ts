@@ -11,7 +11,7 @@ function sharedFolder(): Directory {
 export async function saveFile({ fileName, contentType, bytes }: FileReply): Promise<void> {
   const file = new File(sharedFolder(), fileName);
   file.create({ overwrite: true, intermediates: true });
-  await file.write(bytes);
+  file.write(bytes);
   await shareAsync(file.uri, { mimeType: contentType.split(';')[0], dialogTitle: fileName });
 }
 
@@ -20,6 +20,8 @@ export function eraseSharedFiles(): void {
   if (folder.exists) folder.delete();
 }
 
+/** The picker hands over a copy in the app's cache, which is not left there. */
 export function readBytes({ uri }: DocumentPickerAsset): Promise<Uint8Array> {
-  return new File(uri).bytes();
+  const copy = new File(uri);
+  return copy.bytes().finally(() => copy.delete());
 }
