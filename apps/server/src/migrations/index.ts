@@ -24,6 +24,7 @@ import workspaces from './022-workspaces';
 import chat from './023-chat';
 import demo from './024-demo';
 import searchIndexes from './025-search-indexes';
+import urgentByRole from './026-urgent-by-role';
 import secondFactor from './030-second-factor';
 import frozenWording from './035-frozen-wording';
 import laterRoleNames from './036-later-role-names';
@@ -55,6 +56,7 @@ export const migrations: Migrations = {
   '023-chat': chat,
   '024-demo': demo,
   '025-search-indexes': searchIndexes,
+  '026-urgent-by-role': urgentByRole,
   '030-second-factor': secondFactor,
   '035-frozen-wording': frozenWording,
   '036-later-role-names': laterRoleNames,

@@ -23,15 +23,16 @@ function clocksChangeNear(instant: Instant): boolean {
  * each. A search skips these in bulk, and still checks whatever it finds.
  */
 export function timesToKeepClear({ bookings, leaveDates }: WorkerFacts, now: Instant): Stretch[] {
-  const { restHours, dayHours } = loosestDailyLimits(bookings);
   const stretches = leaveDates.map((date): Stretch => [
     ukInstant(date),
     ukInstant(addDays(date, 1)),
   ]);
-  for (const { startsAt, endsAt, blocksUntil } of bookings) {
+  for (const booked of bookings) {
+    const { startsAt, endsAt, blocksUntil } = booked;
     if (minutesBetween(blocksUntil, now) > DAY) continue;
     stretches.push([startsAt, blocksUntil]);
     if (clocksChangeNear(startsAt)) continue;
+    const { restHours, dayHours } = loosestDailyLimits(booked, bookings);
     stretches.push(
       [addMinutes(startsAt, -restHours * HOUR), addMinutes(endsAt, -dayHours * HOUR)],
       [addMinutes(startsAt, dayHours * HOUR), addMinutes(endsAt, restHours * HOUR)],

@@ -1,4 +1,4 @@
-import { DAY, HOUR } from '../time/instants';
+import { DAY, HOUR, minutesBetween } from '../time/instants';
 import type { Work } from './facts';
 import type { Span } from './span';
 
@@ -13,9 +13,12 @@ function dailyLimits(spans: Span[], young: boolean): typeof ADULT {
   return spans.every((span) => span.work.compensatoryRest) ? COMPENSATED : ADULT;
 }
 
-/** The loosest limits that could apply to any shift beside these bookings. */
-export function loosestDailyLimits(bookings: Work[]): typeof ADULT {
-  return bookings.some((work) => work.compensatoryRest) ? COMPENSATED : ADULT;
+/** The loosest limits that could hold between a booking and any shift, given the bookings that could lie between them. */
+export function loosestDailyLimits(booked: Work, bookings: Work[]): typeof ADULT {
+  const isNear = (work: Work): boolean =>
+    minutesBetween(work.endsAt, booked.startsAt) < DAY &&
+    minutesBetween(booked.endsAt, work.startsAt) < DAY;
+  return bookings.some((work) => work.compensatoryRest && isNear(work)) ? COMPENSATED : ADULT;
 }
 
 /** Shifts without a full rest between them are one working day. Gives the rest that this one lacks. */

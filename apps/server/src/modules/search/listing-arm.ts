@@ -14,7 +14,7 @@ export interface ListingQuery {
 }
 
 /** Up to this many roles, an index is read role by role. */
-export const FEW_ROLES = 12;
+export const FEW_ROLES = 25;
 
 /** A limit that it cannot read makes the planner start from the index, and not sort everything. */
 export const UNREAD_LIMIT = 'limit (select null::int)';
@@ -52,9 +52,10 @@ export class ListingArm {
   protected isAfter(rank: string): string | false {
     const { after, bind, pass } = this.query;
     if (!after) return false;
-    const inTime = `${bind(after[1], 'timestamptz')}, ${bind(after[2], 'uuid')}`;
+    const [start, id] = [bind(after[1], 'timestamptz'), bind(after[2], 'uuid')];
+    // An index would start every window's scan from a row comparison, however much later the window.
     return pass.order === 'soonest'
-      ? `(l.starts_at, l.id) > (${inTime})`
-      : `(${rank}, l.starts_at, l.id) > (${bind(after[0], 'float8')}, ${inTime})`;
+      ? `l.starts_at >= ${start} and (l.starts_at > ${start} or l.id > ${id})`
+      : `(${rank}, l.starts_at, l.id) > (${bind(after[0], 'float8')}, ${start}, ${id})`;
   }
 }

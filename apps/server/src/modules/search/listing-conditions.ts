@@ -85,18 +85,18 @@ export class Conditions {
     return all(this.startsInDates('l'), this.inSlots('l.slot', this.pass.slots), this.keepsClear());
   }
 
-  /** The stretches of time in which a wanted shift can start, as `w (since, until, turn)`. Nothing if any time will do. */
+  /** The stretches of time in which a wanted shift can start, as `w (span, turn)`. Nothing if any time will do. */
   windows(after: Instant = ''): string | undefined {
-    const slots = this.pass.slots & (this.pass.startSlots ?? ALL_SLOTS);
-    if (slots === ALL_SLOTS) return undefined;
-    const edges = [...slotEdges(slots, latest(this.earliest, after)), 'infinity'];
-    const arrays = [0, 1].map((side) =>
-      this.bind(
-        edges.filter((_, index) => index % 2 === side),
-        'timestamptz[]',
-      ),
+    const { slots, startSlots = ALL_SLOTS, keepClear } = this.pass;
+    if ((slots & startSlots) === ALL_SLOTS && !keepClear) return undefined;
+    const edges = slotEdges(slots & startSlots, latest(this.earliest, after));
+    const spans = edges.flatMap((edge, at) =>
+      at % 2 ? [] : `[${edge},${edges[at + 1] ?? 'infinity'})`,
     );
-    return `unnest(${arrays.join()}) with ordinality w (since, until, turn)`;
+    const [wanted, taken] = [`{${spans}}`, keepClear ?? '{}'].map((times) =>
+      this.bind(times, 'tstzmultirange'),
+    );
+    return `unnest(${wanted} - ${taken}) with ordinality w (span, turn)`;
   }
 
   urgentBefore(): string {
@@ -107,7 +107,7 @@ export class Conditions {
     return roles && `l.role_id = any(${this.bind(roles, 'text[]')})`;
   }
 
-  /** For many roles. As an expression, the role cannot tempt the planner away from a better index. */
+  /** As an expression, the role cannot tempt the planner away from a better index. */
   roleAmong(roles: string[] | undefined): string | undefined {
     return roles && `l.role_id || '' = any(${this.bind(roles, 'text[]')})`;
   }

@@ -5,13 +5,13 @@ import { all } from './listing-conditions';
 // index past everything else. Past these sizes, matches are common enough that a walk ends soon.
 const FEW_SITES = 30;
 const FEW_LISTINGS = 500;
-const FEW_MILES = 50;
 
 /** At least the first listings that meet a condition. With windows, it jumps over the times between them. */
 function firstByStart(condition: string, limit: number, windows?: string): string {
+  // Given a limit that it can read, the planner may expect fewer rows than that, and sort them all.
   if (!windows)
-    return `(select * from listing l where ${condition} order by l.starts_at, l.id limit ${limit}) l`;
-  const inWindow = all(condition, 'l.starts_at >= w.since and l.starts_at < w.until');
+    return `(select * from listing l where ${condition} order by l.starts_at, l.id limit (select ${limit})) l`;
+  const inWindow = all(condition, 'l.starts_at >= lower(w.span) and l.starts_at < upper(w.span)');
   return `(select l.* from ${windows}, lateral ${firstByStart(inWindow, limit)}
     order by w.turn fetch first ${limit} rows with ties) l`;
 }
@@ -34,22 +34,16 @@ export class PlainListings extends ListingArm {
   }
 
   text(): string {
-    const { roles } = this;
     const { pass, where, bind } = this.query;
     if (pass.listedAfter) {
       const recent = `select * from listing l where l.listed_at > ${bind(pass.listedAfter, 'timestamptz')}`;
-      return this.gather(`(${recent} offset 0) l`, where.roleIn(roles));
-    }
-    if (pass.urgent && (pass.miles ?? Infinity) <= FEW_MILES) {
-      const near = `select * from listing l where ${all('l.is_plain', where.startsInDates('l'), where.listingInBox())}`;
-      const urgent = `${near} and l.urgent union all ${near} and not l.urgent and l.starts_at < ${where.urgentBefore()}`;
-      return this.gather(`(${urgent} offset 0) l`, where.roleIn(roles));
+      return this.gather(`(${recent} offset 0) l`);
     }
     if (pass.order === 'nearest') {
-      if (!pass.from && !pass.before && !this.hasFewRoles()) return this.walkByDistance();
-      const few = `select l.id from ${this.earliest(where.startsInDates('l'), FEW_LISTINGS + 1)}`;
+      if (!pass.urgent && !pass.from && !pass.before && !this.hasFewRoles())
+        return this.walkByDistance();
       const source = 'few, lateral (select * from listing where id = few.id offset 0) l';
-      return this.either(few, FEW_LISTINGS, source, this.walkByDistance());
+      return this.either(this.candidates(), FEW_LISTINGS, source, this.walkByDistance());
     }
     const walk = pass.order === 'soonest' ? this.walkByStart() : this.walkByPay();
     if (pass.miles === undefined) return walk;
@@ -59,6 +53,27 @@ export class PlainListings extends ListingArm {
       `few t, ${this.atSite()}`,
       walk,
     );
+  }
+
+  /** The ids of listings that may be wanted, as far as an index alone can tell. */
+  private candidates(): string {
+    const { pass, where } = this.query;
+    const indexed = all(
+      'l.is_plain',
+      where.startsInDates('l'),
+      pass.urgent && where.listingInBox(),
+    );
+    return `select l.id from ${this.byRole((role) => this.first(all(role, indexed), FEW_LISTINGS + 1))}`;
+  }
+
+  /** Work is urgent because it was marked so or starts soon, and each has its own index. */
+  private first(condition: string, limit: number, windows?: string): string {
+    const { pass, where } = this.query;
+    if (!pass.urgent) return firstByStart(condition, limit, windows);
+    const reads = ['l.urgent', `not l.urgent and l.starts_at < ${where.urgentBefore()}`].map(
+      (urgency) => `select * from ${firstByStart(all(condition, urgency), limit, windows)}`,
+    );
+    return `(${reads.join(' union all ')}) l`;
   }
 
   /** Gathers from `source` if `few` really is few, and otherwise walks. */
@@ -75,7 +90,9 @@ export class PlainListings extends ListingArm {
   private walkByStart(): string {
     const { where, after, limit } = this.query;
     const wanted = all(this.isWanted(), where.listingInBox());
-    return `${this.select()} from ${this.earliest(wanted, limit, where.windows(after?.[1]))} ${this.top}`;
+    const first = (role?: string): string =>
+      this.first(all(role, wanted), limit, where.windows(after?.[1]));
+    return `${this.select()} from ${this.byRole(first)} ${this.top}`;
   }
 
   private walkByPay(): string {
@@ -90,7 +107,7 @@ export class PlainListings extends ListingArm {
     return `${this.select('p.rank')}
       from (select *, -pence::float8 as rank from json_to_recordset(${this.query.bind(`[${periods.map(({ json }) => json)}]`, 'json')})
         p (role text, pence integer, since timestamptz, until timestamptz) order by rank offset 0) p,
-      lateral ${firstByStart(all(inPeriod, this.isWanted('p.rank'), where.listingInBox()), limit, where.windows())}
+      lateral ${this.first(all(inPeriod, this.isWanted('p.rank'), where.listingInBox()), limit, where.windows())}
       order by rank fetch first ${limit} rows with ties`;
   }
 
@@ -103,29 +120,33 @@ export class PlainListings extends ListingArm {
       where ${this.isWanted('t.rank')} order by rank fetch first ${limit} rows with ties`;
   }
 
-  /** The first plain listings that meet a condition: each role's, if the roles are few. */
-  private earliest(condition: string, limit: number, windows?: string): string {
-    const first = (role?: string): string =>
-      firstByStart(all('l.is_plain', role, condition), limit, windows);
+  /** Reads each role's listings apart if the roles are few, or else all listings at once. */
+  private byRole(read: (role?: string) => string): string {
     return this.hasFewRoles()
-      ? `unnest(${this.query.bind(this.roles, 'text[]')}) r (id), lateral ${first('l.role_id = r.id')}`
-      : first(this.query.where.roleAmong(this.roles));
+      ? `unnest(${this.query.bind(this.roles, 'text[]')}) r (id), lateral ${read('l.role_id = r.id')}`
+      : `lateral ${read()}`;
   }
 
   private atSite(): string {
-    const { roles } = this;
-    const { where } = this.query;
-    const role = this.hasFewRoles() ? where.roleIn(roles) : where.roleAmong(roles);
-    return `lateral (select * from listing l where ${all('l.site_id = t.id', role, where.startsInDates('l'))} offset 0) l`;
+    const inDates = this.query.where.startsInDates('l');
+    return this.byRole(
+      (role) =>
+        `(select * from listing l where ${all('l.site_id = t.id', role, inDates)} offset 0) l`,
+    );
   }
 
   private hasFewRoles(): boolean {
     return (this.roles?.length ?? Infinity) <= FEW_ROLES;
   }
 
-  /** For a plain listing, whatever its role. */
   private isWanted(rank = this.rank): string {
     const { where } = this.query;
-    return all('l.is_plain', where.flexIsWanted(), where.listing(), this.isAfter(rank));
+    return all(
+      'l.is_plain',
+      where.roleAmong(this.roles),
+      where.flexIsWanted(),
+      where.listing(),
+      this.isAfter(rank),
+    );
   }
 }
