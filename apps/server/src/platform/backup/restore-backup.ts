@@ -2,7 +2,7 @@ import { createReadStream } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
-import { formatCount } from '@flexshift/rules/format';
+import { countOf } from '@flexshift/rules/format';
 import { sql } from 'kysely';
 import { appliedMigrations, migrate, type Migrations } from '../database/migrate';
 import type { Db } from '../database/schema';
@@ -113,7 +113,7 @@ export function restoreBackup(
     for await (const line of lines) {
       if ('table' in line) loaded += await loadBatch(db, line);
       else end = line as EndMark;
-      progress(`Restored ${formatCount(loaded)} rows`);
+      progress(`Restored ${countOf(loaded, 'row')}`);
     }
     if (end?.totalRows !== loaded)
       throw new SetupError(`${file} is incomplete, so nothing was restored`);

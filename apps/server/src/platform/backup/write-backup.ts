@@ -2,7 +2,7 @@ import { createWriteStream } from 'node:fs';
 import { link, rm } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
-import { formatCount } from '@flexshift/rules/format';
+import { countOf } from '@flexshift/rules/format';
 import { sql } from 'kysely';
 import { appliedMigrations } from '../database/migrate';
 import type { Db } from '../database/schema';
@@ -45,7 +45,7 @@ async function* linesOf(db: Db, progress: Progress): AsyncGenerator<string> {
       const { rows } = await sql<{ json: string }>`fetch 2000 from backup`.execute(db);
       if (rows.length === 0) break;
       totalRows += rows.length;
-      progress(`Backed up ${formatCount(totalRows)} rows`);
+      progress(`Backed up ${countOf(totalRows, 'row')}`);
       yield lineOf({ table, rows: `[${rows.map((row) => row.json).join()}]` });
     }
     await sql`close backup`.execute(db);
