@@ -39,6 +39,8 @@ export interface WorkerFacts {
 }
 
 export const AVERAGING_WEEKS = 17;
+/** No other rule looks further either way: a fortnight, and the rests across its edges. */
+export const REST_WEEKS = 3;
 
 /** In the order that they are checked. */
 export const ineligibleCodes = [

@@ -29,8 +29,8 @@ function workFields(table: string): string {
 }
 
 /** SQL for the `KnownWorker` of `worker w`, good for shifts that start between two SQL instants. */
-export function workerFactsSql(from: string, to: string): string {
-  const margin = `interval '${AVERAGING_WEEKS} weeks'`;
+export function workerFactsSql(from: string, to: string, weeks = String(AVERAGING_WEEKS)): string {
+  const margin = `make_interval(weeks => ${weeks})`;
   return `json_build_object(
     'id', w.id, 'version', w.version, 'status', w.status, 'dob', w.dob, 'ownPayPence', w.own_pay_pence,
     'rtwExpiresOn', w.rtw_expires_on, 'weeklyCapMinutes', w.weekly_cap_minutes, 'optedOut', w.opted_out_at is not null,
@@ -58,7 +58,7 @@ export const SHIFT_FACTS = `json_build_object(
   'waitlist', array(select e.worker_id from waitlist_entry e where e.shift_id = s.id and not exists (
     select from booking b where b.shift_id = s.id and b.worker_id = e.worker_id and b.state <> 'cancelled') order by e.id))`;
 
-const WORKERS = `select ${workerFactsSql('$3::timestamptz', '$4::timestamptz')} as facts
+const WORKERS = `select ${workerFactsSql('$3::timestamptz', '$4::timestamptz', '$5')} as facts
   from worker w where w.tenant_id = $1 and w.id = any($2)`;
 
 /** For checking shifts that start from `from` to `to`. */
@@ -67,12 +67,14 @@ export async function loadWorkerFacts(
   workerIds: string[],
   from: Instant,
   to: Instant,
+  weeksAround = AVERAGING_WEEKS,
 ): Promise<KnownWorker[]> {
   const rows = await queryPrepared<{ facts: KnownWorker }>(ctx.db, WORKERS, [
     ctx.tenantId,
     workerIds,
     from,
     to,
+    weeksAround,
   ]);
   return rows.map((row) => row.facts);
 }

@@ -5,10 +5,17 @@ import { loadWorkerFacts } from '#modules/bookings/facts';
 import type { Context } from '#platform/context';
 import { conflict } from '#platform/refusal';
 import { loadDrafts, type Draft } from './drafts';
+import { loadDiaries } from './load-diaries';
 
 function asShift(draft: Draft): ShiftFacts {
+  const { startsAt, endsAt, breakMinutes, providerId, qualifications, compensatoryRest } = draft;
   return {
-    ...draft,
+    startsAt,
+    endsAt,
+    breakMinutes,
+    providerId,
+    qualifications,
+    compensatoryRest,
     shiftId: draft.id,
     requestId: draft.id,
     blocksUntil: draft.endsAt,
@@ -35,7 +42,7 @@ export async function problemsOf(ctx: Context, drafts: Draft[]): Promise<Map<str
   if (!first || !last) return problems;
 
   const byWorker = groupBy(rest, ({ workerId }) => workerId as string);
-  const workers = await loadWorkerFacts(ctx, [...byWorker.keys()], first.startsAt, last.startsAt);
+  const workers = await loadDiaries(ctx, [...byWorker.keys()], first.startsAt, last.startsAt);
   for (const worker of workers) {
     const own: Draft[] = byWorker.get(worker.id) ?? [];
     const refusals = checkShifts(worker, own.map(asShift), { now: ctx.now, byManager: true });

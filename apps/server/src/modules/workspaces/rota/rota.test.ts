@@ -3,6 +3,7 @@ import { leaveRoutes } from '@flexshift/contract/holiday';
 import { holidayAdminRoutes } from '@flexshift/contract/holiday-admin';
 import { rotaRoutes, type RotaInput } from '@flexshift/contract/rota';
 import { employeeRoutes } from '@flexshift/contract/staff';
+import { addDays } from '@flexshift/rules/time/dates';
 import { expect, test } from 'vitest';
 import { addSite } from '#modules/providers/add-site';
 import { createProvider } from '#modules/providers/create-provider';
@@ -78,6 +79,28 @@ test('drafts meet the clash and rest checks, against each other and published sh
   expect(await refusal('2027-01-15', { endTime: '09:00' })).toBe('bad_times');
   await add('2027-01-13', { employeeId: fay.id });
   expect(await shifts()).toHaveLength(2);
+});
+
+test('a draft is flagged when long weeks over a month earlier put the average above 48 hours', async () => {
+  const { world, admin, fay, add, publish, shifts } = await startRota();
+  const setOptOut = (optedOutAt: string | null) =>
+    world.db.updateTable('worker').set({ optedOutAt }).execute();
+  await setOptOut(world.context().now);
+  for (let day = 0; day < 6; day++)
+    await add(addDays(WEEK, day), { startTime: '07:00', endTime: '20:00' });
+  for (let week = 0; week < 9; week++) {
+    const weekStart = addDays(WEEK, week * 7);
+    if (week > 0) await admin.call(rotaRoutes.copy, { weekStart });
+    await publish(weekStart);
+  }
+  const later = addDays(WEEK, 13 * 7);
+  await add(later);
+  await add(addDays(later, 1), { employeeId: fay.id });
+  await setOptOut(null);
+  expect((await shifts(later)).map(({ problem }) => problem)).toEqual([
+    expect.stringContaining('above 48 hours'),
+    null,
+  ]);
 });
 
 test('publishing twice at once books each draft once, and holds back those with a problem', async () => {
