@@ -140,6 +140,7 @@ export const invoiceRoutes = {
     summary: 'Bring the drafts up to date with the approved hours of every week that has ended',
     access: managers,
     reply: object({ drafts: number }),
+    slow: true,
   }),
   create: route({
     method: 'POST',
@@ -178,6 +179,7 @@ export const invoiceRoutes = {
     access: managers,
     reply: object({ sent: number }),
     refusals: ['address_missing'],
+    slow: true,
   }),
   credit: route({
     method: 'POST',

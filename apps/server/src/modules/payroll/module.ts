@@ -7,6 +7,7 @@ import {
 import { taxRoutes } from '@flexshift/contract/tax';
 import { handle, type Module } from '#platform/module';
 import { addAdjustment, listAdjustments, withdrawAdjustment } from './adjustments';
+import { announcePayday } from './announce-payday';
 import { describeRun, listRuns } from './describe-run';
 import { payrollInvariants } from './invariants';
 import { listLines, listPeople } from './list-people';
@@ -49,6 +50,6 @@ export const payroll: Module = {
     { name: 'draft the pay run', run: draftDueRun },
     { name: 'chase pay runs', run: chaseRuns },
   ],
-  tasks: [advanceRun],
+  tasks: [advanceRun, announcePayday],
   invariants: payrollInvariants,
 };

@@ -111,6 +111,8 @@ test('missing bank details hold up one payment only, and a bounced one is sent a
   world.setTime('2027-01-22T10:00');
   await coordinator.call(payrollRoutes.markPaid, { id });
   expect([await stateOf(ready), await stateOf(unready)]).toEqual(['paid', 'held']);
+  await world.runTasks();
+  expect(await noticesOf(world, ready)).toContain('You have been paid');
   expect(await noticesOf(world, unready)).not.toContain('You have been paid');
   expect(csvRows(await coordinator.call(paymentRoutes.file, held!))).toMatchObject([
     { Amount: '83.20' },

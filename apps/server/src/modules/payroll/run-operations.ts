@@ -5,13 +5,12 @@ import { formatTaxYear } from '@flexshift/rules/payroll/tax-year';
 import { weekdayOf, type PlainDate } from '@flexshift/rules/time/dates';
 import { ukDateOf } from '@flexshift/rules/time/instants';
 import { paydayOf } from '@flexshift/rules/time/payday';
-import { sql } from 'kysely';
-import { notify } from '#modules/notices/notify';
 import { eraseSpentBankDetails } from '#modules/pay-details/erase-bank-details';
 import type { Context } from '#platform/context';
 import { queueTask } from '#platform/jobs';
 import type { Task } from '#platform/module';
 import { conflict, invalid } from '#platform/refusal';
+import { announcePayday } from './announce-payday';
 import { describeRun } from './describe-run';
 import { continueDraft, restartDraft } from './draft-run';
 import { completeApproval } from './freeze-run';
@@ -152,19 +151,7 @@ export function markRunPaid(ctx: Context, { id }: { id: string }): Promise<Run> 
       .where('id', '=', id)
       .execute();
     await auditRun(tx, run, 'Marked as paid');
-    const { rows } = await sql<{ workerId: string }>`
-      select worker_id from pay_line where run_id = ${id} and net_pence > 0
-      except select worker_id from unsent_payment where run_id = ${id}`.execute(tx.db);
-    await notify(
-      tx,
-      rows.map((row) => row.workerId),
-      {
-        kind: 'pay',
-        title: 'You have been paid',
-        body: `Your pay for the week of ${formatDate(run.weekStart)} has been sent to your bank.`,
-        link: `/payslips/${id}`,
-      },
-    );
+    await queueTask(tx, announcePayday, { id });
     await eraseSpentBankDetails(tx);
     return describeRun(tx, { id });
   });

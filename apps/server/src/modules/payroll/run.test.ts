@@ -78,6 +78,7 @@ test('a week goes from Monday noon to Friday, and each shift shows where its mon
     state: 'paid',
     netPence: 442_16,
   });
+  await world.runTasks();
   expect(await noticesOf(world, coordinator)).toEqual([
     'Payroll is ready to check',
     'Approve payroll today',

@@ -69,13 +69,13 @@ export function isQualified(ctx: Context, wanted: Wanted, shift: Times): RawBuil
     and ${isForAdults(shift) ? isAdult(shift.startsAt) : sql`true`} ${sql.join(holds, sql` `)}`;
 }
 
-function isFreeFor(ctx: Context, { startsAt, endsAt }: Times): RawBuilder<number> {
+function isFreeFor(ctx: Context, { startsAt, endsAt }: Times): RawBuilder<boolean> {
   // No booking lasts or blocks for a day, so the index on its end finds every overlap.
   return sql`(coalesce(w.availability, -1) & ${slotBitOf(startsAt)} <> 0 and w.id not in (
     select worker_id from booking where tenant_id = ${ctx.tenantId} and state in ('booked', 'checkedIn')
       and ends_at between ${addMinutes(startsAt, -DAY)} and ${addMinutes(endsAt, DAY)}
       and starts_at < ${endsAt} and blocks_until > ${startsAt}
-    union all select worker_id from leave_day where date between ${ukDateOf(startsAt)} and ${ukDateOf(addMinutes(endsAt, -1))}))::int`;
+    union all select worker_id from leave_day where date between ${ukDateOf(startsAt)} and ${ukDateOf(addMinutes(endsAt, -1))}))`;
 }
 
 /** A condition on `worker w`: qualified, and free for any, or for half, of the first few shifts. */
@@ -87,11 +87,13 @@ export function matches(
 ): RawBuilder<boolean> {
   const sample = shifts.slice(0, SAMPLE_SIZE);
   if (!sample[0]) return sql`false`;
-  const free = sql.join(
-    sample.map((shift) => isFreeFor(ctx, shift)),
-    sql` + `,
-  );
-  return sql`${isQualified(ctx, wanted, sample[0])} and ${free} >= ${freeFor === 'any' ? 1 : Math.ceil(sample.length / 2)}`;
+  const free = sample.map((shift) => isFreeFor(ctx, shift));
+  // With `or`, a later shift's bookings are read only if somebody is busy for all before it.
+  const isFreeEnough =
+    freeFor === 'any'
+      ? sql.join(free, sql` or `)
+      : sql`${sql.join(free, sql`::int + `)}::int >= ${Math.ceil(sample.length / 2)}`;
+  return sql`${isQualified(ctx, wanted, sample[0])} and (${isFreeEnough})`;
 }
 
 /** Takes Flex work, and lives within that many miles or else within their own travel distance. */
