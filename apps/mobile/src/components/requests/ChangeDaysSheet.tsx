@@ -39,7 +39,7 @@ export function ChangeDaysSheet({ request, onClose }: ChangeDaysSheetProps): Rea
             name="from"
             label="From"
             min={today}
-            hint="Earlier shifts stay as they are. A rotation has its first day on here."
+            hint="Earlier shifts stay as they are. A rotation starts on this date."
           />
           <DaysFields form={form} />
           <Text variant="caption">
