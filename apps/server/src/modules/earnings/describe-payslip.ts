@@ -6,10 +6,11 @@ import { formatTaxCode } from '@flexshift/rules/payroll/tax-code';
 import { formatTaxYear, tableFor } from '@flexshift/rules/payroll/tax-year';
 import { starterFor } from '#modules/pay-details/past-starters';
 import { maskNiNumber, payDetailsOf } from '#modules/pay-details/read-pay-details';
-import { isManager, whosePay } from '#modules/pay-details/whose-pay';
+import { whosePay } from '#modules/pay-details/whose-pay';
 import { findRun } from '#modules/payroll/runs';
 import { loadPayday, readSettings } from '#modules/payroll/settings';
 import { loadYearToDate, sumYear, type YearFigure } from '#modules/payroll/year-to-date';
+import { isManager } from '#modules/workers/worker-meant';
 import type { SignedIn } from '#platform/context';
 import { notFound } from '#platform/refusal';
 import {

@@ -1,8 +1,8 @@
-import { workers, type AccountRole } from '@flexshift/contract/core/route';
 import type { Nation, WorkerStatus } from '@flexshift/rules/vocabulary';
 import type { Earner } from '@flexshift/rules/pay-rate';
+import { workerMeant } from '#modules/workers/worker-meant';
 import type { SignedIn } from '#platform/context';
-import { invalid, notFound } from '#platform/refusal';
+import { notFound } from '#platform/refusal';
 
 export interface Whose {
   workerId?: string | undefined;
@@ -24,10 +24,7 @@ export async function findHolder(
   { workerId }: Whose,
   { lock = false } = {},
 ): Promise<Holder> {
-  const isWorker = (workers as readonly AccountRole[]).includes(ctx.actor.role);
-  const id = workerId ?? (isWorker ? ctx.actor.id : undefined);
-  if (!id) throw invalid('invalid_input', 'Say whose holiday this is', 'workerId');
-  if (isWorker && id !== ctx.actor.id) throw notFound('person');
+  const id = workerMeant(ctx, workerId);
   const holder = await ctx.db
     .selectFrom('worker')
     .select(['id', 'name', 'status', 'nation', 'dob', 'ownPayPence'])

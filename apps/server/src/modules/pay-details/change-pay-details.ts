@@ -12,6 +12,7 @@ import { confirmPassword } from '#modules/auth/confirm-password';
 import { notify } from '#modules/notices/notify';
 import { loadNextPay } from '#modules/payroll/payees';
 import { withRunsLocked } from '#modules/payroll/runs';
+import { isManager } from '#modules/workers/worker-meant';
 import type { Context, SignedIn } from '#platform/context';
 import type { Tables } from '#platform/database/schema';
 import { inTransaction } from '#platform/database/transaction';
@@ -19,7 +20,7 @@ import { conflict, invalid } from '#platform/refusal';
 import { keepStarterInUse } from './past-starters';
 import { canChangeStarter, payDetailsOf } from './read-pay-details';
 import { seal, type BankAccount } from './sealed';
-import { isManager, whosePay } from './whose-pay';
+import { whosePay } from './whose-pay';
 
 type Done = Promise<{ ok: boolean }>;
 

@@ -5,9 +5,10 @@ import type { Starter } from '@flexshift/rules/payroll/starter';
 import { formatTaxCode } from '@flexshift/rules/payroll/tax-code';
 import type { StudentLoanPlan } from '@flexshift/rules/payroll/tax-year';
 import { loadNextPay } from '#modules/payroll/payees';
+import { isManager } from '#modules/workers/worker-meant';
 import type { Context, SignedIn } from '#platform/context';
 import { unseal, type BankAccount } from './sealed';
-import { isManager, whosePay } from './whose-pay';
+import { whosePay } from './whose-pay';
 
 export interface OpenedDetails {
   bank: BankAccount | null;

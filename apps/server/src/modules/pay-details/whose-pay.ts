@@ -1,6 +1,6 @@
-import { managers } from '@flexshift/contract/core/route';
-import type { Context, SignedIn } from '#platform/context';
-import { conflict, invalid, notFound } from '#platform/refusal';
+import { isManager, workerMeant } from '#modules/workers/worker-meant';
+import type { SignedIn } from '#platform/context';
+import { conflict, notFound } from '#platform/refusal';
 
 export interface PaidWorker {
   id: string;
@@ -10,15 +10,8 @@ export interface PaidWorker {
   isDeleted: boolean;
 }
 
-export function isManager({ actor }: Context): boolean {
-  return managers.some((role) => role === actor?.role);
-}
-
-/** The worker that a manager names, or else the caller. */
 export async function whosePay(ctx: SignedIn, named: string | undefined): Promise<PaidWorker> {
-  if (isManager(ctx) && !named) throw invalid('invalid_input', 'Choose a worker', 'workerId');
-  const id = named ?? ctx.actor.id;
-  if (!isManager(ctx) && id !== ctx.actor.id) throw notFound('person');
+  const id = workerMeant(ctx, named);
   const worker = await ctx.db
     .selectFrom('worker')
     .select(['name', 'payrollNumber', 'deletedAt'])

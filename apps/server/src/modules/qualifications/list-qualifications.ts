@@ -1,21 +1,16 @@
-import { managers, type ReplyOf } from '@flexshift/contract/core/route';
+import type { ReplyOf } from '@flexshift/contract/core/route';
 import type { qualificationRoutes } from '@flexshift/contract/qualifications';
+import { findWorker } from '#modules/workers/find-worker';
+import { workerMeant } from '#modules/workers/worker-meant';
 import type { SignedIn } from '#platform/context';
 import { wholeList } from '#platform/paging';
-import { notFound } from '#platform/refusal';
 
 export async function listQualifications(
-  { db, actor, tenantId }: SignedIn,
+  ctx: SignedIn,
   { workerId }: { workerId: string },
 ): Promise<ReplyOf<typeof qualificationRoutes.list>> {
-  if (workerId !== actor.id) {
-    if (!managers.some((role) => role === actor.role)) throw notFound('person');
-    await db
-      .selectFrom('worker')
-      .select('id')
-      .where((row) => row.and({ id: workerId, tenantId }))
-      .executeTakeFirstOrThrow(() => notFound('person'));
-  }
+  const { db, actor, tenantId } = ctx;
+  if (workerMeant(ctx, workerId) !== actor.id) await findWorker(ctx, workerId);
   return wholeList(
     await db
       .selectFrom('workerQualification')

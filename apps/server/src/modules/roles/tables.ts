@@ -1,17 +1,8 @@
-import type { Qualification } from '@flexshift/rules/vocabulary';
+import type { Role } from '@flexshift/contract/roles';
 
 declare module '#platform/database/schema' {
   interface Tables {
     catalogueEdition: { tenantId: string; edition: string };
-    role: {
-      tenantId: string;
-      id: string;
-      name: string;
-      sector: string;
-      socCode: string;
-      qualifications: Qualification[];
-      everydayNames: string[];
-      compensatoryRest: boolean;
-    };
+    role: Role & { tenantId: string };
   }
 }

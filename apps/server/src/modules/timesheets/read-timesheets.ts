@@ -6,12 +6,10 @@ import { payFor } from '@flexshift/rules/money';
 import { sql, type RawBuilder } from 'kysely';
 import { namedBookings } from '#modules/attendance/booking-rows';
 import { casesOf, OPEN_CASE } from '#modules/attendance/cases';
+import { isWorker } from '#modules/workers/worker-meant';
 import type { Context, SignedIn } from '#platform/context';
 import { fetchSize, pageOf, readCursor } from '#platform/paging';
 import { notFound } from '#platform/refusal';
-
-const isWorker = ({ actor }: Context): boolean =>
-  actor?.role === 'seeker' || actor?.role === 'wsEmployee';
 
 /** Which timesheets, as `t`, the caller may see. */
 export function visibleTo(ctx: Context): RawBuilder<boolean> {
