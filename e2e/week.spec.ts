@@ -29,6 +29,20 @@ test('a claim whose answer is lost books once, and its address can be read with 
   await expect(page.getByRole('button', { name: 'Call the site' })).toBeEnabled();
 });
 
+test('leave whose answer is lost is reported as booked, and no other day is offered', async ({
+  page,
+}) => {
+  await server.signIn(page, 'seeker1', '/earnings');
+  await press(page, 'Request holiday pay');
+  await page.route('**/holiday/leave', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await press(page, /^Book leave for/);
+  await expect(shown(page, 'Leave booked')).toBeVisible();
+  await expect(shown(page, /with 19 h ready to book/)).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Book leave/ })).toHaveCount(0);
+});
+
 test('a dispute starts from the clocked hours, when a manager has cut them', async ({ page }) => {
   await server.signIn(page, 'provider', '/timesheets');
   await press(page, /Amira Demo/);

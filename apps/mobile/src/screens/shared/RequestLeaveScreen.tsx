@@ -1,6 +1,7 @@
 import { leaveRoutes } from '@flexshift/contract/holiday';
 import { formatDay, formatDuration, formatPence } from '@flexshift/rules/format';
-import type { ReactNode } from 'react';
+import type { PlainDate } from '@flexshift/rules/time/dates';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Input, Labelled } from '@/components/form';
 import { QuoteCard } from '@/components/holiday/QuoteCard';
 import {
@@ -22,14 +23,26 @@ import {
 } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useNav } from '@/navigation/useNav';
+import { toast } from '@/services/toast';
 
 const TITLE = 'Request holiday pay';
+const BOOKED = 'Leave booked';
 
 export default function RequestLeaveScreen({ workerId }: { workerId?: string }): ReactNode {
   const query = useApiQuery(leaveRoutes.options, { workerId });
   const options = query.data;
+  const { back } = useNav();
+  // A booking whose answer was lost may have been made. The form would then offer the next day instead.
+  const [unanswered, setUnanswered] = useState<PlainDate[]>();
+  const wasBooked = !!unanswered?.every((date) => options?.leaveDates.includes(date));
+  useEffect(() => {
+    if (!wasBooked) return;
+    toast(BOOKED);
+    back();
+  }, [wasBooked, back]);
+
   if (options && options.freeMinutes + options.freePrepaidMinutes > 0)
-    return <LeaveForm options={options} workerId={workerId} />;
+    return <LeaveForm options={options} workerId={workerId} onUnanswered={setUnanswered} />;
   return (
     <Screen title={TITLE}>
       <QueryView query={query} loading="Loading the balance…">
@@ -98,7 +111,13 @@ function TimeChoice({
   );
 }
 
-function LeaveForm({ options, workerId }: { options: LeaveOptions; workerId?: string }): ReactNode {
+interface LeaveFormProps {
+  options: LeaveOptions;
+  workerId?: string;
+  onUnanswered: (dates: PlainDate[]) => void;
+}
+
+function LeaveForm({ options, workerId, onUnanswered }: LeaveFormProps): ReactNode {
   const nav = useNav();
   const choice = useLeaveChoice(options);
   const { dates, minutes, prepaid } = choice;
@@ -139,7 +158,10 @@ function LeaveForm({ options, workerId }: { options: LeaveOptions; workerId?: st
             busyLabel="Booking…"
             disabled={!priced}
             haptic
-            success="Leave booked"
+            success={BOOKED}
+            onError={(error) => {
+              if (error.isTemporary) onUnanswered(dates);
+            }}
             onSuccess={nav.back}
           />
         </>
