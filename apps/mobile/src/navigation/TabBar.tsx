@@ -73,7 +73,7 @@ const TabButton = memo(function TabButton({
         variant={isDesktop ? 'label' : 'caption'}
         weight="medium"
         tone={tone}
-        allowFontScaling={isDesktop}
+        maxFontSizeMultiplier={isDesktop ? undefined : 1}
         numberOfLines={1}
       >
         {label}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { makeStyles, radius, space, useIsTextLarge } from '@/theme';
+import { makeStyles, radius, space, useIsDesktop, useIsTextLarge } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -55,9 +55,15 @@ export function Chip({
   );
 }
 
-/** Chips on one line that scrolls sideways, out to the screen's edges. */
+/** Chips on one line that scrolls sideways, out to the screen's edges. A mouse cannot, so on a desktop they wrap. */
 export function ChipScroller({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
+  if (useIsDesktop())
+    return (
+      <Row wrap style={{ rowGap: 0 }}>
+        {children}
+      </Row>
+    );
   return (
     <ScrollView
       horizontal
@@ -86,8 +92,9 @@ export function Chips<Value>({
   onChange,
   scroll,
 }: ChoiceProps<Value> & { scroll?: boolean }): ReactNode {
+  const scrolls = !useIsDesktop() && scroll;
   const chips = (
-    <Row role="radiogroup" aria-label={label} wrap={!scroll} style={{ rowGap: 0 }}>
+    <Row role="radiogroup" aria-label={label} wrap={!scrolls} style={{ rowGap: 0 }}>
       {options.map((option) => (
         <Chip
           key={option.label}
@@ -99,7 +106,7 @@ export function Chips<Value>({
       ))}
     </Row>
   );
-  return scroll ? <ChipScroller>{chips}</ChipScroller> : chips;
+  return scrolls ? <ChipScroller>{chips}</ChipScroller> : chips;
 }
 
 interface MultiChipsProps<Value> extends Pick<ChoiceProps<Value>, 'label' | 'options'> {

@@ -22,11 +22,11 @@ export default function NewTripScreen(): ReactNode {
       <SitePicker form={form} name="siteId" label="Site" />
       <RolePicker form={form} name="role" label="Role" />
       <TripLengthField form={form} />
+      <DateField form={form} name="startDate" label="First day" min={today} />
       <Row equal gap="md">
-        <DateField form={form} name="startDate" label="First day" min={today} />
         <TimeField form={form} name="startTime" label="Daily start" />
+        <NumberField form={form} name="capacity" label="Places" inputMode="numeric" />
       </Row>
-      <NumberField form={form} name="capacity" label="Places" inputMode="numeric" />
       <TravelFields form={form} />
       <Section title="Notes for seekers" hint="Optional">
         <TextField form={form} name="kit" label="Kit" multiline />
