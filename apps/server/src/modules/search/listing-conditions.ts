@@ -85,7 +85,7 @@ export class Conditions {
     return all(this.startsInDates('l'), this.inSlots('l.slot', this.pass.slots), this.keepsClear());
   }
 
-  /** The stretches of time in which a wanted shift can start, as `w (span, turn)`. Nothing if any time will do. */
+  /** The stretches of time in which a wanted shift can start, in order, as `w (span)`. Nothing if any time will do. */
   windows(after: Instant = ''): string | undefined {
     const { slots, startSlots = ALL_SLOTS, keepClear } = this.pass;
     if ((slots & startSlots) === ALL_SLOTS && !keepClear) return undefined;
@@ -96,7 +96,7 @@ export class Conditions {
     const [wanted, taken] = [`{${spans}}`, keepClear ?? '{}'].map((times) =>
       this.bind(times, 'tstzmultirange'),
     );
-    return `unnest(${wanted} - ${taken}) with ordinality w (span, turn)`;
+    return `unnest(${wanted} - ${taken}) w (span)`;
   }
 
   urgentBefore(): string {

@@ -6,20 +6,20 @@ import { all } from './listing-conditions';
 const FEW_SITES = 30;
 const FEW_LISTINGS = 500;
 
-/** At least the first listings that meet a condition. With windows, it jumps over the times between them. */
+/** The first listings that meet a condition. With windows, it jumps over the times between them. */
 function firstByStart(condition: string, limit: number, windows?: string): string {
   // Given a limit that it can read, the planner may expect fewer rows than that, and sort them all.
   if (!windows)
     return `(select * from listing l where ${condition} order by l.starts_at, l.id limit (select ${limit})) l`;
   const inWindow = all(condition, 'l.starts_at >= lower(w.span) and l.starts_at < upper(w.span)');
-  return `(select l.* from ${windows}, lateral ${firstByStart(inWindow, limit)}
-    order by w.turn fetch first ${limit} rows with ties) l`;
+  // A lateral join can only take the windows in turn. Sorting would make it read one window more.
+  return `(select l.* from ${windows}, lateral ${firstByStart(inWindow, limit)} limit ${limit}) l`;
 }
 
 /** One-off shifts on their role's usual pay, which are the great majority. */
 export class PlainListings extends ListingArm {
   /** The roles that they may have. */
-  readonly roles: string[] | undefined;
+  private readonly roles: string[] | undefined;
 
   constructor(query: ListingQuery) {
     super(query);
@@ -31,6 +31,11 @@ export class PlainListings extends ListingArm {
             pay.pence[id]?.some((pence) => pence >= minPayPence),
           )
         : roles;
+  }
+
+  canMatch(): boolean {
+    const { kinds, slots, startSlots = slots } = this.query.pass;
+    return kinds.includes('flex') && this.roles?.length !== 0 && (slots & startSlots) !== 0;
   }
 
   text(): string {

@@ -19,8 +19,7 @@ export interface Batch {
 
 function listingsSql(query: ListingQuery): string {
   const [plain, others] = [new PlainListings(query), new OtherListings(query)];
-  if (!query.pass.kinds.includes('flex') || plain.roles?.length === 0)
-    return `select * from (${others.text()}) arms ${others.top}`;
+  if (!plain.canMatch()) return `select * from (${others.text()}) arms ${others.top}`;
   return `with plain as (${plain.text()})
     select * from (table plain union all (${others.text('plain')})) arms ${others.top}`;
 }
