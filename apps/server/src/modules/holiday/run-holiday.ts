@@ -4,6 +4,7 @@ import { addDays, type PlainDate } from '@flexshift/rules/time/dates';
 import { sql } from 'kysely';
 import type { Context } from '#platform/context';
 import { arrayOf } from '#platform/database/array-of';
+import { readMany } from '#platform/database/read-many';
 import { loadBooks, lockBooks, saveBooks, type BooksByWorker } from './books';
 import { LEAVER_STATUSES } from './holder';
 import { loadPayHistories, STILL_ACCRUING } from './pay-history';
@@ -106,16 +107,22 @@ async function planReleases(
   weekStart: PlainDate,
   workerIds: string[],
 ): Promise<Map<string, RunHoliday>> {
-  const { rows } = await sql<{ id: string; pence: number; minutes: number }>`
-    select worker_id as id, a.pence - coalesce(held.pence, 0) as pence, a.minutes - coalesce(held.minutes, 0) as minutes
-    from holiday_account a left join (
+  const rows = await readMany<{ id: string; pence: number; minutes: number }>(
+    ctx.db,
+    {
+      id: sql`worker_id`,
+      pence: sql`a.pence - coalesce(held.pence, 0)`,
+      minutes: sql`a.minutes - coalesce(held.minutes, 0)`,
+    },
+    sql`holiday_account a left join (
       select worker_id, sum(pending_pence) as pence, sum(pending_minutes) as minutes, bool_or(rolled_up) as rolled_up
       from holiday_week where worker_id = any(${arrayOf('uuid', workerIds)}) and (pending_pence > 0 or pending_minutes > 0)
         and (week_start > ${weekStart} or rolled_up)
       group by worker_id
     ) held using (worker_id)
     where a.worker_id = any(${arrayOf('uuid', workerIds)}) and a.tenant_id = ${ctx.tenantId}
-      and held.rolled_up is not true and a.minutes > coalesce(held.minutes, 0)`.execute(ctx.db);
+      and held.rolled_up is not true and a.minutes > coalesce(held.minutes, 0)`,
+  );
   return new Map(
     rows.map(({ id, pence, minutes }) => [
       id,

@@ -4,7 +4,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { workersOwedHoliday } from '#modules/holiday/run-holiday';
 import type { Context } from '#platform/context';
 import { arrayOf } from '#platform/database/array-of';
-import { readFound } from './bulk-sql';
+import { readMany } from '#platform/database/read-many';
 import type { RunRow } from './tables';
 
 // What a run has to pay. A draft only reads it. Approval claims it in the statement that reads
@@ -54,6 +54,8 @@ function unpaid(
     : sql`update ${sql.table(table)} set payroll_run_id = ${run.id} ${where} returning *`;
 }
 
+const PAY_AND_MINIMUM = sql`sum(gross_pence) as pence, sum(real_minutes * (minimum_wage_pence + 1)) as minimum`;
+
 /** A row for each worker and pay week. Only a week before the run's own can have been paid in part. */
 export function loadDueWork(
   ctx: Context,
@@ -62,22 +64,28 @@ export function loadDueWork(
   purpose: Purpose,
 ): Promise<DueWork[]> {
   const wanted = sql`worker_id = any(${arrayOf('uuid', workerIds)}) and week_start <= ${run.weekStart}`;
-  return readFound(
+  return readMany<DueWork>(
     ctx.db,
-    sql`
-    with due as (${unpaid('work_entry', run, purpose, wanted)}), weeks as (
-      select worker_id as "workerId", week_start as "weekStart", sum(paid_minutes) as "paidMinutes",
-        sum(real_minutes) as "realMinutes", sum(gross_pence) as "workPence", sum(holiday_pence) as "holidayPence",
-        sum(real_minutes * (minimum_wage_pence + 1)) as "minimumPenceMinutes"
+    {
+      workerId: sql`worker_id`,
+      weekStart: sql`week_start`,
+      paidMinutes: sql`paid_minutes`,
+      realMinutes: sql`real_minutes`,
+      workPence: sql`w.pence`,
+      holidayPence: sql`holiday_pence`,
+      minimumPenceMinutes: sql`w.minimum`,
+      earlierWorkPence: sql`coalesce(earlier.pence, 0)`,
+      earlierMinimumPenceMinutes: sql`coalesce(earlier.minimum, 0)`,
+    },
+    sql`(
+      select worker_id, week_start, sum(paid_minutes) as paid_minutes, sum(real_minutes) as real_minutes,
+        sum(holiday_pence) as holiday_pence, ${PAY_AND_MINIMUM}
       from due group by worker_id, week_start
-    ), found as (
-      select * from weeks, lateral (
-        select coalesce(sum(gross_pence), 0) as "earlierWorkPence",
-          coalesce(sum(real_minutes * (minimum_wage_pence + 1)), 0) as "earlierMinimumPenceMinutes"
-        from work_entry where "weekStart" < ${run.weekStart}
-          and worker_id = "workerId" and week_start = "weekStart" and payroll_run_id is not null
-      ) earlier
-    )`,
+    ) w, lateral (
+      select ${PAY_AND_MINIMUM} from work_entry where w.week_start < ${run.weekStart}
+        and worker_id = w.worker_id and week_start = w.week_start and payroll_run_id is not null
+    ) earlier`,
+    sql`with due as (${unpaid('work_entry', run, purpose, wanted)})`,
   );
 }
 

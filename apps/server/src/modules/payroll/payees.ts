@@ -2,12 +2,13 @@ import type { Payday, Payee } from '@flexshift/rules/payroll/deductions';
 import { firstPayWeekOf } from '@flexshift/rules/payroll/tax-year';
 import type { PlainDate } from '@flexshift/rules/time/dates';
 import { addMinutes, DAY } from '@flexshift/rules/time/instants';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { unseal } from '#modules/pay-details/sealed';
 import type { Context } from '#platform/context';
 import { arrayOf } from '#platform/database/array-of';
+import { readMany } from '#platform/database/read-many';
 import { notFound } from '#platform/refusal';
-import { readFound, withinBatch } from './bulk-sql';
+import { withinBatch } from './within-batch';
 import { firstOpenWeek, latestRun } from './runs';
 import { loadPayday } from './settings';
 
@@ -26,29 +27,39 @@ export async function loadPayees(
   { payDate, taxYear }: Payday,
   workerIds: string[],
 ): Promise<KnownPayee[]> {
-  const yearsFirstWeek = firstPayWeekOf(taxYear);
-  const rows = await readFound<KnownPayee & { sealedStarter: string | null }>(
+  const thisYears = (column: string): RawBuilder<unknown> =>
+    sql`case when l.week_start >= ${firstPayWeekOf(taxYear)} then ${sql.ref(column)} else 0 end`;
+  const rows = await readMany<KnownPayee & { sealedStarter: string | null }>(
     ctx.db,
-    sql`with found as (
-    select w.id as "workerId", w.dob, null as starter, d.sealed_starter as "sealedStarter", n.notice,
-      d.student_loan_plan as "studentLoanPlan", d.has_postgraduate_loan is true as "hasPostgraduateLoan",
-      d.is_apprentice is true as "isApprentice", d.sealed_bank is not null as "hasBank",
-      (d.bank_changed_at > ${addMinutes(ctx.now, -7 * DAY)}) is true as "hasNewBank",
-      d.pension_choice as "pensionChoice", d.pension_chosen_on as "pensionChosenOn",
-      coalesce(l.pension_status, 'none') as "pensionStatus", l.pension_date as "pensionDate",
-      coalesce(l.owed_pence, 0) as "owedPence",
-      case when l.week_start >= ${yearsFirstWeek} then l.taxable_to_date_pence else 0 end as "taxableToDatePence",
-      case when l.week_start >= ${yearsFirstWeek} then l.tax_to_date_pence else 0 end as "taxToDatePence",
-      (w.status = 'left' and l.left_on = w.left_on) is true as "isPaidAfterLeaving",
-      case when w.status = 'left' and w.left_on <= ${payDate} then (
+    {
+      workerId: sql`w.id`,
+      dob: sql`w.dob`,
+      starter: sql`null::text`,
+      sealedStarter: sql`d.sealed_starter`,
+      notice: sql`n.notice`,
+      studentLoanPlan: sql`d.student_loan_plan`,
+      hasPostgraduateLoan: sql`d.has_postgraduate_loan is true`,
+      isApprentice: sql`d.is_apprentice is true`,
+      hasBank: sql`d.sealed_bank is not null`,
+      hasNewBank: sql`(d.bank_changed_at > ${addMinutes(ctx.now, -7 * DAY)}) is true`,
+      pensionChoice: sql`d.pension_choice`,
+      pensionChosenOn: sql`d.pension_chosen_on`,
+      pensionStatus: sql`coalesce(l.pension_status, 'none')`,
+      pensionDate: sql`l.pension_date`,
+      owedPence: sql`coalesce(l.owed_pence, 0)`,
+      taxableToDatePence: thisYears('l.taxable_to_date_pence'),
+      taxToDatePence: thisYears('l.tax_to_date_pence'),
+      isPaidAfterLeaving: sql`(w.status = 'left' and l.left_on = w.left_on) is true`,
+      leftOn: sql`case when w.status = 'left' and w.left_on <= ${payDate} then (
         select w.left_on where not exists (select from timesheet where worker_id = w.id and week_start > ${weekStart})
-      ) end as "leftOn",
-      case when d.pension_choice = 'out' and l.pension_status = 'member' then (
+      ) end`,
+      paidIn: sql`case when d.pension_choice = 'out' and l.pension_status = 'member' then (
         select json_build_object('pensionPence', sum(pension_pence), 'employerPensionPence', sum(employer_pension_pence))
         from pay_line where worker_id = w.id and week_start < ${weekStart}
           and pension_status = 'member' and pension_date = l.pension_date
-      ) end as "paidIn"
-    from worker w left join pay_detail d on d.worker_id = w.id and ${withinBatch(workerIds)}
+      ) end`,
+    },
+    sql`worker w left join pay_detail d on d.worker_id = w.id and ${withinBatch(workerIds)}
     left join lateral (
       select * from pay_line where worker_id = w.id and week_start < ${weekStart} order by week_start desc limit 1
     ) l on true
@@ -58,7 +69,7 @@ export async function loadPayees(
       from tax_code_notice where ${withinBatch(workerIds)} and effective_from <= ${payDate}
       order by worker_id, effective_from desc
     ) n on n.worker_id = w.id
-    where w.id = any(${arrayOf('uuid', workerIds)}) and w.tenant_id = ${ctx.tenantId})`,
+    where w.id = any(${arrayOf('uuid', workerIds)}) and w.tenant_id = ${ctx.tenantId}`,
   );
   for (const row of rows) row.starter = unseal(ctx, 'starter', row.workerId, row.sealedStarter);
   return rows;

@@ -11,7 +11,7 @@ import {
   type RunHoliday,
 } from '#modules/holiday/run-holiday';
 import type { Context } from '#platform/context';
-import { withinBatch } from './bulk-sql';
+import { withinBatch } from './within-batch';
 import {
   loadDueAdjustments,
   loadDueWork,

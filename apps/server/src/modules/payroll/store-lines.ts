@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Context } from '#platform/context';
 import { arrayOf } from '#platform/database/array-of';
 import type { Tables } from '#platform/database/schema';
-import { withinBatch } from './bulk-sql';
+import { withinBatch } from './within-batch';
 import type { PayLine, RunRow } from './tables';
 
 const COLUMN_TYPES: Record<keyof PayLine, 'int' | 'text' | 'uuid' | 'date' | 'boolean'> = {
