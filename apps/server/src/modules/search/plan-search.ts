@@ -4,6 +4,7 @@ import { ALL_SLOTS, slotsOf, type WorkKind } from '@flexshift/rules/search';
 import { addDays } from '@flexshift/rules/time/dates';
 import { ukInstant, type Instant } from '@flexshift/rules/time/instants';
 import type { Nation } from '@flexshift/rules/vocabulary';
+import { LRUCache } from 'lru-cache';
 import { meantAmong } from '#modules/roles/role-matcher';
 import { invalid } from '#platform/refusal';
 import type { Searcher } from './load-searcher';
@@ -30,23 +31,31 @@ export interface Pass {
   keepClear?: string;
 }
 
+/** By role id, the name that the role text matched. */
+type MatchedNames = ReadonlyMap<string, string>;
+
 export interface SearchPlan {
   /** No listing is in two of them. Results come pass by pass. */
   passes: Pass[];
   canTake: boolean;
-  /** By role id, the name that the role text matched. */
-  matchedNames: Map<string, string>;
+  matchedNames: MatchedNames;
 }
 
 const BOARD_KINDS: WorkKind[] = ['flex', 'partTime', 'fullTime'];
 
+// A search's count, pages and suggestions all ask about the same text.
+const meanings = new LRUCache<string, MatchedNames>({ max: 2000 });
+
 /** Best first. A role's own id means that role alone. */
-export function rolesMeant({ catalogue }: Searcher, text: string): Map<string, string> {
+export function rolesMeant({ catalogue, edition }: Searcher, text: string): MatchedNames {
   const role = catalogue.roles.get(text);
   if (role) return new Map([[role.id, role.name]]);
-  return new Map(
-    meantAmong(catalogue.match(text)).map((match) => [match.role.id, match.matchedName]),
-  );
+  const key = `${edition} ${text}`;
+  const meant =
+    meanings.get(key) ??
+    new Map(meantAmong(catalogue.match(text)).map((match) => [match.role.id, match.matchedName]));
+  meanings.set(key, meant);
+  return meant;
 }
 
 /** Near work at a time that suits comes first, the seeker's own roles before others; then the rest. */

@@ -10,18 +10,15 @@ import { planSearch } from './plan-search';
 
 type Search = typeof searchRoutes.search;
 
+const passNumber = wholeNumber(0, 9);
+const rank = number.min(-1e9).max(1e9);
 // Unlike the contract's instant, this keeps the seconds.
 const exactInstant = string.test(
   (text) => date.isValidSync(text.slice(0, 10)) && new Date(text).toJSON() === text,
 );
 
 export async function searchWork(ctx: SignedIn, input: InputOf<Search>): Promise<ReplyOf<Search>> {
-  const from = readCursor<Position>(input, [
-    wholeNumber(0, 9),
-    number.min(-1e9).max(1e9),
-    exactInstant,
-    id,
-  ]);
+  const from = readCursor<Position>(input, [passNumber, rank, exactInstant, id]);
   const searcher = await loadSearcher(ctx, ctx.actor.id, input.postcode);
   const plan = planSearch(searcher, input);
   const { results, next } = await findWork(ctx, searcher, plan, fetchSize(input) - 1, from);
