@@ -46,8 +46,20 @@ export function topUpFor(week: WeekOfWork): number {
   );
 }
 
+export interface WeekDue extends WeekOfWork {
+  /** How far earlier runs have cut the week's `minimumPenceMinutes` from the most that they paid for. */
+  cutPenceMinutes?: number;
+}
+
+/** The minimum wage for a week's time in this run, apart from some that has been paid for before. */
+function minimumDue(week: WeekOfWork, repeatedPenceMinutes = 0): number {
+  const { earlierMinimumPenceMinutes: earlier, minimumPenceMinutes: added } = week;
+  const repeated = Math.min(repeatedPenceMinutes, Math.max(added, 0));
+  return minimumPay(earlier + added) - minimumPay(earlier + repeated);
+}
+
 export interface Earned {
-  weeks: WeekOfWork[];
+  weeks: WeekDue[];
   adjustments: Adjustment[];
   holidayPaidPence: number;
   /** What was still to be taken back after the last payslip. */
@@ -70,23 +82,21 @@ export interface GrossPay {
 
 /**
  * Gross pay is never negative. An overpayment is taken back only from what is left above the
- * minimum wage, holiday pay and sick pay, and the rest waits.
+ * minimum wage, holiday pay and sick pay, and the rest waits. Hours that are put back after a cut
+ * have had their minimum wage once, so all of their pay goes to what is still owed.
  */
 export function grossPayFor({ weeks, adjustments, holidayPaidPence, owedPence }: Earned): GrossPay {
   const totalOf = (kind: AdjustmentKind): number =>
     sumOf(adjustments, (adjustment) => (adjustment.kind === kind ? adjustment.pence : 0));
   const workPence = sumOf(weeks, (week) => week.workPence);
   const topUpPence = sumOf(weeks, topUpFor);
-  const minimumPence = sumOf(
-    weeks,
-    ({ earlierMinimumPenceMinutes: earlier, minimumPenceMinutes }) =>
-      minimumPay(earlier + minimumPenceMinutes) - minimumPay(earlier),
-  );
+  const minimumPence = sumOf(weeks, (week) => minimumDue(week));
   const adjustmentPence = sumOf(adjustments, (adjustment) => adjustment.pence);
   const itemsPence = workPence + topUpPence + adjustmentPence + holidayPaidPence;
 
   const earnedPence = itemsPence - totalOf('overpayment');
-  const protectedPence = Math.max(minimumPence, 0) + holidayPaidPence + totalOf('sickPay');
+  const newMinimumPence = sumOf(weeks, (week) => minimumDue(week, week.cutPenceMinutes));
+  const protectedPence = Math.max(newMinimumPence, 0) + holidayPaidPence + totalOf('sickPay');
   const grossPence = Math.max(itemsPence - owedPence, Math.min(earnedPence, protectedPence), 0);
   const carriedPence = grossPence - itemsPence;
   return {

@@ -1,4 +1,4 @@
-import type { Adjustment, WeekOfWork } from '@flexshift/rules/payroll/gross-pay';
+import type { Adjustment, WeekDue } from '@flexshift/rules/payroll/gross-pay';
 import type { PlainDate } from '@flexshift/rules/time/dates';
 import { sql, type RawBuilder } from 'kysely';
 import { workersOwedHoliday } from '#modules/holiday/run-holiday';
@@ -12,7 +12,7 @@ import type { RunRow } from './tables';
 
 export type Purpose = 'draft' | 'approval';
 
-export interface DueWork extends WeekOfWork {
+export interface DueWork extends WeekDue {
   workerId: string;
   weekStart: PlainDate;
   paidMinutes: number;
@@ -56,6 +56,12 @@ function unpaid(
 
 const PAY_AND_MINIMUM = sql`sum(gross_pence) as pence, sum(real_minutes * (minimum_wage_pence + 1)) as minimum`;
 
+// The highest that a week's minimum has stood after any run.
+const MOST_PAID_FOR = sql`(select coalesce(max(so_far), 0) from (
+  select sum(sum(real_minutes * (minimum_wage_pence + 1))) over (order by min(id)) as so_far from work_entry
+  where worker_id = w.worker_id and week_start = w.week_start and payroll_run_id is not null
+  group by payroll_run_id) runs)`;
+
 /** A row for each worker and pay week. Only a week before the run's own can have been paid in part. */
 export function loadDueWork(
   ctx: Context,
@@ -76,6 +82,7 @@ export function loadDueWork(
       minimumPenceMinutes: sql`w.minimum`,
       earlierWorkPence: sql`coalesce(earlier.pence, 0)`,
       earlierMinimumPenceMinutes: sql`coalesce(earlier.minimum, 0)`,
+      cutPenceMinutes: sql`case when earlier.minimum is null then 0 else ${MOST_PAID_FOR} - earlier.minimum end`,
     },
     sql`(
       select worker_id, week_start, sum(paid_minutes) as paid_minutes, sum(real_minutes) as real_minutes,
