@@ -150,15 +150,19 @@ export const payDetailRoutes = {
   setTaxCode: route({
     method: 'POST',
     path: '/pay-details/tax-codes',
-    summary: 'Use a tax code for paydays from a date',
+    summary:
+      "Use a tax code for paydays from a date, with any previous pay and tax on HMRC's notice",
     access: managers,
     input: object({
       workerId: id,
       effectiveFrom: date.label('Start date'),
       taxCode,
       week1: flag.optional(),
+      previousPayPence: yearToDatePence.label('Previous pay').optional(),
+      previousTaxPence: yearToDatePence.label('Previous tax').optional(),
     }),
     reply: done,
+    refusals: ['unusable_notice'],
   }),
   setDeductions: route({
     method: 'PUT',

@@ -28,6 +28,7 @@ import urgentByRole from './026-urgent-by-role';
 import secondFactor from './030-second-factor';
 import frozenWording from './035-frozen-wording';
 import laterRoleNames from './036-later-role-names';
+import earlierPay from './040-earlier-pay';
 
 /** A released migration never changes: add another at the end. */
 export const migrations: Migrations = {
@@ -60,4 +61,5 @@ export const migrations: Migrations = {
   '030-second-factor': secondFactor,
   '035-frozen-wording': frozenWording,
   '036-later-role-names': laterRoleNames,
+  '040-earlier-pay': earlierPay,
 };

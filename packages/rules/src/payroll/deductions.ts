@@ -9,7 +9,7 @@ import {
   type PensionStanding,
   type Saver,
 } from './pension';
-import { earlierJobIn, taxBasisFor, type TaxPosition } from './starter';
+import { earlierJobIn, taxBasisFor, type EarlierPay, type TaxPosition } from './starter';
 import type { TaxBasis } from './tax-code';
 import { tableFor, taxWeekOf, taxYearOf, type StudentLoanPlan, type TaxTable } from './tax-year';
 
@@ -23,6 +23,8 @@ export interface Payee extends TaxPosition, Saver {
   isApprentice: boolean;
   studentLoanPlan: StudentLoanPlan | null;
   hasPostgraduateLoan: boolean;
+  /** From HMRC's latest notice in this tax year to have any. */
+  notifiedPay: EarlierPay | null;
   /** In this job and tax year, before this payday. */
   taxableToDatePence: number;
   taxToDatePence: number;
@@ -52,7 +54,7 @@ export function deductionsFor(payday: Payday, payee: Payee, grossPence: number):
   const { payDate, taxYear, taxWeek, table, scheme } = payday;
   const { studentLoanPlan } = payee;
   const { taxCode, week1 } = taxBasisFor(table, payee, taxYear);
-  const earlierJob = earlierJobIn(payee.starter, taxYear);
+  const earlierJob = earlierJobIn(payee.starter, taxYear, payee.notifiedPay);
   const niCategory = niCategoryOn(payee.dob, payee.isApprentice, payDate);
   const pension = pensionFor(payday, payee, grossPence);
   const net = grossToNet(table, {

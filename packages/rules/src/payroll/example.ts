@@ -12,6 +12,7 @@ export function takeHomeExample(grossPence: number, payDate: PlainDate): Deducti
       dob: `${payday.taxYear - 30}-01-01`,
       starter: { kind: 'B', taxYear: payday.taxYear, p45: null },
       notice: null,
+      notifiedPay: null,
       isPaidAfterLeaving: false,
       isApprentice: false,
       studentLoanPlan: null,

@@ -6,11 +6,17 @@ import { taxYearOf, type TaxTable } from './tax-year';
 export const starterKinds = ['A', 'B', 'C', 'P45'] as const;
 export type StarterKind = (typeof starterKinds)[number];
 
+/** Pay and tax in earlier jobs, in one tax year. */
+export interface EarlierPay {
+  payPence: number;
+  taxPence: number;
+}
+
 export interface Starter {
   kind: StarterKind;
   /** The tax year in which it was given. */
   taxYear: number;
-  p45: (TaxBasis & { leftOn: PlainDate; payPence: number; taxPence: number }) | null;
+  p45: (TaxBasis & EarlierPay & { leftOn: PlainDate }) | null;
 }
 
 /** A code that HMRC has sent the employer. */
@@ -49,10 +55,12 @@ export function taxBasisFor(table: TaxTable, position: TaxPosition, year: number
     : basis;
 }
 
-/** Pay and tax in an earlier job, which count only in their own tax year. */
+/** HMRC's figures for the year, or else a P45's, which count only in their own. */
 export function earlierJobIn(
   starter: Starter | null,
   year: number,
-): { payPence: number; taxPence: number } {
+  notifiedPay: EarlierPay | null = null,
+): EarlierPay {
+  if (notifiedPay) return notifiedPay;
   return starter?.p45 && starter.taxYear === year ? starter.p45 : { payPence: 0, taxPence: 0 };
 }

@@ -45,7 +45,7 @@ export function taxYearOf(payDate: PlainDate): number {
   return Number(payDate.slice(0, 4)) - (payDate.slice(5) < '04-06' ? 1 : 0);
 }
 
-function taxYearStart(year: number): PlainDate {
+export function taxYearStart(year: number): PlainDate {
   return `${year}-04-06`;
 }
 

@@ -1,6 +1,6 @@
 import { payDetailRoutes, type PayDetails } from '@flexshift/contract/pay-details';
 import type { ReactNode } from 'react';
-import { DateField, FormButton, SwitchField, TextField } from '@/components/form';
+import { DateField, FormButton, MoneyField, SwitchField, TextField } from '@/components/form';
 import { BankSection } from '@/components/pay-details/BankSection';
 import { LoanFields } from '@/components/pay-details/LoanFields';
 import { PensionSection } from '@/components/pay-details/PensionSection';
@@ -78,6 +78,13 @@ function HmrcNotices({ details }: { details: PayDetails }): ReactNode {
               label="For paydays from"
               hint="Approved payslips stay as they are."
             />
+            <MoneyField
+              form={form}
+              name="previousPayPence"
+              label="Previous pay"
+              hint="Copy both figures if HMRC's notice has them. Otherwise leave them empty."
+            />
+            <MoneyField form={form} name="previousTaxPence" label="Previous tax" />
           </>
         )}
       </FormButton>

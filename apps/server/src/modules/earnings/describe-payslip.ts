@@ -4,6 +4,7 @@ import { niCategoryNames } from '@flexshift/rules/payroll/national-insurance';
 import { publishedTables } from '@flexshift/rules/payroll/published-tables';
 import { formatTaxCode } from '@flexshift/rules/payroll/tax-code';
 import { formatTaxYear, tableFor } from '@flexshift/rules/payroll/tax-year';
+import { notifiedPayFor } from '#modules/pay-details/earlier-pay';
 import { starterFor } from '#modules/pay-details/past-starters';
 import { maskNiNumber, payDetailsOf } from '#modules/pay-details/read-pay-details';
 import { whosePay } from '#modules/pay-details/whose-pay';
@@ -84,7 +85,10 @@ export async function describePayslip(
     facts: Object.entries(facts).flatMap(([label, value]) => (value ? { label, value } : [])),
     shifts: await explainShifts(ctx, run, worker.id),
     additions: explainAdditions(line, adjustments),
-    deductions: explainDeductions(line, payday, await starterFor(ctx, worker.id, run.weekStart)),
+    deductions: explainDeductions(line, payday, {
+      starter: await starterFor(ctx, worker.id, run.weekStart),
+      notifiedPay: await notifiedPayFor(ctx, worker.id, payday),
+    }),
     employerCosts: explainEmployerCosts(line),
     yearToDate: YEAR_TO_DATE.flatMap(([label, figure, shown]) => {
       const pence = sumYear(year, figure);

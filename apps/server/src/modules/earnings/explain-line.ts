@@ -1,6 +1,6 @@
 import type { Explained } from '@flexshift/contract/earnings';
 import { formatDuration, formatPence } from '@flexshift/rules/format';
-import type { Payday } from '@flexshift/rules/payroll/deductions';
+import type { Payday, Payee } from '@flexshift/rules/payroll/deductions';
 import { adjustmentNames, type Adjustment } from '@flexshift/rules/payroll/gross-pay';
 import {
   flatPercent,
@@ -9,7 +9,7 @@ import {
 } from '@flexshift/rules/payroll/income-tax';
 import { niCategoryNames } from '@flexshift/rules/payroll/national-insurance';
 import { EMPLOYER_PENSION_PERCENT, workerPensionPercent } from '@flexshift/rules/payroll/pension';
-import { earlierJobIn, type Starter } from '@flexshift/rules/payroll/starter';
+import { earlierJobIn } from '@flexshift/rules/payroll/starter';
 import {
   loanPercent,
   weeklyLoanThreshold,
@@ -64,19 +64,22 @@ export function explainAdditions(
   ];
 }
 
+type TaxHistory = Pick<Payee, 'starter' | 'notifiedPay'>;
+
 function taxWorking(
   line: PayLine,
   { table, taxWeek, taxYear }: Payday,
-  starter: Starter | null,
+  { starter, notifiedPay }: TaxHistory,
 ): (string | false)[] {
   const code = meaningOf(line.taxCode);
   if (code.kind === 'none') return ['No tax is taken on code NT'];
   const cumulative = isCumulative({ week1: line.week1, taxWeek });
-  const earlierJob = earlierJobIn(starter, taxYear);
+  const earlierJob = earlierJobIn(starter, taxYear, notifiedPay);
   const payPence = cumulative ? line.taxableToDatePence + earlierJob.payPence : line.taxablePence;
   const takenPence = earlierJob.taxPence + line.taxToDatePence - line.taxPence;
   const period = cumulative ? 'so far this tax year' : 'this week';
-  const pay = `${formatPence(payPence)} of pay ${period}${cumulative && earlierJob.payPence ? ', with your P45' : ''}`;
+  const source = notifiedPay ? 'earlier jobs' : 'your P45';
+  const pay = `${formatPence(payPence)} of pay ${period}${cumulative && earlierJob.payPence ? `, with ${source}` : ''}`;
   const freePence =
     code.kind === 'flat' ? 0 : weeklyAllowancePence(code.number) * (cumulative ? taxWeek : 1);
   const isCapped = line.taxPence > 0 && line.taxPence === Math.floor(line.taxablePence / 2);
@@ -92,11 +95,7 @@ function taxWorking(
   ];
 }
 
-export function explainDeductions(
-  line: PayLine,
-  payday: Payday,
-  starter: Starter | null,
-): Explained[] {
+export function explainDeductions(line: PayLine, payday: Payday, history: TaxHistory): Explained[] {
   const { nationalInsurance: ni, pension } = payday.table;
   const { niCategory, studentLoanPlan, pensionPence } = line;
   const loan = (label: string, plan: Loan, pence: number): Explained =>
@@ -111,7 +110,7 @@ export function explainDeductions(
     item(
       line.taxPence < 0 ? 'Income tax refund' : 'Income tax',
       line.taxPence,
-      ...taxWorking(line, payday, starter),
+      ...taxWorking(line, payday, history),
     ),
     item(
       'National Insurance',

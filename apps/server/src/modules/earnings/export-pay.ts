@@ -1,4 +1,5 @@
 import { payDetailsOf } from '#modules/pay-details/read-pay-details';
+import { unseal } from '#modules/pay-details/sealed';
 import type { Context } from '#platform/context';
 
 /** Everything that payroll holds on a worker, for their own copy of their data. */
@@ -10,6 +11,11 @@ export async function exportPay(ctx: Context, workerId: string): Promise<Record<
     .where('workerId', '=', workerId)
     .where('approvedAt', 'is not', null)
     .orderBy('payLine.weekStart')
+    .execute();
+  const notified = await ctx.db
+    .selectFrom('earlierPay')
+    .select(['effectiveFrom', 'sealedFigures'])
+    .where('workerId', '=', workerId)
     .execute();
   return {
     details: await payDetailsOf(ctx, workerId),
@@ -27,5 +33,9 @@ export async function exportPay(ctx: Context, workerId: string): Promise<Record<
       .select(['effectiveFrom', 'taxCode', 'week1'])
       .where('workerId', '=', workerId)
       .execute(),
+    earlierPay: notified.map(({ effectiveFrom, sealedFigures }) => ({
+      effectiveFrom,
+      ...unseal(ctx, 'earlierPay', workerId, sealedFigures),
+    })),
   };
 }

@@ -1,7 +1,7 @@
 import type { InputOf } from '@flexshift/contract/core/route';
 import type { payDetailRoutes as routes } from '@flexshift/contract/pay-details';
 import { formatDate } from '@flexshift/rules/format';
-import type { Starter } from '@flexshift/rules/payroll/starter';
+import type { EarlierPay, Starter } from '@flexshift/rules/payroll/starter';
 import { basisOf, formatTaxCode } from '@flexshift/rules/payroll/tax-code';
 import { taxYearOf } from '@flexshift/rules/payroll/tax-year';
 import type { PlainDate } from '@flexshift/rules/time/dates';
@@ -17,6 +17,7 @@ import type { Context, SignedIn } from '#platform/context';
 import type { Tables } from '#platform/database/schema';
 import { inTransaction } from '#platform/database/transaction';
 import { conflict, invalid } from '#platform/refusal';
+import { setNotifiedPay } from './earlier-pay';
 import { keepStarterInUse } from './past-starters';
 import { canChangeStarter, payDetailsOf } from './read-pay-details';
 import { seal, type BankAccount } from './sealed';
@@ -79,6 +80,19 @@ export async function setNiNumber(ctx: SignedIn, input: InputOf<typeof routes.se
   return save(ctx, id, { sealedNiNumber }, 'National Insurance number set');
 }
 
+/** The totals on a P45, or on HMRC's notice. */
+function earlierPayFrom(
+  payPence: number | undefined,
+  taxPence: number | undefined,
+  refuse: (message: string, figure: 'Pay' | 'Tax') => Error,
+): EarlierPay {
+  if (payPence === undefined) throw refuse('Total pay to date is required', 'Pay');
+  if (taxPence === undefined) throw refuse('Total tax to date is required', 'Tax');
+  if (taxPence * 2 > payPence)
+    throw refuse('Tax is never more than half of pay. Check both figures.', 'Tax');
+  return { payPence, taxPence };
+}
+
 function p45From(input: InputOf<typeof routes.setStarter>, today: PlainDate): Starter['p45'] {
   const { p45TaxCode = '', p45LeftOn: leftOn = '', p45PayPence, p45TaxPence } = input;
   const refuse = (message: string, field: string): Error => invalid('unusable_p45', message, field);
@@ -92,12 +106,10 @@ function p45From(input: InputOf<typeof routes.setStarter>, today: PlainDate): St
   }
   // A P45 with a week 1 code carries no totals.
   if (basis.week1) return { ...basis, leftOn, payPence: 0, taxPence: 0 };
-  if (p45PayPence === undefined) throw refuse('Total pay to date is required', 'p45PayPence');
-  if (p45TaxPence === undefined) throw refuse('Total tax to date is required', 'p45TaxPence');
-  if (p45TaxPence * 2 > p45PayPence) {
-    throw refuse('Tax is never more than half of pay. Check both figures.', 'p45TaxPence');
-  }
-  return { ...basis, leftOn, payPence: p45PayPence, taxPence: p45TaxPence };
+  const totals = earlierPayFrom(p45PayPence, p45TaxPence, (message, figure) =>
+    refuse(message, `p45${figure}Pence`),
+  );
+  return { ...basis, ...totals, leftOn };
 }
 
 export async function setStarter(ctx: SignedIn, input: InputOf<typeof routes.setStarter>): Done {
@@ -141,11 +153,21 @@ export async function choosePension(
     : save(ctx, id, { pensionChoice: null }, 'Withdrew a request to join the pension');
 }
 
+function notifiedPayFrom(input: InputOf<typeof routes.setTaxCode>): EarlierPay | null {
+  const { previousPayPence, previousTaxPence } = input;
+  if (previousPayPence === undefined && previousTaxPence === undefined) return null;
+  return earlierPayFrom(previousPayPence, previousTaxPence, (message, figure) =>
+    invalid('unusable_notice', message, `previous${figure}Pence`),
+  );
+}
+
 export async function setTaxCode(ctx: SignedIn, input: InputOf<typeof routes.setTaxCode>): Done {
   const { id: workerId } = await whosePay(ctx, input.workerId);
   const basis = basisOf(input.taxCode, input.week1);
   const change = `${formatTaxCode(basis)} for paydays from ${formatDate(input.effectiveFrom)}`;
+  const figures = notifiedPayFrom(input);
   return inTransaction(ctx, async (tx) => {
+    if (figures) await setNotifiedPay(tx, workerId, input.effectiveFrom, figures);
     await tx.db
       .insertInto('taxCodeNotice')
       .values({ ...basis, workerId, tenantId: tx.tenantId, effectiveFrom: input.effectiveFrom })
@@ -154,7 +176,7 @@ export async function setTaxCode(ctx: SignedIn, input: InputOf<typeof routes.set
     await recordAudit(tx, {
       subject: 'worker',
       subjectId: workerId,
-      summary: `Tax code set to ${change}`,
+      summary: `Tax code set to ${change}${figures ? ', with previous pay and tax' : ''}`,
     });
     await notify(tx, [workerId], {
       kind: 'pay',

@@ -1,4 +1,4 @@
-import type { Starter } from '@flexshift/rules/payroll/starter';
+import type { EarlierPay, Starter } from '@flexshift/rules/payroll/starter';
 import type { Context } from '#platform/context';
 
 export interface BankAccount {
@@ -12,6 +12,7 @@ interface Secret {
   bank: BankAccount;
   niNumber: string;
   starter: Starter;
+  earlierPay: EarlierPay;
 }
 
 export function seal<Name extends keyof Secret>(

@@ -24,6 +24,12 @@ declare module '#platform/database/schema' {
       lastWeek: PlainDate;
       sealedStarter: string | null;
     };
+    earlierPay: {
+      tenantId: string;
+      workerId: string;
+      effectiveFrom: PlainDate;
+      sealedFigures: string | null;
+    };
     taxCodeNotice: {
       tenantId: string;
       workerId: string;

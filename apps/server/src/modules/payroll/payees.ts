@@ -3,6 +3,7 @@ import { firstPayWeekOf } from '@flexshift/rules/payroll/tax-year';
 import type { PlainDate } from '@flexshift/rules/time/dates';
 import { addMinutes, DAY } from '@flexshift/rules/time/instants';
 import { sql, type RawBuilder } from 'kysely';
+import { notifiedPayOn } from '#modules/pay-details/earlier-pay';
 import { unseal } from '#modules/pay-details/sealed';
 import type { Context } from '#platform/context';
 import { arrayOf } from '#platform/database/array-of';
@@ -20,16 +21,22 @@ export interface KnownPayee extends Payee {
   leftOn: PlainDate | null;
 }
 
+interface SealedPayee extends KnownPayee {
+  sealedStarter: string | null;
+  sealedFigures: string | null;
+}
+
 /** Each worker's details as they stand for a week's run, with what their last payslip carried forward. */
 export async function loadPayees(
   ctx: Context,
   weekStart: PlainDate,
-  { payDate, taxYear }: Payday,
+  payday: Payday,
   workerIds: string[],
 ): Promise<KnownPayee[]> {
+  const { payDate, taxYear } = payday;
   const thisYears = (column: string): RawBuilder<unknown> =>
     sql`case when l.week_start >= ${firstPayWeekOf(taxYear)} then ${sql.ref(column)} else 0 end`;
-  const rows = await readMany<KnownPayee & { sealedStarter: string | null }>(
+  const rows = await readMany<SealedPayee>(
     ctx.db,
     {
       workerId: sql`w.id`,
@@ -37,6 +44,8 @@ export async function loadPayees(
       starter: sql`null::text`,
       sealedStarter: sql`d.sealed_starter`,
       notice: sql`n.notice`,
+      notifiedPay: sql`null::text`,
+      sealedFigures: sql`e.sealed_figures`,
       studentLoanPlan: sql`d.student_loan_plan`,
       hasPostgraduateLoan: sql`d.has_postgraduate_loan is true`,
       isApprentice: sql`d.is_apprentice is true`,
@@ -69,9 +78,13 @@ export async function loadPayees(
       from tax_code_notice where ${withinBatch(workerIds)} and effective_from <= ${payDate}
       order by worker_id, effective_from desc
     ) n on n.worker_id = w.id
+    left join ${notifiedPayOn(payday, withinBatch(workerIds))} e on e.worker_id = w.id
     where w.id = any(${arrayOf('uuid', workerIds)}) and w.tenant_id = ${ctx.tenantId}`,
   );
-  for (const row of rows) row.starter = unseal(ctx, 'starter', row.workerId, row.sealedStarter);
+  for (const row of rows) {
+    row.starter = unseal(ctx, 'starter', row.workerId, row.sealedStarter);
+    row.notifiedPay = unseal(ctx, 'earlierPay', row.workerId, row.sealedFigures);
+  }
   return rows;
 }
 
