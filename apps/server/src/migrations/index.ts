@@ -29,6 +29,7 @@ import secondFactor from './030-second-factor';
 import frozenWording from './035-frozen-wording';
 import laterRoleNames from './036-later-role-names';
 import earlierPay from './040-earlier-pay';
+import pastJobs from './041-past-jobs';
 
 /** A released migration never changes: add another at the end. */
 export const migrations: Migrations = {
@@ -62,4 +63,5 @@ export const migrations: Migrations = {
   '035-frozen-wording': frozenWording,
   '036-later-role-names': laterRoleNames,
   '040-earlier-pay': earlierPay,
+  '041-past-jobs': pastJobs,
 };

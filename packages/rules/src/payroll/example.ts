@@ -13,6 +13,7 @@ export function takeHomeExample(grossPence: number, payDate: PlainDate): Deducti
       starter: { kind: 'B', taxYear: payday.taxYear, p45: null },
       notice: null,
       notifiedPay: null,
+      leftOn: null,
       isPaidAfterLeaving: false,
       isApprentice: false,
       studentLoanPlan: null,

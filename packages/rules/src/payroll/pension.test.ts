@@ -5,6 +5,7 @@ import { publishedTables } from './published-tables';
 
 const newcomer: Saver = {
   dob: '1990-05-05',
+  leftOn: null,
   pensionStatus: 'none',
   pensionDate: null,
   pensionChoice: null,

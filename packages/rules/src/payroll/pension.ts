@@ -41,6 +41,8 @@ export interface Contributions {
 /** The standing is that of the last payslip. */
 export interface Saver extends PensionStanding {
   dob: PlainDate;
+  /** Set for a leaver's last pay, and any after it. */
+  leftOn: PlainDate | null;
   pensionChoice: 'in' | 'out' | null;
   pensionChosenOn: PlainDate | null;
   /** Since enrolling. Needed only for a member who has chosen to leave. */
@@ -79,7 +81,7 @@ function standingOn(
 
   const mustBeEnrolled =
     grossPence > table.pension.triggerPence && age >= 22 && !isOverStatePensionAge(dob, payDate);
-  if (!mustBeEnrolled) return unchanged;
+  if (!mustBeEnrolled || saver.leftOn) return unchanged;
   if (pensionStatus === 'none') {
     return postponedUntil > payDate
       ? { pensionStatus: 'postponed', pensionDate: postponedUntil }

@@ -131,6 +131,20 @@ export async function setStarter(ctx: SignedIn, input: InputOf<typeof routes.set
   });
 }
 
+/** For a new job, which needs its own statement or P45. Call it with the runs locked. */
+export async function clearTaxDetails(ctx: Context, workerId: string): Promise<void> {
+  await keepStarterInUse(ctx, workerId);
+  await setNotifiedPay(ctx, workerId, ukDateOf(ctx.now), null);
+  await ctx.db.deleteFrom('taxCodeNotice').where('workerId', '=', workerId).execute();
+  await save(ctx, workerId, { sealedStarter: null }, 'Tax details cleared for a new job');
+  await notify(ctx, [workerId], {
+    kind: 'pay',
+    title: 'Give your tax details again',
+    body: 'Coming back counts as a new job. Add your latest P45 or a starter statement to get your tax-free pay.',
+    link: '/pay-details',
+  });
+}
+
 export async function choosePension(
   ctx: SignedIn,
   { workerId, choice }: InputOf<typeof routes.choosePension>,

@@ -4,6 +4,7 @@ import { refundDeadline, workerPensionPercent } from '@flexshift/rules/payroll/p
 import type { Starter } from '@flexshift/rules/payroll/starter';
 import { formatTaxCode } from '@flexshift/rules/payroll/tax-code';
 import type { StudentLoanPlan } from '@flexshift/rules/payroll/tax-year';
+import { isSameJob } from '#modules/payroll/past-jobs';
 import { loadNextPay } from '#modules/payroll/payees';
 import { isManager } from '#modules/workers/worker-meant';
 import type { Context, SignedIn } from '#platform/context';
@@ -58,6 +59,7 @@ export async function canChangeStarter(ctx: Context, workerId: string): Promise<
     .where('workerId', '=', workerId)
     .where('approvedAt', 'is not', null)
     .where('taxCode', '<>', '0T')
+    .where(isSameJob('payLine'))
     .limit(1)
     .executeTakeFirst();
   return !used;

@@ -10,18 +10,21 @@ import { sealedStarterFor } from '#modules/pay-details/past-starters';
 import { unseal } from '#modules/pay-details/sealed';
 import type { Context } from '#platform/context';
 import { writeCsv, type Cell, type CsvColumn } from '#platform/files/write-csv';
+import { isSameJob } from './past-jobs';
 import { loadPayday, readSettings } from './settings';
 import type { PayLine, RunRow } from './tables';
 import { loadYearToDate, sumYear, type YearFigure, type YearFigures } from './year-to-date';
 
 interface Person {
   payrollNumber: number;
+  /** How many times they have left and come back. */
+  returns: number;
   name: string;
   dob: PlainDate;
   postcode: string | null;
   sealedNiNumber: string | null;
   sealedStarter: string | null;
-  /** Set on their first payslip. */
+  /** Set on a job's first payslip. */
   startedOn: PlainDate | null;
   isAfterLeaving: boolean;
 }
@@ -40,6 +43,11 @@ function hoursBand(paidMinutes: number): string {
 /** HMRC works a P45 back to the statement that its code implies. */
 function declarationOf({ kind, p45 }: Starter): string {
   return p45 ? (/BR|D\d|^[SC]?0T/.test(p45.taxCode) ? 'C' : 'B') : kind;
+}
+
+/** HMRC needs a new one for each job. */
+function payrollIdOf({ payrollNumber, returns }: Person): Cell {
+  return returns > 0 ? `${payrollNumber}R${returns}` : payrollNumber;
 }
 
 function niColumns(category: NiCategory): CsvColumn<Row>[] {
@@ -62,16 +70,21 @@ function niColumns(category: NiCategory): CsvColumn<Row>[] {
 
 async function loadRows(ctx: Context, run: RunRow, workerIds: string[]): Promise<Row[]> {
   const { rows } = await sql<PayLine & Person>`
-    select l.*, w.payroll_number, w.name, w.dob, w.postcode, d.sealed_ni_number,
+    select l.*, w.payroll_number, job.returns, w.name, w.dob, w.postcode, d.sealed_ni_number,
       case when before.worker_id is null then ${sealedStarterFor(sql`w.id`, run.weekStart)} end as sealed_starter,
       (before.left_on = l.left_on) is true as is_after_leaving,
-      case when before.worker_id is null then
-        coalesce((select min(work_date) from timesheet where worker_id = w.id), l.week_start) end as started_on
+      case when before.worker_id is null then coalesce(
+        (select min(work_date) from timesheet where worker_id = w.id and work_date >= coalesce(job.returned_on, '-infinity')),
+        job.returned_on, l.week_start) end as started_on
     from pay_line l join worker w on w.id = l.worker_id left join pay_detail d on d.worker_id = w.id
     left join lateral (
       select worker_id, left_on from pay_line where worker_id = w.id and week_start < l.week_start
+        and ${isSameJob('payLine', run.weekStart)}
       order by week_start desc limit 1
-    ) before on true
+    ) before on true, lateral (
+      select count(*) as returns, max(returned_on) as returned_on from past_job
+      where worker_id = w.id and last_week < l.week_start
+    ) job
     where l.run_id = ${run.id} and l.worker_id = any(${workerIds}) order by l.worker_id`.execute(
     ctx.db,
   );
@@ -100,7 +113,7 @@ export async function writeFpsFile(
       ['Tax week', () => taxWeek],
       ['Payment date', () => paymentDate],
       ['Pay frequency', () => 'W1'],
-      ['Payroll ID', (row) => row.payrollNumber],
+      ['Payroll ID', payrollIdOf],
       ['Name', (row) => row.name],
       ['Date of birth', (row) => day(row.dob)],
       ['Postcode', (row) => row.postcode],

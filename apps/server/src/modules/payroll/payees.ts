@@ -9,16 +9,16 @@ import type { Context } from '#platform/context';
 import { arrayOf } from '#platform/database/array-of';
 import { readMany } from '#platform/database/read-many';
 import { notFound } from '#platform/refusal';
-import { withinBatch } from './within-batch';
+import { isSameJob } from './past-jobs';
 import { firstOpenWeek, latestRun } from './runs';
 import { loadPayday } from './settings';
+import { withinBatch } from './within-batch';
 
 export interface KnownPayee extends Payee {
   workerId: string;
   hasBank: boolean;
   hasNewBank: boolean;
   owedPence: number;
-  leftOn: PlainDate | null;
 }
 
 interface SealedPayee extends KnownPayee {
@@ -34,8 +34,11 @@ export async function loadPayees(
   workerIds: string[],
 ): Promise<KnownPayee[]> {
   const { payDate, taxYear } = payday;
-  const thisYears = (column: string): RawBuilder<unknown> =>
-    sql`case when l.week_start >= ${firstPayWeekOf(taxYear)} then ${sql.ref(column)} else 0 end`;
+  // Only a leaver's payslip can be the last of a job, which spares nearly everyone the look-up.
+  const carriesOn = sql`l.week_start >= ${firstPayWeekOf(taxYear)}
+    and (l.left_on is null or ${isSameJob('l', weekStart)})`;
+  const carried = (column: string): RawBuilder<unknown> =>
+    sql`case when ${carriesOn} then ${sql.ref(column)} else 0 end`;
   const rows = await readMany<SealedPayee>(
     ctx.db,
     {
@@ -56,8 +59,8 @@ export async function loadPayees(
       pensionStatus: sql`coalesce(l.pension_status, 'none')`,
       pensionDate: sql`l.pension_date`,
       owedPence: sql`coalesce(l.owed_pence, 0)`,
-      taxableToDatePence: thisYears('l.taxable_to_date_pence'),
-      taxToDatePence: thisYears('l.tax_to_date_pence'),
+      taxableToDatePence: carried('l.taxable_to_date_pence'),
+      taxToDatePence: carried('l.tax_to_date_pence'),
       isPaidAfterLeaving: sql`(w.status = 'left' and l.left_on = w.left_on) is true`,
       leftOn: sql`case when w.status = 'left' and w.left_on <= ${payDate} then (
         select w.left_on where not exists (select from timesheet where worker_id = w.id and week_start > ${weekStart})

@@ -48,6 +48,7 @@ declare module '#platform/database/schema' {
       taxTable: ColumnType<TaxTable | null, never, string>;
     };
     payLine: PayLine & { tenantId: string; runId: string; weekStart: PlainDate };
+    pastJob: { tenantId: string; workerId: string; lastWeek: PlainDate; returnedOn: PlainDate };
     payChange: {
       tenantId: string;
       runId: string;

@@ -5,6 +5,7 @@ import type { PlainDate } from '@flexshift/rules/time/dates';
 import { regularPaydayOf } from '@flexshift/rules/time/payday';
 import { sql } from 'kysely';
 import type { Context } from '#platform/context';
+import { isSameJob } from './past-jobs';
 import type { PayLine } from './tables';
 
 const FIGURES = [
@@ -24,7 +25,7 @@ const FIGURES = [
 export type YearFigure = (typeof FIGURES)[number];
 export type YearFigures = Pick<PayLine, 'workerId' | 'niCategory' | YearFigure>;
 
-/** Each worker's tax year up to and including a week's run, with a row for each National Insurance category. */
+/** Each worker's tax year in this job, up to and including a week's run, with a row for each National Insurance category. */
 export async function loadYearToDate(
   ctx: Context,
   workerIds: string[],
@@ -33,7 +34,7 @@ export async function loadYearToDate(
   const sums = FIGURES.map((figure) => sql`sum(${sql.ref(figure)}) as ${sql.ref(figure)}`);
   const { rows } = await sql<YearFigures>`
     select worker_id, ni_category, ${sql.join(sums)} from pay_line
-    where worker_id = any(${workerIds})
+    where worker_id = any(${workerIds}) and ${isSameJob('payLine', weekStart)}
       and week_start between ${firstPayWeekOf(taxYearOf(regularPaydayOf(weekStart)))} and ${weekStart}
     group by worker_id, ni_category`.execute(ctx.db);
   return groupBy(rows, (row) => row.workerId);

@@ -4,6 +4,7 @@ import { formatDate, formatHours } from '@flexshift/rules/format';
 import { ukDateOf } from '@flexshift/rules/time/instants';
 import type { WorkerStatus } from '@flexshift/rules/vocabulary';
 import { recordAudit } from '#modules/audit/record-audit';
+import { rejoinPayroll } from '#modules/payroll/past-jobs';
 import type { Context } from '#platform/context';
 import { inTransaction } from '#platform/database/transaction';
 import { conflict, invalid, notFound } from '#platform/refusal';
@@ -123,7 +124,13 @@ function statusOnReturn(worker: Worker): WorkerStatus {
 
 export function reinstateSeeker(ctx: Context, { id }: Input<'reinstate'>): Promise<Seeker> {
   const otherwise = 'Only someone who was suspended, was rejected or has left can be reinstated';
-  return review(ctx, id, { from: ['suspended', 'rejected', 'left'], otherwise }, (tx, worker) =>
-    changeStatus(tx, id, statusOnReturn(worker), { summary: 'Reinstated' }),
+  return review(
+    ctx,
+    id,
+    { from: ['suspended', 'rejected', 'left'], otherwise },
+    async (tx, worker) => {
+      await changeStatus(tx, id, statusOnReturn(worker), { summary: 'Reinstated' });
+      if (worker.status === 'left') await rejoinPayroll(tx, id);
+    },
   );
 }
