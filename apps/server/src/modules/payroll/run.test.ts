@@ -1,4 +1,5 @@
 import { earningsRoutes, payslipRoutes } from '@flexshift/contract/earnings';
+import { leaveRoutes } from '@flexshift/contract/holiday';
 import { adjustmentRoutes, payrollRoutes, payrollSettingRoutes } from '@flexshift/contract/payroll';
 import { taxRoutes } from '@flexshift/contract/tax';
 import { timesheetRoutes } from '@flexshift/contract/timesheets';
@@ -7,6 +8,7 @@ import { addDays, datesThrough } from '@flexshift/rules/time/dates';
 import { addMinutes, ukDateOf, ukTimeOf } from '@flexshift/rules/time/instants';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { giveBalance } from '#test/holiday';
 import { noticesOf, payableSeeker, runPayroll, workDays } from '#test/payroll';
 import { at, startWorld, type World } from '#test/world';
 
@@ -213,6 +215,21 @@ test('after weeks of downtime, each week gets its own run, in order', async () =
   expect(await world.coordinator.refusal(draft, { weekStart: '2027-02-01' })).toMatchObject({
     code: 'week_not_over',
   });
+});
+
+test('weeks of leave behind a late run are each run, and so taxed, on their own', async () => {
+  const world = await startWorld();
+  const seeker = await payableSeeker(world);
+  await giveBalance(world, seeker, 24, 312_00);
+  await seeker.call(leaveRoutes.book, { dates: ['2027-01-19', '2027-01-26'], minutes: 24 * 60 });
+  await workDays(world, seeker, '2027-01-12');
+  world.setTime('2027-02-03T08:00');
+  for (const weekStart of ['2027-01-11', '2027-01-18', '2027-01-25']) {
+    await world.sweep();
+    const [run] = await runsOf(world);
+    expect(run).toMatchObject({ weekStart, totals: { taxPence: 0, employeeNiPence: 0 } });
+    await world.coordinator.call(approve, run!);
+  }
 });
 
 test('a new tax year starts afresh, and is approved only once its figures are confirmed', async () => {
