@@ -2,6 +2,7 @@
 export const concerns = [
   'noBank',
   'newBank',
+  'earlierJobRefund',
   'flagged',
   'autoApproved',
   'topUp',
@@ -21,6 +22,7 @@ export const concernBits: Record<Concern, number> = {
   adjusted: 32,
   owing: 64,
   noStarter: 128,
+  earlierJobRefund: 256,
 };
 
 export function packConcerns(found: Record<Concern, boolean>): number {

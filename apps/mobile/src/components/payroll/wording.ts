@@ -27,6 +27,11 @@ export const concernWording: Record<Concern, BadgeProps & { meaning: string }> =
     meaning: 'Their pay is held, and sent separately',
   },
   newBank: { label: 'New bank details', tone: 'warning', meaning: 'Changed in the last 7 days' },
+  earlierJobRefund: {
+    label: 'Tax refund to check',
+    tone: 'warning',
+    meaning: "It is an earlier job's tax, so ask to see the P45",
+  },
   flagged: { label: 'Flagged hours', tone: 'warning', meaning: 'No check-out, or a very late one' },
   autoApproved: {
     label: 'Auto-approved',

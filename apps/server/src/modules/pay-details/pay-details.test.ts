@@ -113,6 +113,7 @@ test("tax follows the P45, refunds a gap, and then follows HMRC's new code from 
       '£1,071.80 in all, less £1,209.60 already taken',
     ],
   });
+  expect(first.run.concerns).toContainEqual({ concern: 'earlierJobRefund', count: 1 });
   expect(await seeker.refusal(setStarter, { kind: 'A' })).toMatchObject({ code: 'starter_in_use' });
 
   await world.coordinator.call(setTaxCode, {

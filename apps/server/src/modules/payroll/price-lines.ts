@@ -88,6 +88,7 @@ function lineFor(payday: Payday, payee: KnownPayee, due: Due): PayLine | null {
     concerns: packConcerns({
       noBank: !payee.hasBank && deductions.netPence > 0,
       newBank: payee.hasNewBank,
+      earlierJobRefund: deductions.taxPence < 0 && deductions.taxToDatePence < 0,
       flagged: unchecked?.flagged ?? false,
       autoApproved: unchecked?.autoApproved ?? false,
       topUp: gross.topUpPence > 0,
