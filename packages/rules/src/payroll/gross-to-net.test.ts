@@ -176,11 +176,23 @@ test.for([
   ['K475M1', 'K475', true],
   ['sd3', 'SD3', false],
   ['C0T', 'C0T', false],
+  ['S 1257L X', 'S1257L', true],
+  ['K475/1', 'K475', true],
+  ['K47 / 0', 'K47', false],
+  ['1257L/1', '1257L', true],
+  ['1257L (Week 1)', '1257L', true],
+  ['1257L Wk1/Mth1', '1257L', true],
+  ['1257L non-cumulative', '1257L', true],
+  ['1257L Cumul', '1257L', false],
+  ['OT', '0T', false],
+  ['sdo', 'SD0', false],
+  ['K0475', 'K475', false],
+  ['0500T', '500T', false],
 ] as const)('the code %j is read as %s', ([typed, taxCode, week1]) => {
   expect(readTaxCode(typed)).toEqual({ taxCode, week1 });
 });
 
-test.for(['', '1257', 'L', 'D2', 'CD3', 'K0', 'K475L', 'X1257L', '1257L2'])(
+test.for(['', '1257', 'L', 'D2', 'CD3', 'K0', 'K475L', 'X1257L', '1257L2', 'K475 1', 'K475-1'])(
   '%j is no tax code',
   (typed) => {
     expect(readTaxCode(typed)).toBeNull();

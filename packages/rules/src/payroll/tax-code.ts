@@ -14,13 +14,22 @@ export type TaxCode = { regime: TaxRegime } & (
   | { kind: 'allowance'; number: number }
 );
 
-const TYPED =
-  /^(NT|SD[0-3]|[SC]?(?:BR|D[01]|K0*[1-9]\d{0,4}?|\d{1,5}[LMNT]))(W1M1|W1|M1|WK1|X|NONCUM)?$/;
+// A letter O stands for the zero in 0T and D0.
+const CODE = String.raw`NT|SD[O0-3]|[SC]?(?:BR|OT|D[O01]|K0*[1-9]\d{0,4}|\d{1,5}[LMNT])`;
+const WEEK_1 = '(?:(?:W|WK|WEEK|M|MTH|MONTH)1){1,2}|X|NONCUM(?:UL|ULATIVE)?';
+const TYPED = new RegExp(`^(${CODE})(?:(${WEEK_1})|CUM(?:UL|ULATIVE)?)?$`);
 
 /** Reads a code as people copy it: any case, spaces, and a week 1 marker. Null if it is no code. */
 export function readTaxCode(typed: string): TaxBasis | null {
-  const [, taxCode, marker] = TYPED.exec(typed.toUpperCase().replace(/[\s/-]/g, '')) ?? [];
-  return taxCode ? { taxCode, week1: marker !== undefined } : null;
+  // Some payslips end a code with /1 for week 1, or /0. Joined up, K475/1 would be K4751.
+  const marked = typed.replace(/\/\s*1\s*$/, 'X').replace(/\/\s*0\s*$/, '');
+  if (/\d[\s/()-]+\d/.test(marked)) return null;
+  const [, code, marker] = TYPED.exec(marked.toUpperCase().replace(/[\s/()-]/g, '')) ?? [];
+  if (!code) return null;
+  return {
+    taxCode: code.replace('O', '0').replace(/^(\D*)0+(?=\d)/, '$1'),
+    week1: marker !== undefined,
+  };
 }
 
 /** For a code that has passed validation, beside a separate week 1 box. */
