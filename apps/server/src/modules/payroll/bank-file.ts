@@ -1,6 +1,8 @@
 import type { FileReply } from '@flexshift/contract/core/route';
 import { formatAs } from '@flexshift/rules/format';
 import type { PlainDate } from '@flexshift/rules/time/dates';
+import { ukDateOf } from '@flexshift/rules/time/instants';
+import { paydayOf } from '@flexshift/rules/time/payday';
 import { unseal, type BankAccount } from '#modules/pay-details/sealed';
 import type { Context } from '#platform/context';
 import { writeCsv } from '#platform/files/write-csv';
@@ -14,6 +16,12 @@ export interface Payment {
 }
 
 type Opened = Payment & { bank: BankAccount | null };
+
+/** A bank cannot pay on a day that has gone. */
+export function dayToSend(ctx: Context, weekStart: PlainDate): PlainDate {
+  const [today, payday] = [ukDateOf(ctx.now), paydayOf(weekStart)];
+  return today > payday ? today : payday;
+}
 
 export function writeBankFile(
   ctx: Context,

@@ -144,6 +144,29 @@ test('missing bank details hold up one payment only, and a bounced one is sent a
   ]);
 });
 
+test('a late payment is dated today, and every download of bank details is audited', async () => {
+  const world = await startWorld();
+  const { coordinator } = world;
+  const [ready, unready] = [await payableSeeker(world), await world.seeker()];
+  for (const seeker of [ready, unready]) await workDays(world, seeker, '2027-01-12');
+  world.setTime('2027-01-26T10:00');
+  const { run } = await runPayroll(world, '2027-01-11');
+  await unready.call(payDetailRoutes.setBank, { ...BANK, password: PASSWORD });
+  const [held] = (await coordinator.call(paymentRoutes.listUnsent, {})).items;
+
+  const payments = [
+    ...(await fileOf(world, run.id, 'bank')),
+    ...csvRows(await coordinator.call(paymentRoutes.file, held!)),
+  ];
+  expect.soft(payments.map((row) => row['Payment date'])).toEqual(['26/01/2027', '26/01/2027']);
+  const downloads = await world.db
+    .selectFrom('auditEntry')
+    .select('actorId')
+    .where('summary', 'like', 'Downloaded%')
+    .execute();
+  expect(downloads).toEqual([{ actorId: coordinator.id }, { actorId: coordinator.id }]);
+});
+
 test('a deleted account is paid as Former user, and then its bank details go', async () => {
   const world = await startWorld('2027-01-25T09:00');
   const { coordinator } = world;

@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import type { Context } from '#platform/context';
 import { writeCsv } from '#platform/files/write-csv';
 import { conflict } from '#platform/refusal';
-import { writeBankFile, type Payment } from './bank-file';
+import { dayToSend, writeBankFile, type Payment } from './bank-file';
 import { writeFpsFile } from './fps-file';
 import { auditRun, batchesOf, findRun } from './runs';
 import type { RunRow } from './tables';
@@ -74,5 +74,6 @@ export async function writeRunFile(
   const batches = batchesOf(lines.map((line) => line.workerId));
   if (kind === 'fps') return writeFpsFile(ctx, run, batches);
   const payday = paydayOf(run.weekStart);
-  return writeBankFile(ctx, `payments-${payday}.csv`, payday, paymentsOf(ctx, run, batches));
+  const payOn = run.state === 'paid' ? payday : dayToSend(ctx, run.weekStart);
+  return writeBankFile(ctx, `payments-${payday}.csv`, payOn, paymentsOf(ctx, run, batches));
 }

@@ -2,15 +2,14 @@ import { id as uuid, type Page } from '@flexshift/contract/core/fields';
 import type { FileReply, InputOf } from '@flexshift/contract/core/route';
 import type { paymentRoutes, UnsentPayment } from '@flexshift/contract/payroll';
 import { formatDate, formatPence } from '@flexshift/rules/format';
-import { ukDateOf, type Instant } from '@flexshift/rules/time/instants';
-import { paydayOf } from '@flexshift/rules/time/payday';
+import type { Instant } from '@flexshift/rules/time/instants';
 import { sql, type RawBuilder } from 'kysely';
 import { notify } from '#modules/notices/notify';
 import { eraseSpentBankDetails } from '#modules/pay-details/erase-bank-details';
 import type { Context } from '#platform/context';
 import { fetchSize, pageOf, readCursor, type PageRequest } from '#platform/paging';
 import { conflict, notFound } from '#platform/refusal';
-import { writeBankFile, type Payment } from './bank-file';
+import { dayToSend, writeBankFile, type Payment } from './bank-file';
 import { auditRun, findRun, withRunsLocked } from './runs';
 
 interface Unsent extends Payment, Pick<UnsentPayment, 'id' | 'bounceReason' | 'bank'> {
@@ -68,9 +67,10 @@ async function findPayable(ctx: Context, id: string): Promise<Unsent> {
 export async function unsentPaymentFile(ctx: Context, { id }: { id: string }): Promise<FileReply> {
   const payment = await findPayable(ctx, id);
   if (payment.sentAt) throw conflict('already_sent', 'This payment has already been sent');
-  const [today, payday] = [ukDateOf(ctx.now), paydayOf(payment.weekStart)];
+  const run = await findRun(ctx, payment.runId);
+  await auditRun(ctx, run, `Downloaded the bank file for ${formatPence(payment.netPence)} of`);
   const fileName = `payment-${payment.weekStart}-${id.slice(0, 8)}.csv`;
-  return writeBankFile(ctx, fileName, today > payday ? today : payday, [[payment]]);
+  return writeBankFile(ctx, fileName, dayToSend(ctx, payment.weekStart), [[payment]]);
 }
 
 export function markPaymentSent(ctx: Context, { id }: { id: string }): Promise<{ ok: boolean }> {
