@@ -72,8 +72,10 @@ const earnings = object({
     paidMinutes: number,
     grossPence: number,
     holidayAccruedPence: number,
-    /** With the gross, these three give the estimated take-home. */
+    /** With the gross, these five give the estimated take-home. */
     rolledUpPence: number,
+    leavePence: number,
+    adjustmentPence: number,
     taxRefundPence: number,
     deductedPence: number,
     takeHomePence: number,

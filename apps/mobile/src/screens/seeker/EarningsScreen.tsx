@@ -92,6 +92,12 @@ function ThisWeek({ week }: Pick<Earnings, 'week'>): ReactNode {
       {week.rolledUpPence > 0 && (
         <KeyValue label="Rolled-up holiday pay" value={`+${formatPence(week.rolledUpPence)}`} />
       )}
+      {week.leavePence > 0 && (
+        <KeyValue label="Holiday pay" value={`+${formatPence(week.leavePence)}`} />
+      )}
+      {!!week.adjustmentPence && (
+        <KeyValue label="Adjustments" value={formatPence(week.adjustmentPence)} />
+      )}
       {week.taxRefundPence > 0 && (
         <KeyValue
           label="Tax refund"

@@ -1,12 +1,14 @@
 import type { Earnings } from '@flexshift/contract/earnings';
-import { topUpFor } from '@flexshift/rules/payroll/gross-pay';
+import { grossPayFor, topUpFor, type WeekOfWork } from '@flexshift/rules/payroll/gross-pay';
 import { addDays, weekStartOf, type PlainDate } from '@flexshift/rules/time/dates';
 import { ukDateOf } from '@flexshift/rules/time/instants';
 import { paydayOf } from '@flexshift/rules/time/payday';
 import { sql } from 'kysely';
 import { holidayBalance } from '#modules/holiday/holiday-balance';
+import { estimateLeavePay } from '#modules/holiday/list-leave';
 import { hasPayDetails } from '#modules/pay-details/read-pay-details';
 import { whosePay } from '#modules/pay-details/whose-pay';
+import { listAdjustments } from '#modules/payroll/adjustments';
 import { latestRun, runWeekFor } from '#modules/payroll/runs';
 import { loadNetPayEstimate } from '#modules/payroll/take-home';
 import type { SignedIn } from '#platform/context';
@@ -14,17 +16,14 @@ import { loadPayslips, summaryOf } from './payslips';
 
 const WEEKS_CHARTED = 8;
 
-interface WorkedWeek {
+interface WorkedWeek extends WeekOfWork {
   weekStart: PlainDate;
   paidMinutes: number;
-  workPence: number;
   holidayPence: number;
-  minimumPenceMinutes: number;
 }
 
 function grossOf(week: WorkedWeek | undefined): number {
-  if (!week) return 0;
-  return week.workPence + topUpFor({ ...week, earlierWorkPence: 0, earlierMinimumPenceMinutes: 0 });
+  return week ? week.workPence + topUpFor(week) : 0;
 }
 
 /** Timesheets count whether or not they are approved, since an unanswered one is paid anyway. */
@@ -36,7 +35,8 @@ export async function summariseEarnings(ctx: SignedIn): Promise<Earnings> {
   );
   const { rows } = await sql<WorkedWeek>`
     select week_start, sum(paid_minutes) as paid_minutes, sum(gross_pence) as work_pence,
-      sum(holiday_pence) as holiday_pence, sum(real_minutes * (minimum_wage_pence + 1)) as minimum_pence_minutes
+      sum(holiday_pence) as holiday_pence, sum(real_minutes * (minimum_wage_pence + 1)) as minimum_pence_minutes,
+      0 as earlier_work_pence, 0 as earlier_minimum_pence_minutes
     from timesheet where worker_id = ${id} and work_date >= ${weeks[0]} group by week_start`.execute(
     ctx.db,
   );
@@ -46,13 +46,22 @@ export async function summariseEarnings(ctx: SignedIn): Promise<Earnings> {
   const holidayAccruedPence = thisWeek?.holidayPence ?? 0;
   const holiday = await holidayBalance(ctx, id);
   const rolledUpPence = holiday.rolledUp ? holidayAccruedPence : 0;
-  const netPayOf = await loadNetPayEstimate(ctx, id, weekStart);
-  const { taxPence, netPence } = netPayOf(grossPence + rolledUpPence);
+  const leavePence = await estimateLeavePay(ctx, weekStart);
+  const lastWeek = addDays(weekStart, -7);
+  const nextRunWeek = runWeekFor(lastWeek, await latestRun(ctx));
+  const { netPayOf, owedPence } = await loadNetPayEstimate(ctx, id, weekStart);
+  const pay = grossPayFor({
+    weeks: thisWeek ? [thisWeek] : [],
+    adjustments:
+      nextRunWeek === weekStart ? (await listAdjustments(ctx, { workerId: id })).items : [],
+    holidayPaidPence: rolledUpPence + leavePence,
+    owedPence,
+  });
+  const { taxPence, netPence } = netPayOf(pay.grossPence);
   const taxRefundPence = Math.max(-taxPence, 0);
   const [latest] = await loadPayslips(ctx, id, 1);
-  const lastWeek = addDays(weekStart, -7);
   const waitingPence = latest?.weekStart === lastWeek ? 0 : grossOf(worked.get(lastWeek));
-  const waitingPayday = paydayOf(runWeekFor(lastWeek, await latestRun(ctx)));
+  const waitingPayday = paydayOf(nextRunWeek);
   return {
     week: {
       weekStart,
@@ -61,8 +70,10 @@ export async function summariseEarnings(ctx: SignedIn): Promise<Earnings> {
       grossPence,
       holidayAccruedPence,
       rolledUpPence,
+      leavePence,
+      adjustmentPence: pay.adjustmentPence + pay.carriedPence,
       taxRefundPence,
-      deductedPence: grossPence + rolledUpPence + taxRefundPence - netPence,
+      deductedPence: pay.grossPence + taxRefundPence - netPence,
       takeHomePence: netPence,
     },
     lastWeek: waitingPence > 0 ? { grossPence: waitingPence, payday: waitingPayday } : null,

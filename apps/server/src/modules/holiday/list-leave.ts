@@ -2,7 +2,7 @@ import { date, type Page } from '@flexshift/contract/core/fields';
 import type { Leave } from '@flexshift/contract/holiday';
 import { afterWork, expectedPrice } from '@flexshift/rules/holiday/outlook';
 import { sumOf } from '@flexshift/rules/money';
-import { weekStartOf, type PlainDate } from '@flexshift/rules/time/dates';
+import { addDays, weekStartOf, type PlainDate } from '@flexshift/rules/time/dates';
 import { paydayOf } from '@flexshift/rules/time/payday';
 import { sql } from 'kysely';
 import type { SignedIn } from '#platform/context';
@@ -28,6 +28,20 @@ async function estimatorFor(ctx: SignedIn, holder: Holder): Promise<(days: Leave
       const minutes = sumOf(days, (day) => (weekStartOf(day.date) === week ? day.minutes : 0));
       return expectedPrice(expected, history, week, minutes).pence;
     });
+}
+
+/** What the caller's own leave in one pay week should pay. */
+export async function estimateLeavePay(ctx: SignedIn, weekStart: PlainDate): Promise<number> {
+  const days = await ctx.db
+    .selectFrom('leaveDay')
+    .select(['date', 'minutes'])
+    .where('workerId', '=', ctx.actor.id)
+    .where((row) => row.between('date', weekStart, addDays(weekStart, 6)))
+    .where('prepaid', '=', false)
+    .execute();
+  if (days.length === 0) return 0;
+  const estimate = await estimatorFor(ctx, await findHolder(ctx, {}));
+  return estimate(days);
 }
 
 export async function listLeave(ctx: SignedIn, input: Whose & PageRequest): Promise<Page<Leave>> {

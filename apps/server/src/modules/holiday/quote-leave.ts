@@ -52,7 +52,7 @@ export async function quoteLeave(ctx: SignedIn, request: LeaveRequest): Promise<
     const otherPence =
       (expected.weeks.find((week) => week.weekStart === weekStart)?.payPence ?? 0) +
       expectedPrice(expected, history, weekStart, minutesIn(booked)).pence;
-    const netPayOf = await loadNetPayEstimate(ctx, holder.id, weekStart);
+    const { netPayOf } = await loadNetPayEstimate(ctx, holder.id, weekStart);
     takeHomePence += netPayOf(otherPence + pence).netPence - netPayOf(otherPence).netPence;
   }
   return {

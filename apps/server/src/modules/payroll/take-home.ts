@@ -5,14 +5,18 @@ import type { Context } from '#platform/context';
 import { loadNextPay } from './payees';
 import { latestRun } from './runs';
 
-type NetPayOf = (grossPence: number) => Pick<Deductions, 'taxPence' | 'netPence'>;
+interface NetPayEstimate {
+  /** What the worker would take home if some amount were all their pay for the week. */
+  netPayOf(grossPence: number): Pick<Deductions, 'taxPence' | 'netPence'>;
+  /** What is still to be taken back as the week begins. */
+  owedPence: number;
+}
 
-/** Gives what a worker would take home if some amount were all their pay for a week. */
 export async function loadNetPayEstimate(
   ctx: Context,
   workerId: string,
   weekStart: PlainDate,
-): Promise<NetPayOf> {
+): Promise<NetPayEstimate> {
   const { payday, payee } = await loadNextPay(ctx, workerId, weekStart);
   const latest = await latestRun(ctx);
   // Weeks that have not been run would look like weeks without pay, and promise a refund.
@@ -20,6 +24,9 @@ export async function loadNetPayEstimate(
     const { taxCode } = taxBasisFor(payday.table, payee, payday.taxYear);
     payee.notice = { taxCode, week1: true, effectiveFrom: payday.payDate };
   }
-  return (grossPence) =>
-    grossPence > 0 ? deductionsFor(payday, payee, grossPence) : { taxPence: 0, netPence: 0 };
+  return {
+    netPayOf: (grossPence) =>
+      grossPence > 0 ? deductionsFor(payday, payee, grossPence) : { taxPence: 0, netPence: 0 },
+    owedPence: payee.owedPence,
+  };
 }

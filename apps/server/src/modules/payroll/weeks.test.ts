@@ -82,6 +82,8 @@ test('Earnings keeps one week across the new year', async () => {
     grossPence: 208_00,
     holidayAccruedPence: 25_10,
     rolledUpPence: 0,
+    leavePence: 0,
+    adjustmentPence: 0,
     taxRefundPence: 0,
     deductedPence: 0,
     takeHomePence: 208_00,
