@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { qualifications } from '@flexshift/rules/vocabulary';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import heldOutQueries from '../../../test/held-out-role-queries.json' with { type: 'json' };
 import roleQueries from '../../../test/role-queries.json' with { type: 'json' };
 import { referenceRows } from '../../../../../test/reference-data';
 import { roleCatalogue } from './catalogue';
@@ -106,6 +107,16 @@ describe('matching role text', () => {
     context.annotate(JSON.stringify({ queries: everydayQueries.length, asTyped, withTypos }));
     expect(asTyped).toBeGreaterThanOrEqual(0.9);
     expect(withTypos).toBeGreaterThanOrEqual(0.9);
+  });
+
+  // Model-written and model-labelled from the roles' display names alone. Take no name from them.
+  test('nine in ten held-out queries, typos included, find a right role in the top three', (context) => {
+    const queries = Object.entries(heldOutQueries);
+    const share = shareOf(queries, ([text, ids]) =>
+      topThree(text).some(({ id }) => ids.includes(id)),
+    );
+    context.annotate(JSON.stringify({ queries: queries.length, share }));
+    expect(share).toBeGreaterThanOrEqual(0.9);
   });
 
   // A group's titles include trades that no role here covers, so this is the harsher measure.
