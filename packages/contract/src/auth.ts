@@ -114,7 +114,7 @@ export const secondFactorRoutes = {
     access: accountRoles,
     input: object({ code: secondFactorCode }),
     reply: done,
-    refusals: ['wrong_code', 'not_set_up'],
+    refusals: ['wrong_code', 'not_set_up', 'already_on'],
   }),
   remove: route({
     method: 'POST',

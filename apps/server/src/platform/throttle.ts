@@ -11,32 +11,36 @@ export interface Limit {
 
 const WINDOW_MINUTES = 15;
 
-function digestsOf(ctx: Context, limits: Limit[]): string[] {
-  return limits.map(({ key }) => signatureOf(ctx.services.secrets.signingKey, key));
+function storedKeyOf(ctx: Context, { key }: Limit): string {
+  return signatureOf(ctx.services.secrets.signingKey, key);
 }
 
-/** Counts an attempt in the database, so that every process shares the limit, and refuses past it. */
+/**
+ * Counts an attempt in the database, so that every process shares the limits, and refuses past one.
+ * List the narrowest first: what it refuses does not use up the rest, which other people share.
+ */
 export async function throttle(ctx: Context, limits: Limit[]): Promise<void> {
-  const keys = digestsOf(ctx, limits);
-  const { rows } = await sql<{ key: string; count: number }>`
-    insert into throttle as t
-    select key, 1, now() + make_interval(mins => ${WINDOW_MINUTES}) from unnest(${keys}::text[]) key order by key
-    on conflict (key) do update set
-      count = case when t.resets_at < now() then 1 else t.count + 1 end,
-      resets_at = case when t.resets_at < now() then excluded.resets_at else t.resets_at end
-    returning key, count`.execute(ctx.db);
-  if (rows.some(({ key, count }) => count > (limits[keys.indexOf(key)]?.attempts ?? 0))) {
-    throw tooManyRequests(`Too many attempts. Try again in ${WINDOW_MINUTES} minutes.`);
+  for (const limit of limits) {
+    const { rows } = await sql<{ count: number }>`
+      insert into throttle as t
+      values (${storedKeyOf(ctx, limit)}, 1, now() + make_interval(mins => ${WINDOW_MINUTES}))
+      on conflict (key) do update set
+        count = case when t.resets_at < now() then 1 else t.count + 1 end,
+        resets_at = case when t.resets_at < now() then excluded.resets_at else t.resets_at end
+      where t.resets_at < now() or t.count < ${limit.attempts}
+      returning count`.execute(ctx.db);
+    if (rows.length === 0)
+      throw tooManyRequests(`Too many attempts. Try again in ${WINDOW_MINUTES} minutes.`);
   }
 }
 
 /** Takes back an attempt that turned out to be honest. */
 export async function forgive(ctx: Context, limits: Limit[]): Promise<void> {
-  for (const key of digestsOf(ctx, limits)) {
+  for (const limit of limits) {
     await ctx.db
       .updateTable('throttle')
       .set({ count: sql`greatest(count - 1, 0)` })
-      .where('key', '=', key)
+      .where('key', '=', storedKeyOf(ctx, limit))
       .execute();
   }
 }

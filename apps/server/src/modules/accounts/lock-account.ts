@@ -1,7 +1,7 @@
 import type { Context } from '#platform/context';
 import { unauthenticated } from '#platform/refusal';
 
-/** Keeps applying and deleting apart, so that no profile is made for an account that has just gone. */
+/** Makes its changes take turns, so that no profile or session is made for an account as it just was. */
 export async function lockAccount(ctx: Context, id: string): Promise<void> {
   await ctx.db
     .selectFrom('account')

@@ -3,14 +3,14 @@ import { sql } from 'kysely';
 import type { Context } from '#platform/context';
 import { handle, type Module } from '#platform/module';
 import { describeMe } from './describe-me';
-import { logOut, refreshSession, SESSION_HAS_LAPSED } from './sessions';
+import { endLapsedSessions, logOut, refreshSession } from './sessions';
 import { logIn, register } from './sign-in';
 
-function forgetExpired({ db }: Context): Promise<unknown> {
-  return sql`
-    with sessions as (delete from session where ${SESSION_HAS_LAPSED}),
-      replies as (delete from first_reply where kept_at < now() - interval '2 days')
-    delete from throttle where resets_at < now()`.execute(db);
+async function forgetExpired(ctx: Context): Promise<void> {
+  await endLapsedSessions(ctx);
+  await sql`
+    with replies as (delete from first_reply where kept_at < now() - interval '2 days')
+    delete from throttle where resets_at < now()`.execute(ctx.db);
 }
 
 export const auth: Module = {

@@ -50,6 +50,27 @@ test('it needs the password, is off until a code confirms it, and then signs out
   expect(await owner.refusal(setUp, credentials)).toMatchObject({ code: 'already_on' });
 });
 
+test('no sign-in without a code outlives the turning on that it races with', async () => {
+  const { anyone, db, owner, codeAt } = await setUpWorld();
+  let isOn = false;
+  const keepSigningIn = async () => {
+    while (!isOn) await anyone.send(login, credentials);
+  };
+  const racers = Array.from({ length: 6 }, keepSigningIn);
+  await anyone.call(login, credentials);
+  await owner.call(confirm, { code: codeAt(0) }).finally(() => (isOn = true));
+  await Promise.all(racers);
+  const { id } = await owner.call(me);
+  expect(
+    await db.selectFrom('session').select('id').where('accountId', '=', id).execute(),
+  ).toHaveLength(1);
+});
+
+test('confirming again after a lost reply says that it is on', async () => {
+  const { owner, codeAt } = await turnedOnWorld();
+  expect(await owner.refusal(confirm, { code: codeAt(0) })).toMatchObject({ code: 'already_on' });
+});
+
 test('neither the secret nor a recovery code is stored as it was shown', async () => {
   const { db, key, recoveryCodes } = await turnedOnWorld();
   const stored = JSON.stringify(

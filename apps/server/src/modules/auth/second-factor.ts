@@ -3,11 +3,12 @@ import type { ReplyOf } from '@flexshift/contract/core/route';
 import { sql } from 'kysely';
 import { Secret, TOTP } from 'otpauth';
 import { renderSVG } from 'uqr';
+import { lockAccount } from '#modules/accounts/lock-account';
 import { notify } from '#modules/notices/notify';
 import { realClock } from '#platform/clock';
 import type { Context, SignedIn } from '#platform/context';
 import { inTransaction } from '#platform/database/transaction';
-import { conflict, invalid } from '#platform/refusal';
+import { conflict, invalid, type Refusal } from '#platform/refusal';
 import { digestOf } from '#platform/secrets';
 import { forgive, throttle } from '#platform/throttle';
 import { confirmPassword } from './confirm-password';
@@ -31,6 +32,8 @@ function findFactor(ctx: Context, accountId: string, isOn: boolean): Promise<Fac
     .where((row) => row.and({ accountId, isOn }))
     .executeTakeFirst();
 }
+
+const alreadyOn = (): Refusal => conflict('already_on', 'Two-step sign-in is already on');
 
 const bare = (code: string): string => code.replace(/[\s-]/g, '').toUpperCase();
 
@@ -84,16 +87,17 @@ async function spendCode(ctx: Context, factor: Factor, typed: string): Promise<v
   await forgive(ctx, limits);
 }
 
-/** Call it outside a transaction, or a refusal rolls back the count of attempts. */
+/** Says whether it is on. Give it a code outside a transaction, or a refusal rolls back the count. */
 export async function requireSecondFactor(
   ctx: Context,
   accountId: string,
   code: string | undefined,
-): Promise<void> {
+): Promise<boolean> {
   const factor = await findFactor(ctx, accountId, true);
-  if (!factor) return;
+  if (!factor) return false;
   if (!code) throw invalid('code_needed', 'Enter the code from your authenticator app', 'code');
   await spendCode(ctx, factor, code);
+  return true;
 }
 
 export async function describeSecondFactor(
@@ -128,7 +132,7 @@ export async function setUpSecondFactor(
       existing.column('accountId').doUpdateSet(fresh).where('secondFactor.isOn', '=', false),
     )
     .returning('accountId')
-    .executeTakeFirstOrThrow(() => conflict('already_on', 'Two-step sign-in is already on'));
+    .executeTakeFirstOrThrow(alreadyOn);
   const uri = totp.toString();
   return { key: totp.secret.base32, uri, qrSvg: renderSVG(uri, { border: 4 }), recoveryCodes };
 }
@@ -140,9 +144,10 @@ export async function confirmSecondFactor(
   const { id: accountId, sessionId } = ctx.actor;
   const notSetUp = conflict('not_set_up', 'There is no set-up waiting for a code. Start again.');
   const factor = await findFactor(ctx, accountId, false);
-  if (!factor) throw notSetUp;
+  if (!factor) throw (await findFactor(ctx, accountId, true)) ? alreadyOn() : notSetUp;
   await spendCode(ctx, factor, code);
   return inTransaction(ctx, async (tx) => {
+    await lockAccount(tx, accountId);
     await tx.db
       .updateTable('secondFactor')
       .set({ isOn: true })

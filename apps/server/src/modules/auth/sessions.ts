@@ -15,7 +15,9 @@ declare module '#platform/database/events' {
 }
 
 const ACCESS_TOKEN_LIFE = '15m';
-export const SESSION_HAS_LAPSED = sql<boolean>`(refreshed_at < now() - interval '30 days' or started_at < now() - interval '90 days')`;
+// Every process looks through its tokens for each ending, so a backlog is spread out.
+const LAPSES_PER_SWEEP = 500;
+const SESSION_HAS_LAPSED = sql<boolean>`(refreshed_at < now() - interval '30 days' or started_at < now() - interval '90 days')`;
 
 export interface AccessClaims {
   actor: Actor;
@@ -85,6 +87,17 @@ export async function endSessions(
   await sessions.execute();
   await ctx.services.events.publish(ctx.db, 'sessionsEnded', { accountId });
   ctx.services.events.emit('sessionsEnded', { accountId });
+}
+
+/** A chat socket needs no refresh, so it would otherwise outlive its session. */
+export async function endLapsedSessions(ctx: Context): Promise<void> {
+  const lapsed = await ctx.db
+    .selectFrom('session')
+    .select(['id', 'accountId'])
+    .where(SESSION_HAS_LAPSED)
+    .limit(LAPSES_PER_SWEEP)
+    .execute();
+  for (const { id, accountId } of lapsed) await endSessions(ctx, accountId, { only: id });
 }
 
 /**

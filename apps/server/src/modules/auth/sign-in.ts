@@ -4,7 +4,7 @@ import { createWorkspace } from '#modules/tenants/create-workspace';
 import type { Context } from '#platform/context';
 import { inTransaction } from '#platform/database/transaction';
 import type { Caller } from '#platform/module';
-import { unauthenticated } from '#platform/refusal';
+import { unauthenticated, type Refusal } from '#platform/refusal';
 import { forgive, throttle } from '#platform/throttle';
 import { createAccount } from './create-account';
 import { hashNewPassword } from './new-password';
@@ -29,6 +29,10 @@ export async function register(
   });
 }
 
+function wrongDetails(): Refusal {
+  return unauthenticated('Wrong email or password');
+}
+
 export async function logIn(
   ctx: Context,
   { email, password, code }: InputOf<typeof authRoutes.login>,
@@ -46,9 +50,18 @@ export async function logIn(
     .select(['id', 'tenantId', 'passwordHash'])
     .where('email', '=', email)
     .executeTakeFirst();
-  if (!(await passwordMatches(account?.passwordHash, password)) || !account)
-    throw unauthenticated('Wrong email or password');
+  if (!(await passwordMatches(account?.passwordHash, password)) || !account) throw wrongDetails();
   await forgive(ctx, limits);
-  await requireSecondFactor(ctx, account.id, code);
-  return startSession(ctx, account);
+  const gaveCode = await requireSecondFactor(ctx, account.id, code);
+  return inTransaction(ctx, async (tx) => {
+    // A change to how they sign in either waits and ends this session, or is seen here.
+    await tx.db
+      .selectFrom('account')
+      .select('id')
+      .where((row) => row.and({ ...account, email }))
+      .forShare()
+      .executeTakeFirstOrThrow(wrongDetails);
+    if (!gaveCode) await requireSecondFactor(tx, account.id, undefined);
+    return startSession(tx, account);
+  });
 }
