@@ -18,12 +18,16 @@ export function canEmail({ services: { settings } }: Context): boolean {
 
 export async function sendMail({ services: { settings } }: Context, mail: Mail): Promise<void> {
   const { createTransport } = await import('nodemailer');
-  await createTransport({
+  const transport = createTransport({
     url: settings.SMTP_URL,
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,
-  }).sendMail({ ...mail, from: settings.SMTP_FROM });
+  });
+  await transport.sendMail({ ...mail, from: settings.SMTP_FROM }).catch((error: Error) => {
+    // A mail server's refusal quotes the recipient, and faults are logged.
+    throw new Error(`Could not send an email: ${error.message.replace(/\S+@\S+/g, '<address>')}`);
+  });
 }
 
 export const mailTask: Task<{ sealed: string }> = {
