@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { SetupError } from '../refusal';
@@ -32,15 +33,19 @@ async function listen(connectionString: string, events: Events): Promise<() => P
   };
 }
 
+function unreachable(setting: keyof Settings): (error: Error & { code?: string }) => never {
+  return (error) => {
+    throw new SetupError(`Could not connect to ${setting}: ${error.message || error.code}`);
+  };
+}
+
 export async function openPostgres(
   url: string,
   settings: Settings,
   log: Logger,
 ): Promise<Database> {
   const events = new Events();
-  const stopListening = await listen(url, events).catch((error: Error & { code?: string }) => {
-    throw new SetupError(`Could not connect to DATABASE_URL: ${error.message || error.code}`);
-  });
+  const stopListening = await listen(url, events).catch(unreachable('DATABASE_URL'));
   const open = (connectionString: string): Database['db'] =>
     createDb(
       new pg.Pool({
@@ -54,6 +59,7 @@ export async function openPostgres(
     );
   const db = open(url);
   const replica = settings.DATABASE_REPLICA_URL ? open(settings.DATABASE_REPLICA_URL) : null;
+  if (replica) await sql`select`.execute(replica).catch(unreachable('DATABASE_REPLICA_URL'));
   const close = async (): Promise<void> => {
     await Promise.all([stopListening(), db.destroy(), replica?.destroy()]);
   };
