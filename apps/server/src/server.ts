@@ -9,7 +9,7 @@ import type { Clock } from '#platform/clock';
 import { AGENCY_ID, type Services } from '#platform/context';
 import type { Database } from '#platform/database/database';
 import { keepOnce } from '#platform/database/instance';
-import { migrate } from '#platform/database/migrate';
+import { inSchemaTurn, migrate } from '#platform/database/migrate';
 import { inTransaction } from '#platform/database/transaction';
 import { buildApp } from '#platform/http/app';
 import { openJobs } from '#platform/jobs';
@@ -31,7 +31,7 @@ export interface ServerOptions {
 /** Brings the database up to date, and gives what operations need. */
 export async function openServices(options: ServerOptions): Promise<Services> {
   const { database, settings, log, clock, isDemo } = options;
-  const jobs = await openJobs(database.db, log, options.working);
+  const jobs = await inSchemaTurn(database, () => openJobs(database.db, log, options.working));
   await inTransaction(database, async ({ db }) => {
     await migrate({ db }, migrations);
     if ((await keepOnce(db, 'mode', isDemo ? 'demo' : 'agency')) === (isDemo ? 'agency' : 'demo')) {

@@ -1,4 +1,4 @@
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, sql, type QueryResult } from 'kysely';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Events } from './database/events';
@@ -21,10 +21,26 @@ export interface QueuedTask {
   payload: object;
 }
 
+/** pg-boss sends `begin … commit` as one text, whose failure would spoil a pooled connection for good. */
+function executeCleanly(db: Db, query: CompiledQuery): Promise<QueryResult<unknown>> {
+  if (db.isTransaction) return db.executeQuery(query);
+  return db.connection().execute(async (connection) => {
+    try {
+      return await connection.executeQuery(query);
+    } catch (error) {
+      await sql`rollback`.execute(connection).catch(() => {});
+      throw error;
+    }
+  });
+}
+
 export function connectionFor(db: Db): PgBoss.Db {
   return {
     executeSql: async (text, values = []) => {
-      const { rows = [] } = await db.withoutPlugins().executeQuery(CompiledQuery.raw(text, values));
+      const { rows = [] } = await executeCleanly(
+        db.withoutPlugins(),
+        CompiledQuery.raw(text, values),
+      );
       return { rows };
     },
   };
