@@ -1,8 +1,18 @@
 import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
+import { migrations } from '#migrations/index';
+import { appliedMigrations, migrate } from '#platform/database/migrate';
+import { openDatabase } from '#platform/database/open';
+import { lockFolder } from '#platform/database/folder-lock';
+import type { Db } from '#platform/database/schema';
+import { inTransaction } from '#platform/database/transaction';
+import { openJobs } from '#platform/jobs';
+import { createLog } from '#platform/log';
 import { flexshift, scratchFolder, serve } from '#test/command';
 import { onPostgres, openTestDatabase } from '#test/databases';
+import { freePort } from '#test/postgres';
+import { testSettings } from '#test/settings';
 
 const boss = { email: 'boss@test.example', password: 'a-test-password' };
 
@@ -77,6 +87,52 @@ test(
     expect((await flexshift(['check'], home)).output).toMatch(/All \d+ invariants hold/);
   },
 );
+
+test("backing up an earlier release's database leaves it as that release can open it", async () => {
+  const home = await newHome();
+  const settings = testSettings(home);
+  const log = createLog(settings);
+  async function opened<Result>(work: (db: Db) => Promise<Result>) {
+    const { db, close } = await openDatabase(settings, log);
+    return work(db).finally(close);
+  }
+  const earlier = Object.fromEntries(Object.entries(migrations).slice(0, -1));
+  await opened(async (db) => {
+    await (await openJobs(db, log, false)).stop({ graceful: false });
+    await inTransaction({ db }, (tx) => migrate(tx, earlier));
+  });
+
+  const file = join(scratchFolder(), 'agency.backup');
+  expect(await flexshift(['backup', file], home)).toMatchObject({ ok: true });
+  expect(await opened(appliedMigrations)).toEqual(Object.keys(earlier));
+});
+
+test('a command sent to the wrong place finds no agency, and makes none', async () => {
+  const home = await newHome();
+  const file = join(scratchFolder(), 'agency.backup');
+  for (const command of [['sign-out', boss.email], ['backup', file], ['check']])
+    expect(await flexshift(command, home)).toMatchObject({
+      ok: false,
+      output: expect.stringContaining('There is no flexshift data'),
+    });
+});
+
+test('a command says to wait while a killed server is starting again', async () => {
+  const FLEXSHIFT_DATA = scratchFolder();
+  const leftBehind = { port: await freePort(), secret: 'old' };
+  writeFileSync(join(FLEXSHIFT_DATA, 'control.json'), JSON.stringify(leftBehind));
+  onTestFinished(await lockFolder(FLEXSHIFT_DATA));
+  expect(
+    (await flexshift(['create-coordinator', boss.email], { FLEXSHIFT_DATA })).output,
+  ).toContain('Try again shortly');
+});
+
+test.runIf(onPostgres())('a replica that is out of reach is named at the start', async () => {
+  const DATABASE_REPLICA_URL = `postgres://127.0.0.1:${await freePort()}/flexshift`;
+  await expect(serve(['serve'], { ...(await newHome()), DATABASE_REPLICA_URL })).rejects.toThrow(
+    'Could not connect to DATABASE_REPLICA_URL',
+  );
+});
 
 test('bad settings are named before anything starts', async () => {
   const { ok, output } = await flexshift(['serve'], {

@@ -12,6 +12,8 @@ import { importPostcodes } from '#modules/postcodes/import-postcodes';
 import type { Progress } from '#platform/backup/format';
 import { writeBackup } from '#platform/backup/write-backup';
 import type { Context } from '#platform/context';
+import { holdsDemo } from '#platform/database/instance';
+import type { Db } from '#platform/database/schema';
 import { brokenInvariants } from '#platform/invariants';
 import { SetupError } from '#platform/refusal';
 
@@ -33,6 +35,12 @@ async function accountIn(ctx: Context, options: Options): Promise<Account> {
   const account = await accountByEmail(ctx, email.validateSync(options.email));
   if (!account) throw new SetupError(`Nobody signs in as ${options.email}`);
   return account;
+}
+
+export async function backUp(db: Db, { file = '' }: Options, progress: Progress): Promise<string> {
+  if (existsSync(file)) throw new SetupError(`${file} already exists. Choose another name.`);
+  await writeBackup(db, file, progress);
+  return `Backed up to ${file}${(await holdsDemo(db)) ? '' : '\nThe encryption key is not in it. Keep a copy of that somewhere else.'}`;
 }
 
 export const commands: Record<CommandName, Command> = {
@@ -71,11 +79,7 @@ export const commands: Record<CommandName, Command> = {
     return `${options.email} is signed out everywhere.`;
   },
 
-  async backup(ctx, { file = '' }, progress) {
-    if (existsSync(file)) throw new SetupError(`${file} already exists. Choose another name.`);
-    await writeBackup(ctx.db, file, progress);
-    return `Backed up to ${file}${ctx.services.isDemo ? '' : '\nThe encryption key is not in it. Keep a copy of that somewhere else.'}`;
-  },
+  backup: (ctx, options, progress) => backUp(ctx.db, options, progress),
 
   async check(ctx) {
     const broken = await brokenInvariants(ctx.db, modules);

@@ -56,8 +56,10 @@ export async function takeCommands(services: Services): Promise<() => void> {
 }
 
 export async function sendCommand(folder: string, call: Call, progress: Progress): Promise<string> {
-  if (!existsSync(controlFile(folder)))
-    throw new SetupError(`Another flexshift process is busy with ${folder}. Try again shortly.`);
+  const busy = new SetupError(
+    `Another flexshift process is busy with ${folder}. Try again shortly.`,
+  );
+  if (!existsSync(controlFile(folder))) throw busy;
   const { port, secret } = JSON.parse(readFileSync(controlFile(folder), 'utf8'));
   const sent = request({
     host: '127.0.0.1',
@@ -65,7 +67,10 @@ export async function sendCommand(folder: string, call: Call, progress: Progress
     method: 'POST',
     headers: { authorization: secret },
   }).end(JSON.stringify(call));
-  const [input] = (await once(sent, 'response')) as [IncomingMessage];
+  // A server that was killed leaves its file behind.
+  const [input] = (await once(sent, 'response').catch(() => Promise.reject(busy))) as [
+    IncomingMessage,
+  ];
   for await (const line of createInterface({ input })) {
     const report = JSON.parse(line) as Report;
     if ('result' in report) return report.result;

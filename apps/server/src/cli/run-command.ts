@@ -1,21 +1,22 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import type { Logger } from 'pino';
 import { migrations } from '#migrations/index';
 import type { Progress } from '#platform/backup/format';
 import { restoreBackup } from '#platform/backup/restore-backup';
 import { realClock } from '#platform/clock';
 import { systemContext } from '#platform/context';
+import type { Database } from '#platform/database/database';
 import { FolderInUse } from '#platform/database/folder-lock';
-import { readKept } from '#platform/database/instance';
+import { holdsDemo } from '#platform/database/instance';
 import { appliedMigrations } from '#platform/database/migrate';
 import { openDatabase } from '#platform/database/open';
-import type { Db } from '#platform/database/schema';
 import { openJobs } from '#platform/jobs';
 import { createLog } from '#platform/log';
 import { SetupError } from '#platform/refusal';
 import type { Settings } from '#platform/settings';
 import { openServices } from '#server';
-import { commands, type CommandName, type Options } from './commands';
+import { backUp, commands, type CommandName, type Options } from './commands';
 import { sendCommand } from './control';
 
 function showProgress(): Progress {
@@ -27,8 +28,9 @@ function showProgress(): Progress {
   };
 }
 
-async function holdsDemo(db: Db): Promise<boolean> {
-  return (await appliedMigrations(db)).length > 0 && (await readKept(db, 'mode')) === 'demo';
+/** No command reads the replica, so none should fail while it is down. */
+function openPrimary(settings: Settings, log: Logger): Promise<Database> {
+  return openDatabase({ ...settings, DATABASE_REPLICA_URL: undefined }, log);
 }
 
 /** Runs it here, or in the server that has the embedded database open. */
@@ -38,21 +40,25 @@ export async function runCommand(
   options: Options,
 ): Promise<string> {
   const folder = settings.FLEXSHIFT_DATA;
-  // A mistyped folder must not give a backup of nothing, or a clean bill of health.
-  if (
-    (name === 'backup' || name === 'check') &&
-    !settings.DATABASE_URL &&
-    !existsSync(join(folder, 'database'))
-  ) {
-    throw new SetupError(`There is no database in ${folder}. Set FLEXSHIFT_DATA or DATABASE_URL.`);
-  }
+  // A mistyped place must not give a backup of nothing, or a clean bill of health.
+  const needsData = name !== 'createCoordinator' && name !== 'importPostcodes';
+  const noData = new SetupError(
+    settings.DATABASE_URL
+      ? 'There is no flexshift data in the database that DATABASE_URL names.'
+      : `There is no flexshift data in ${folder}. Set FLEXSHIFT_DATA or DATABASE_URL.`,
+  );
+  if (needsData && !settings.DATABASE_URL && !existsSync(join(folder, 'database'))) throw noData;
   const log = createLog(settings);
-  const database = await openDatabase(settings, log).catch((error: unknown) =>
+  const database = await openPrimary(settings, log).catch((error: unknown) =>
     error instanceof FolderInUse ? null : Promise.reject(error),
   );
   if (!database) return sendCommand(folder, { name, options }, showProgress());
   try {
-    const isDemo = await holdsDemo(database.db);
+    const hasData = (await appliedMigrations(database.db)).length > 0;
+    if (needsData && !hasData) throw noData;
+    // Opening the services migrates, and a backup taken before an upgrade is the way back from it.
+    if (name === 'backup') return await backUp(database.db, options, showProgress());
+    const isDemo = hasData && (await holdsDemo(database.db));
     const services = await openServices({
       database,
       settings,
@@ -70,7 +76,7 @@ export async function runCommand(
 export async function runRestore(settings: Settings, file: string): Promise<string> {
   if (!existsSync(file)) throw new SetupError(`There is no file at ${file}`);
   const log = createLog(settings);
-  const database = await openDatabase(settings, log);
+  const database = await openPrimary(settings, log);
   try {
     await restoreBackup(
       { db: database.db, jobs: await openJobs(database.db, log, false) },

@@ -16,6 +16,10 @@ export async function readKept(db: Db, name: InstanceFact): Promise<string | und
   )?.value;
 }
 
+export async function holdsDemo(db: Db): Promise<boolean> {
+  return (await readKept(db, 'mode')) === 'demo';
+}
+
 export async function keep(db: Db, name: InstanceFact, value: string): Promise<void> {
   await db
     .insertInto('instance')
