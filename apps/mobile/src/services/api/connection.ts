@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { http } from './http';
+import { http, TIMEOUT_MS } from './http';
 
 const PROBE_EVERY_MS = 3000;
 
@@ -28,7 +28,8 @@ export function watchConnection(): () => void {
 
 function probe(): void {
   if (onlineManager.isOnline() || !focusManager.isFocused()) return;
-  http.get('/health', { timeout: PROBE_EVERY_MS }).then(
+  // Probes may overlap: on a weak signal, the answer comes after the next one has gone.
+  http.get('/health', { timeout: TIMEOUT_MS }).then(
     () => onlineManager.setOnline(true),
     () => {},
   );

@@ -11,7 +11,7 @@ import { Platform } from 'react-native';
 import { followBusinessTime } from '../clock';
 import { ApiError, failures } from './errors';
 
-const TIMEOUT_MS = 10_000;
+export const TIMEOUT_MS = 10_000;
 const SLOW_TIMEOUT_MS = 180_000;
 
 export const apiUrl: string =
