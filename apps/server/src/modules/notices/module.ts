@@ -1,6 +1,7 @@
 import { noticeRoutes } from '@flexshift/contract/notices';
 import { handle, type Module } from '#platform/module';
 import { listNotices, markRead, readFeed } from './inbox';
+import { notifyCrowd } from './notify-crowd';
 
 export const notices: Module = {
   handlers: [
@@ -8,4 +9,5 @@ export const notices: Module = {
     handle(noticeRoutes.feed, readFeed),
     handle(noticeRoutes.markRead, markRead),
   ],
+  tasks: [notifyCrowd],
 };

@@ -2,8 +2,10 @@ import { countOf } from '@flexshift/rules/format';
 import { nextStep, WIDER_MILES, type Ladder, type LadderStep } from '@flexshift/rules/ladder';
 import { sql, type RawBuilder } from 'kysely';
 import { notify } from '#modules/notices/notify';
+import { notifyCrowd } from '#modules/notices/notify-crowd';
 import { inviteWorkers } from '#modules/placements/invite';
 import type { Context } from '#platform/context';
+import { queueTask } from '#platform/jobs';
 import { describeGaps, describePlaces, onceADay, seekerLink } from './announce';
 import { isFavourite, matches, seekersWhere, wouldCommute } from './matching';
 import { raisePay } from './raise-pay';
@@ -38,16 +40,18 @@ async function tellSeekers(
 ): Promise<Outcome> {
   const { title, gaps } = vacancy;
   const seekers = await seekersWhere(tx, area, matches(tx, vacancy, gaps, 'any'));
-  await notify(tx, seekers, {
-    kind: 'shift',
-    title: `Staff needed: ${title}`,
-    body: `${describeGaps(gaps)}. It matches your skills and availability.`,
-    link: seekerLink(vacancy, gaps),
-    ...onceADay(tx, vacancy, 'needed'),
+  if (seekers.length === 0) return { summary: `No matching seekers ${where}`, reachedNobody: true };
+  await queueTask(tx, notifyCrowd, {
+    accountIds: seekers,
+    notice: {
+      kind: 'shift',
+      title: `Staff needed: ${title}`,
+      body: `${describeGaps(gaps)}. It matches your skills and availability.`,
+      link: seekerLink(vacancy, gaps),
+      ...onceADay(tx, vacancy, 'needed'),
+    },
   });
-  return seekers.length > 0
-    ? { summary: `Told ${countOf(seekers.length, 'matching seeker')} ${where}` }
-    : { summary: `No matching seekers ${where}`, reachedNobody: true };
+  return { summary: `Told ${countOf(seekers.length, 'matching seeker')} ${where}` };
 }
 
 async function handToCoordinator(tx: Context, vacancy: Vacancy): Promise<Outcome> {
