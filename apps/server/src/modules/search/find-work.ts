@@ -45,6 +45,11 @@ async function readBatch(
   return row?.listings ?? [];
 }
 
+/** Enough rows to find the missing results, with some to spare. It is part of the SQL, so it has few values. */
+function nextLimit(missing: number, shareKept: number): number {
+  return [8, 32, 100].find((limit) => limit * shareKept >= 2 * missing) ?? FULL_BATCH;
+}
+
 /** Up to `wanted` results that follow a position. */
 export async function findWork(
   ctx: Context,
@@ -58,7 +63,8 @@ export async function findWork(
   for (const [index, pass] of plan.passes.entries()) {
     if (from && index < from[0]) continue;
     let after = from?.[0] === index ? (from.slice(1) as SortKey) : null;
-    for (let limit = wanted + 1; ; limit = Math.min(2 * limit, FULL_BATCH)) {
+    for (let limit = wanted + 1; ;) {
+      const foundBefore = results.length;
       const rows = await readBatch(ctx, searcher, pass, { after, limit });
       for (const row of rows) {
         after = [row.rank, row.startsAt, row.id];
@@ -70,6 +76,7 @@ export async function findWork(
       if (rows.length < limit) break;
       examined += rows.length;
       if (after && examined >= MAX_EXAMINED) return { results, next: [index, ...after] };
+      limit = nextLimit(wanted + 1 - results.length, (results.length - foundBefore) / limit);
     }
   }
   return { results, next: null };
