@@ -3,9 +3,10 @@ import { EVERY_DAY, weekdayName } from '@flexshift/rules/pattern';
 import { dayPartNames, formatTally, RADIUS_STEPS, workKindNames } from '@flexshift/rules/search';
 import { nationNames } from '@flexshift/rules/vocabulary';
 import { useState, type ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { ChoiceField, DateField, MoneyField, SwitchField, TextField } from '@/components/form';
 import { Callout, IconButton, optionsOf, Sheet, SheetButtons } from '@/components/ui';
+import { Deferred } from '@/components/ui/Deferred';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useToday } from '@/hooks/useNow';
@@ -54,9 +55,23 @@ export function FilterButton(props: Omit<FilterSheetProps, 'onClose'>): ReactNod
   );
 }
 
-function FilterSheet({ criteria, kinds, onApply, onClose }: FilterSheetProps): ReactNode {
-  const today = useToday();
-  const form = useForm<Filters>({ defaultValues: { ...noFilters, ...criteria } });
+type FormProps = FilterSheetProps & { form: UseFormReturn<Filters> };
+
+function FilterSheet(props: FilterSheetProps): ReactNode {
+  const form = useForm<Filters>({ defaultValues: { ...noFilters, ...props.criteria } });
+  const footer = (
+    <Deferred>
+      <CountAndApply {...props} form={form} />
+    </Deferred>
+  );
+  return (
+    <Sheet title="Filters" onClose={props.onClose} footer={footer}>
+      <FilterFields {...props} form={form} />
+    </Sheet>
+  );
+}
+
+function CountAndApply({ form, criteria, kinds, onApply, onClose }: FormProps): ReactNode {
   const filters = useWatch({ control: form.control });
   const draft = readCriteria({ ...filters, role: criteria.role, sort: criteria.sort });
   const counted = useDebounced({ ...draft, sort: undefined, kinds: kinds ?? draft.kinds }, 300);
@@ -77,20 +92,22 @@ function FilterSheet({ criteria, kinds, onApply, onClose }: FilterSheetProps): R
   }
 
   return (
-    <Sheet
-      title="Filters"
-      onClose={onClose}
-      footer={
-        <>
-          {!!problem && <Callout tone="danger">{problem}</Callout>}
-          <SheetButtons
-            cancelLabel="Reset"
-            onCancel={() => form.reset(noFilters)}
-            confirm={{ label, disabled: !!problem, onPress: apply }}
-          />
-        </>
-      }
-    >
+    <>
+      {!!problem && <Callout tone="danger">{problem}</Callout>}
+      <SheetButtons
+        cancelLabel="Reset"
+        onCancel={() => form.reset(noFilters)}
+        confirm={{ label, disabled: !!problem, onPress: apply }}
+      />
+    </>
+  );
+}
+
+function FilterFields({ form, kinds }: FormProps): ReactNode {
+  const today = useToday();
+  const { from } = readCriteria({ from: useWatch({ control: form.control, name: 'from' }) });
+  return (
+    <>
       {!kinds && (
         <ChoiceField
           form={form}
@@ -112,7 +129,7 @@ function FilterSheet({ criteria, kinds, onApply, onClose }: FilterSheetProps): R
       />
 
       <DateField form={form} name="from" label="First date" min={today} />
-      <DateField form={form} name="to" label="Last date" min={draft.from ?? today} />
+      <DateField form={form} name="to" label="Last date" min={from ?? today} />
 
       <ChoiceField form={form} name="weekdays" label="Days" multiple options={weekdays} />
       <ChoiceField
@@ -132,6 +149,6 @@ function FilterSheet({ criteria, kinds, onApply, onClose }: FilterSheetProps): R
         label="Only what I can take"
         hint="Hides clashes, and work that needs a qualification you do not have"
       />
-    </Sheet>
+    </>
   );
 }
