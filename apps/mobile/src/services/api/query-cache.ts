@@ -60,7 +60,11 @@ function createCache(session: Session | null): AccountCache {
       },
     },
     throttleTime: 300,
-    serialize: serializeNewest,
+    serialize: (saved) =>
+      serializeNewest(
+        saved,
+        ({ queryHash }) => !!client.getQueryCache().get(queryHash)?.getObserversCount(),
+      ),
     retry: removeOldestQuery,
   });
   return {

@@ -1,7 +1,7 @@
 import { serializeNewest } from './saved-queries';
 
 async function keptOf(queries) {
-  const text = await serializeNewest({ clientState: { queries } });
+  const text = await serializeNewest({ clientState: { queries } }, () => false);
   return { text, kept: JSON.parse(text).clientState.queries };
 }
 

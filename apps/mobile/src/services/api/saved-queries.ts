@@ -10,14 +10,18 @@ const MAX_CHARACTERS = 650_000;
 /** A tap starts a fetch, and so a save, which must not hold up the tap's answer. */
 const WAIT_MS = 150;
 
-/** As many of the newest queries as the device can hold. */
-export async function serializeNewest(saved: PersistedClient): Promise<string> {
+/** As many queries as the device can hold: those in use, such as the schedule, and then the newest. */
+export async function serializeNewest(
+  saved: PersistedClient,
+  isInUse: (query: SavedQuery) => boolean,
+): Promise<string> {
   await new Promise((resolve) => setTimeout(resolve, WAIT_MS));
-  const newestFirst = [...saved.clientState.queries].sort(
-    (a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+  const mostWantedFirst = [...saved.clientState.queries].sort(
+    (a, b) =>
+      Number(isInUse(b)) - Number(isInUse(a)) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
   );
   let room = MAX_CHARACTERS;
-  const queries = newestFirst
+  const queries = mostWantedFirst
     .slice(0, MAX_QUERIES)
     .map(shortened)
     .filter((query) => {
