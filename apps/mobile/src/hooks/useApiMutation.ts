@@ -3,7 +3,7 @@ import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/r
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 import { callApi } from '@/services/api/client';
-import type { ApiError } from '@/services/api/errors';
+import { ApiError } from '@/services/api/errors';
 import { saveFile } from '@/services/device/files';
 import { buzzSuccess } from '@/services/device/haptics';
 import { toast } from '@/services/toast';
@@ -15,6 +15,13 @@ export interface MutationOptions<R extends Route> {
   onSuccess?: (reply: ReplyOf<R>, input: InputOf<R>) => unknown;
   /** Return true once the error has been shown, or it becomes a toast. */
   onError?: (error: ApiError, input: InputOf<R>) => boolean | void;
+}
+
+const IN_DOUBT = 'This may still have gone through.';
+
+// Somebody who takes a lost reply for a failed claim does not turn up, and is a no-show.
+function isInDoubt(route: Route, error: ApiError): boolean {
+  return error.wasUnanswered && route.method !== 'GET' && route.access !== 'public';
 }
 
 /** Calls a route, then refreshes what is on screen. A file in reply is saved or shared. */
@@ -33,7 +40,12 @@ export function useApiMutation<R extends Route>(
   }
 
   const mutation = useMutation<ReplyOf<R>, ApiError, InputOf<R>>({
-    mutationFn: (input) => callApi(route, input, route.deduplicated && idempotencyKeyFor(input)),
+    mutationFn: (input) =>
+      callApi(route, input, route.deduplicated && idempotencyKeyFor(input)).catch((error) => {
+        throw isInDoubt(route, error)
+          ? new ApiError(0, { code: error.code, message: `${error.message}. ${IN_DOUBT}` })
+          : error;
+      }),
     async onSuccess(reply, input) {
       unanswered.current = null;
       if (haptic) buzzSuccess();
@@ -45,7 +57,7 @@ export function useApiMutation<R extends Route>(
     },
     onError(error, input) {
       if (!error.isTemporary) unanswered.current = null;
-      if (error.status === 409) void client.invalidateQueries();
+      if (error.status === 409 || isInDoubt(route, error)) void client.invalidateQueries();
       if (onError?.(error, input)) return;
       const retry = { label: 'Try again', onPress: () => mutation.mutate(input) };
       toast(error.message, { kind: 'error', action: error.isTemporary ? retry : undefined });

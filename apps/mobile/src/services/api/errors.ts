@@ -15,9 +15,14 @@ export class ApiError extends Error {
     this.fields = fields;
   }
 
+  /** The server may or may not have acted. */
+  get wasUnanswered(): boolean {
+    return this.status === 0;
+  }
+
   /** Whether the same call might work if it were sent again. */
   get isTemporary(): boolean {
-    return this.status === 0 || this.status === 429 || this.status >= 500;
+    return this.wasUnanswered || this.status === 429 || this.status >= 500;
   }
 }
 
