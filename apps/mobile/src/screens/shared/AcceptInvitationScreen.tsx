@@ -4,9 +4,10 @@ import type { ReactNode } from 'react';
 import { NewPasswordField } from '@/components/accounts/NewPasswordField';
 import { switchAccount } from '@/components/accounts/switch-account';
 import { SubmitButton, TextField } from '@/components/form';
-import { Card, QueryView, Screen, Text } from '@/components/ui';
+import { Button, Card, EmptyState, QueryView, Screen, Text } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { useNav } from '@/navigation/useNav';
 
 type Invitation = ReplyOf<typeof invitationRoutes.read>;
 
@@ -19,10 +20,26 @@ export default function AcceptInvitationScreen({ token = '' }: { token?: string 
   const query = useApiQuery(invitationRoutes.read, { token }, { isPrivate: true });
   return (
     <Screen title="Your invitation">
-      <QueryView query={query}>
-        {(invitation) => <Acceptance {...invitation} token={token} />}
-      </QueryView>
+      {query.error?.code === 'bad_link' ? (
+        <SpentLink />
+      ) : (
+        <QueryView query={query}>
+          {(invitation) => <Acceptance {...invitation} token={token} />}
+        </QueryView>
+      )}
     </Screen>
+  );
+}
+
+function SpentLink(): ReactNode {
+  const nav = useNav();
+  return (
+    <EmptyState
+      icon="link"
+      title="This link has expired or has already been used"
+      hint="If you have already accepted it, sign in with the email and password that you chose. Otherwise, ask for a new one."
+      action={<Button label="Continue" variant="tinted" small onPress={nav.back} />}
+    />
   );
 }
 

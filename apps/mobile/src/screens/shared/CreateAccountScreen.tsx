@@ -1,8 +1,9 @@
 import { authRoutes } from '@flexshift/contract/auth';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ChoiceField, FormScreen, PasswordField, TextField } from '@/components/form';
 import { Callout } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { signIn } from '@/services/sign-in';
 import { audiences } from './audiences';
 
@@ -14,9 +15,16 @@ const nextSteps = {
 
 export default function CreateAccountScreen({ role }: { role?: string }): ReactNode {
   const firstRole = audiences.find(({ value }) => value === role)?.value ?? 'seeker';
+  const mayExist = useRef(false);
+  const logIn = useApiMutation(authRoutes.login, { onSuccess: signIn, onError: () => true });
   const form = useApiForm(authRoutes.register, {
     defaults: { role: firstRole },
     onSuccess: signIn,
+    // An attempt whose reply was lost may have made the account that now holds this email.
+    onError({ code, isTemporary }, { email, password }) {
+      mayExist.current ||= isTemporary;
+      if (code === 'email_taken' && mayExist.current) logIn.mutate({ email, password });
+    },
   });
   const chosen = form.watch('role');
   return (
