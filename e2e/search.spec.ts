@@ -178,3 +178,20 @@ test('a coordinator adds a role and an everyday name, and search finds them', as
   await page.getByLabel('Search as a seeker would').fill('stalkers');
   await expect(shown(page, 'gamekeeper, deer stalker')).toBeVisible();
 });
+
+test('times, days and postcodes typed in the search box are offered as filters', async ({
+  page,
+}) => {
+  await server.signIn(page, 'seeker17', '/shifts');
+  await page.getByLabel('Search roles').fill('warehouse mornings ls10');
+  await press(page, /Filter: Near LS10, Morning/);
+  await expect(page.getByLabel('Search roles')).toHaveValue('warehouse');
+  await expect(page.getByRole('button', { name: 'Remove Morning' })).toBeVisible();
+  await expect(shown(page, 'distances from LS10')).toBeVisible();
+
+  await server.open(page, '/shifts?sort=soonest');
+  await page.getByLabel('Search roles').fill('full time');
+  await press(page, /Filter: Full-time/);
+  await expect(page.getByLabel('Search roles')).toHaveValue('');
+  await expect(cards(page).first()).toContainText('Full-time');
+});

@@ -1,10 +1,14 @@
 import { roleRoutes } from '@flexshift/contract/roles';
+import type { SearchCriteria } from '@flexshift/contract/search';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { SearchBox } from '@/components/form';
 import { Chip, ChipScroller, Row, Stack } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useDebounced } from '@/hooks/useDebounced';
+import { useToday } from '@/hooks/useNow';
+import { filtersOf } from './criteria';
+import { typedFilters } from './typed-filters';
 
 const MAX_SUGGESTIONS = 6;
 
@@ -17,12 +21,14 @@ export function useRoleText(role = ''): string {
 interface RoleSearchProps {
   role: string | undefined;
   onChange: (role: string) => void;
+  /** Takes the filters that were typed, with what is left of the text as their role. */
+  onFilter: (filters: SearchCriteria) => void;
   /** Sits beside the box. */
   end: ReactNode;
 }
 
-/** Searches while the seeker types, and suggests roles to narrow it to. */
-export function RoleSearch({ role = '', onChange, end }: RoleSearchProps): ReactNode {
+/** Searches while the seeker types, and suggests roles and filters to narrow it to. */
+export function RoleSearch({ role = '', onChange, onFilter, end }: RoleSearchProps): ReactNode {
   const [typed, setTyped] = useState<string | null>(null);
   const roleText = useRoleText(role);
   const q = useDebounced(typed?.trim(), 250);
@@ -31,6 +37,10 @@ export function RoleSearch({ role = '', onChange, end }: RoleSearchProps): React
     { q },
     { enabled: !!q, keepPrevious: true, isPrivate: true },
   );
+
+  const today = useToday();
+  const filters = q ? typedFilters(q, today) : null;
+  const roles = suggested.data?.items.slice(0, MAX_SUGGESTIONS) ?? [];
 
   const search = useEffectEvent(onChange);
   useEffect(() => {
@@ -41,10 +51,9 @@ export function RoleSearch({ role = '', onChange, end }: RoleSearchProps): React
   const dropTyping = useEffectEvent(() => role !== q && setTyped(null));
   useEffect(() => void dropTyping(), [role]);
 
-  function choose(id: string): void {
+  function stopTyping(): void {
     Keyboard.dismiss();
     setTyped(null);
-    onChange(id);
   }
 
   return (
@@ -60,10 +69,30 @@ export function RoleSearch({ role = '', onChange, end }: RoleSearchProps): React
         </Stack>
         {end}
       </Row>
-      {!!typed && !!q && !!suggested.data?.items.length && (
+      {!!typed && !!q && (filters || roles.length > 0) && (
         <ChipScroller>
-          {suggested.data.items.slice(0, MAX_SUGGESTIONS).map(({ id, name }) => (
-            <Chip key={id} icon="search" label={name} onPress={() => choose(id)} />
+          {filters && (
+            <Chip
+              icon="sliders"
+              label={`Filter: ${filtersOf(filters)
+                .map(({ label }) => label)
+                .join(', ')}`}
+              onPress={() => {
+                stopTyping();
+                onFilter(filters);
+              }}
+            />
+          )}
+          {roles.map(({ id, name }) => (
+            <Chip
+              key={id}
+              icon="search"
+              label={name}
+              onPress={() => {
+                stopTyping();
+                onChange(id);
+              }}
+            />
           ))}
         </ChipScroller>
       )}

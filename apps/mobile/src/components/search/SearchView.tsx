@@ -67,6 +67,7 @@ export function SearchView({
         <RoleSearch
           role={criteria.role}
           onChange={(role) => change({ ...criteria, role })}
+          onFilter={(filters) => followSuggestion({ ...search, ...filters })}
           end={<FilterButton criteria={criteria} kinds={kinds} onApply={change} />}
         />
       }
@@ -90,7 +91,6 @@ export function SearchView({
       )}
       empty={{
         ...empty,
-
         action: <Suggestions criteria={search} onChoose={followSuggestion} />,
       }}
     >
