@@ -31,7 +31,7 @@ const scheduledBooking = booking.shape({
   /** The last moment to cancel. Null for an employee, whose manager sets the rota. */
   cancelUntil: string.nullable(),
   checkInAt: string.nullable(),
-  /** As scheduled, until there is a timesheet. */
+  /** Until there is a timesheet: as scheduled, less what a late check-in has missed. */
   paidMinutes: number,
   hourlyPence: number,
   grossPence: number,

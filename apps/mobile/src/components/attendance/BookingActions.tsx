@@ -7,6 +7,7 @@ import { useNow } from '@/hooks/useNow';
 import { FormButton, TextField } from '../form';
 import { ActionButton, Button, Callout, Text } from '../ui';
 import { TimeFields, timesOf } from './TimeFields';
+import { useSaveBookingState } from './useSaveBookingState';
 
 interface ActionProps {
   booking: ScheduledBooking;
@@ -18,6 +19,7 @@ export function Cancelling({
   onCancelled,
 }: ActionProps & { onCancelled: () => void }): ReactNode {
   const now = dropSeconds(useNow());
+  const saveState = useSaveBookingState();
   const { id, cancelUntil, tripDays, openCase } = booking;
   const label = tripDays ? 'Cancel trip' : 'Cancel shift';
   if (cancelUntil && now <= cancelUntil) {
@@ -34,7 +36,10 @@ export function Cancelling({
             cancelLabel: 'Keep it',
           }}
           success={tripDays ? 'Trip cancelled' : 'Shift cancelled'}
-          onSuccess={onCancelled}
+          onSuccess={(cancelled) => {
+            saveState(cancelled);
+            onCancelled();
+          }}
         />
         <Text variant="caption" align="center">
           You can cancel until {formatDayTime(cancelUntil)}
@@ -49,7 +54,7 @@ export function Cancelling({
           <Button label={label} disabled onPress={() => {}} />
           <Callout tone="warning" title="It is too late to cancel">
             Cancelling closed 24 hours before the start, on {formatDayTime(cancelUntil)}. If you
-            cannot go, tell your coordinator, who can release you with no no-show.
+            cannot go, ask below to be released. It then does not count as a no-show.
           </Callout>
         </>
       )}

@@ -11,7 +11,7 @@ import type { ReactNode } from 'react';
 import { useNow } from '@/hooks/useNow';
 import { Badge, Card, IconLine, Row, Stack, Text } from '../ui';
 import { Clocking } from './Clocking';
-import { bookingStatus, wasMissed } from './wording';
+import { bookingStatus, isAhead, wasMissed } from './wording';
 
 interface BookingCardProps {
   booking: ScheduledBooking;
@@ -25,14 +25,13 @@ export function BookingCard({ booking, clocking, onPress }: BookingCardProps): R
   const { state, startsAt, endsAt, tripDay, tripDays, checkInAt } = booking;
   const status = bookingStatus(booking, now);
   const earns = state !== 'cancelled' && !wasMissed(booking, now);
-  const isLive = earns && state !== 'completed';
   return (
     <Card
       testID="booking"
       stripe={status.tone}
       gap="sm"
       onPress={onPress}
-      footer={clocking && isLive && <Clocking booking={booking} />}
+      footer={clocking && isAhead(booking, now) && <Clocking booking={booking} />}
     >
       <Row spread wrap>
         <Text weight="semibold" tone="primary">

@@ -8,7 +8,8 @@ import { useNow } from '@/hooks/useNow';
 import { useOnline } from '@/hooks/useOnline';
 import { CheckRow, DateTimeField, FormButton, Toggle } from '../form';
 import { ActionButton, Button, Stack, Text } from '../ui';
-import { canCheckIn } from './wording';
+import { useSaveBookingState } from './useSaveBookingState';
+import { canCheckIn, isLate } from './wording';
 
 interface ClockingProps {
   booking: ScheduledBooking;
@@ -32,7 +33,6 @@ export function Clocking({ booking }: ClockingProps): ReactNode {
     );
   }
   if (canCheckIn(booking, now)) return <CheckIn key={booking.id} booking={booking} />;
-  if (booking.state !== 'booked' || now >= booking.endsAt) return null;
   return (
     <Stack gap="sm">
       <Button label="Check in" icon="log-in" disabled onPress={() => {}} />
@@ -45,11 +45,12 @@ export function Clocking({ booking }: ClockingProps): ReactNode {
 
 function CheckIn({ booking: { id, startsAt } }: ClockingProps): ReactNode {
   const [startedEarly, setStartedEarly] = useState(false);
-  const isEarly = useNow() < startsAt;
+  const now = useNow();
   const isOnline = useOnline();
+  const saveState = useSaveBookingState();
   return (
     <Stack gap="sm">
-      {isEarly && (
+      {now < startsAt && (
         <Toggle
           label="I was asked to start early"
           hint={
@@ -69,8 +70,15 @@ function CheckIn({ booking: { id, startsAt } }: ClockingProps): ReactNode {
         icon="log-in"
         variant="success"
         success="You are checked in"
+        onSuccess={saveState}
         haptic
       />
+      {isOnline && isLate(startsAt, now) && (
+        <Text variant="caption" align="center">
+          This shift has started, so your pay counts from check-in. If you began earlier, dispute
+          the hours once you have checked out.
+        </Text>
+      )}
       {!isOnline && (
         <Text variant="caption" align="center">
           No signal? Work as normal, and report a missed check-in afterwards.
@@ -80,15 +88,15 @@ function CheckIn({ booking: { id, startsAt } }: ClockingProps): ReactNode {
   );
 }
 
-const checkedOut = {
-  route: attendanceRoutes.checkOut,
-  success: ({ state }: Booking) =>
-    state === 'completed' ? 'You are checked out' : 'Check-in undone, as no time was worked',
-  haptic: true,
-};
-
 function CheckOut({ booking: { id, startsAt, endsAt } }: ClockingProps): ReactNode {
   const now = dropSeconds(useNow());
+  const checkedOut = {
+    route: attendanceRoutes.checkOut,
+    success: ({ state }: Booking) =>
+      state === 'completed' ? 'You are checked out' : 'Check-in undone, as no time was worked',
+    haptic: true,
+    onSuccess: useSaveBookingState(),
+  };
   const button = { label: 'Check out', icon: 'log-out' } as const;
   if (now <= endsAt) {
     const question = {

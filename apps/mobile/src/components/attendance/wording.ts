@@ -1,9 +1,9 @@
 import type { ScheduledBooking } from '@flexshift/contract/attendance';
 import type { CaseKind, CaseState } from '@flexshift/contract/exceptions';
 import type { Timesheet } from '@flexshift/contract/timesheets';
-import { checkInOpensAt, type CountedTime } from '@flexshift/rules/attendance';
+import { checkInOpensAt, toQuarterHour, type CountedTime } from '@flexshift/rules/attendance';
 import { formatDuration, formatHours, formatTimes } from '@flexshift/rules/format';
-import type { Instant } from '@flexshift/rules/time/instants';
+import { minutesBetween, type Instant } from '@flexshift/rules/time/instants';
 import type { Tone } from '@/theme';
 
 export interface Status {
@@ -29,8 +29,17 @@ export function canCheckIn({ state, startsAt, endsAt }: ScheduledBooking, now: I
   return state === 'booked' && now >= checkInOpensAt(startsAt) && now < endsAt;
 }
 
+/** Late enough to cost a quarter of an hour's pay. */
+export function isLate(startsAt: Instant, checkInAt: Instant): boolean {
+  return toQuarterHour(minutesBetween(startsAt, checkInAt)) > 0;
+}
+
 export function wasMissed({ state, endsAt }: ScheduledBooking, now: Instant): boolean {
   return state === 'noShow' || (state === 'booked' && now >= endsAt);
+}
+
+export function isAhead({ state, endsAt }: ScheduledBooking, now: Instant): boolean {
+  return state === 'checkedIn' || (state === 'booked' && now < endsAt);
 }
 
 export function bookingStatus(booking: ScheduledBooking, now: Instant): Status {

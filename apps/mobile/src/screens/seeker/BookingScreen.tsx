@@ -2,16 +2,17 @@ import { attendanceRoutes } from '@flexshift/contract/attendance';
 import type { ReplyOf } from '@flexshift/contract/core/route';
 import { formatDay, formatDuration, formatHours, formatPence } from '@flexshift/rules/format';
 import { weekStartOf } from '@flexshift/rules/time/dates';
-import { ukDateOf } from '@flexshift/rules/time/instants';
+import { ukDateOf, ukTimeOf } from '@flexshift/rules/time/instants';
 import { paydayOf } from '@flexshift/rules/time/payday';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { Cancelling, MissedCheckInButton } from '@/components/attendance/BookingActions';
 import { BookingCard } from '@/components/attendance/BookingCard';
 import { CaseNotes } from '@/components/attendance/CaseNotes';
-import { wasMissed } from '@/components/attendance/wording';
+import { isLate, wasMissed } from '@/components/attendance/wording';
 import {
   Button,
+  Callout,
   Card,
   IconLine,
   KeyValue,
@@ -40,6 +41,7 @@ export default function BookingScreen({ id }: { id: string }): ReactNode {
             <>
               <BookingCard booking={booking} clocking />
               <CaseNotes cases={booking.cases} />
+              <LateCheckIn booking={booking} />
               {isMissed && !hasReported && <MissedCheckInButton booking={booking} />}
               {!isMissed && booking.state !== 'cancelled' && <Pay booking={booking} />}
               <OnTheDay booking={booking} />
@@ -51,6 +53,20 @@ export default function BookingScreen({ id }: { id: string }): ReactNode {
         }}
       </QueryView>
     </Screen>
+  );
+}
+
+/** With no signal at the door, a check-in can come hours after the work began. */
+function LateCheckIn({ booking }: { booking: Booking }): ReactNode {
+  const { state, startsAt, checkInAt, isApproved, cases } = booking;
+  const isDisputed = cases.some(({ kind }) => kind === 'dispute');
+  const isOpenToQuestion = state !== 'booked' && !isApproved && !isDisputed;
+  if (!checkInAt || !isLate(startsAt, checkInAt) || !isOpenToQuestion) return null;
+  return (
+    <Callout tone="warning" title={`Your pay counts from ${ukTimeOf(checkInAt)}`}>
+      That is when you checked in. If you started at {ukTimeOf(startsAt)}, open the timesheet
+      {state === 'checkedIn' ? ' once you have checked out, ' : ' '}and dispute the hours.
+    </Callout>
   );
 }
 

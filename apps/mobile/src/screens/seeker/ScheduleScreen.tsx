@@ -11,7 +11,7 @@ import { addDays, weekStartOf, type PlainDate } from '@flexshift/rules/time/date
 import { ukDateOf } from '@flexshift/rules/time/instants';
 import type { ReactNode } from 'react';
 import { BookingCard } from '@/components/attendance/BookingCard';
-import { canCheckIn, wasMissed } from '@/components/attendance/wording';
+import { canCheckIn, isAhead } from '@/components/attendance/wording';
 import {
   Button,
   Callout,
@@ -46,7 +46,7 @@ export default function ScheduleScreen(props: { view?: string }): ReactNode {
   const view = props.view === 'past' ? 'past' : 'upcoming';
   const list = useApiList(attendanceRoutes.schedule, { view });
   const { items = [], totals, leave = [], noShows = 0 } = list.data ?? {};
-  const next = view === 'upcoming' ? items.find((booking) => !wasMissed(booking, now)) : undefined;
+  const next = view === 'upcoming' ? items.find((booking) => isAhead(booking, now)) : undefined;
 
   const header = [
     totals && totals.shifts > 0 && (
@@ -101,7 +101,7 @@ export default function ScheduleScreen(props: { view?: string }): ReactNode {
       header={header.length > 0 && header}
       groupOf={(booking) =>
         booking === next
-          ? booking.checkInAt
+          ? booking.state === 'checkedIn'
             ? 'On shift'
             : 'Next shift'
           : weekName(ukDateOf(booking.startsAt), ukDateOf(now))

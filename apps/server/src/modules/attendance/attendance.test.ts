@@ -243,3 +243,17 @@ test('an undone check-in can be made again, and early work is paid to somebody s
     grossPence: 650,
   });
 });
+
+test('after a late check-in, the estimate is what the shift can still pay', async () => {
+  const world = await startWorld();
+  const seeker = await world.seeker();
+  const id = await bookDay(world, seeker, 12);
+  world.setTime('2027-01-12T13:00');
+  await seeker.call(checkIn, { id });
+  const half = { paidMinutes: 240, grossPence: 5200 };
+  expect(await seeker.call(schedule)).toMatchObject({ items: [half], totals: half });
+
+  world.setTime('2027-01-12T17:00');
+  await seeker.call(checkOut, { id });
+  expect(await seeker.call(booking, { id })).toMatchObject(half);
+});

@@ -1,10 +1,10 @@
 import type { attendanceRoutes, ScheduledBooking } from '@flexshift/contract/attendance';
 import { id as uuid, instant } from '@flexshift/contract/core/fields';
 import type { InputOf, ReplyOf } from '@flexshift/contract/core/route';
-import { cancelDeadline, scheduledMinutes, toQuarterHour } from '@flexshift/rules/attendance';
+import { cancelDeadline, timeWithinSchedule, type Scheduled } from '@flexshift/rules/attendance';
 import { holidayPayFor, payFor, sumOf } from '@flexshift/rules/money';
 import { bookedPayFor } from '@flexshift/rules/pay-rate';
-import { ukDateOf } from '@flexshift/rules/time/instants';
+import { ukDateOf, type Instant } from '@flexshift/rules/time/instants';
 import { sql, type RawBuilder } from 'kysely';
 import { loadPayTables } from '#modules/rates/pay-tables';
 import type { SignedIn } from '#platform/context';
@@ -18,6 +18,16 @@ const TRIP_DAY = sql<number | null>`case when b.trip_days is not null then
   (select count(*) from booking where group_id = b.group_id and starts_at <= b.starts_at) end`;
 const FIRST_START = sql<string>`case when b.trip_days is null then b.starts_at
   else (select min(starts_at) from booking where group_id = b.group_id) end`;
+
+/** What the shift pays if it is worked to its end, less whatever a late check-in has missed. */
+function expectedMinutes(shift: Scheduled & { checkInAt: Instant | null }): number {
+  return timeWithinSchedule(shift, {
+    checkInAt: shift.checkInAt ?? shift.startsAt,
+    startedEarly: false,
+    checkOutAt: shift.endsAt,
+    finishedAt: null,
+  }).paidMinutes;
+}
 
 /** Soonest first or, with a limit, that many of the latest. */
 async function ownBookings(
@@ -73,7 +83,7 @@ async function ownBookings(
       firstStart,
       ...shown
     } = row;
-    const paidMinutes = row.paidMinutes ?? toQuarterHour(scheduledMinutes(row));
+    const paidMinutes = row.paidMinutes ?? expectedMinutes(row);
     const hourlyPence = basePayPence ?? bookedPayFor(tables, row, row, ukDateOf(row.startsAt));
     const deadline = mayLeaveFreely ? row.endsAt : cancelDeadline(firstStart);
     return {

@@ -55,7 +55,7 @@ export function reportMissedCheckIn(
     if (declined)
       throw conflict(
         'wrong_state',
-        'Your report on this shift was declined. Speak to your coordinator.',
+        `Your report on this shift was declined. Speak to your ${tx.actor.role === 'seeker' ? 'coordinator' : 'manager'}.`,
       );
 
     await tx.db
