@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { invitationRoutes } from '@flexshift/contract/accounts';
+import { attendanceRoutes } from '@flexshift/contract/attendance';
 import type { Page } from '@playwright/test';
 import { expect, openTab, press, shown, test, useServer } from './support';
 import { fill, PASSWORD } from './support/joining';
@@ -119,4 +120,16 @@ test('checking in hours into a shift says what it pays, and how to claim the res
   await shown(page, 'Checked in').waitFor();
   await card.getByText('Warehouse operative').click();
   await expect(shown(page, /If you started at 06:00.*dispute the hours/)).toBeVisible();
+});
+
+test('a check-in that times out says what to do, although the phone claims a signal', async ({
+  page,
+}) => {
+  await server.signIn(page, 'employee-a');
+  const [next] = (await (await server.as('employee-a'))(attendanceRoutes.schedule)).items;
+  await server.moveClock(next!.startsAt);
+  await server.open(page, '/schedule');
+  await page.route('**/check-in', () => {});
+  await press(page, 'Check in');
+  await expect(shown(page, 'report a missed check-in afterwards')).toBeVisible();
 });

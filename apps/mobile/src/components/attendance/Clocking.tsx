@@ -46,6 +46,8 @@ export function Clocking({ booking }: ClockingProps): ReactNode {
 function CheckIn({ booking: { id, startsAt } }: ClockingProps): ReactNode {
   const [startedEarly, setStartedEarly] = useState(false);
   const now = useNow();
+  // A phone can show a signal that carries nothing.
+  const [wentUnanswered, setWentUnanswered] = useState(false);
   const isOnline = useOnline();
   const saveState = useSaveBookingState();
   return (
@@ -71,6 +73,7 @@ function CheckIn({ booking: { id, startsAt } }: ClockingProps): ReactNode {
         variant="success"
         success="You are checked in"
         onSuccess={saveState}
+        onError={(error) => setWentUnanswered(error.wasUnanswered)}
         haptic
       />
       {isOnline && isLate(startsAt, now) && (
@@ -79,7 +82,7 @@ function CheckIn({ booking: { id, startsAt } }: ClockingProps): ReactNode {
           the hours once you have checked out.
         </Text>
       )}
-      {!isOnline && (
+      {(!isOnline || wentUnanswered) && (
         <Text variant="caption" align="center">
           No signal? Work as normal, and report a missed check-in afterwards.
         </Text>
