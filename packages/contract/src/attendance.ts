@@ -28,6 +28,8 @@ const scheduledBooking = booking.shape({
   /** Which day of a Hub trip this is, and of how many. */
   tripDay: number.nullable(),
   tripDays: number.nullable(),
+  /** Where and when a trip's transport leaves, which can be the day before. */
+  pickupPoint: string.nullable(),
   /** The last moment to cancel. Null for an employee, whose manager sets the rota. */
   cancelUntil: string.nullable(),
   checkInAt: string.nullable(),

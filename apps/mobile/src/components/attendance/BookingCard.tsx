@@ -53,6 +53,9 @@ export function BookingCard({ booking, clocking, onPress }: BookingCardProps): R
         <IconLine icon="map-pin">
           {booking.siteName}, {booking.locality}
         </IconLine>
+        {tripDay === 1 && state === 'booked' && !!booking.pickupPoint && (
+          <IconLine icon="truck">Pickup: {booking.pickupPoint}</IconLine>
+        )}
       </Stack>
       {state === 'checkedIn' && checkInAt && (
         <Stack gap="none" align="center">

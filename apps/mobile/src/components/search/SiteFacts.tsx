@@ -1,15 +1,27 @@
-import type { WorkDetail } from '@flexshift/contract/search';
 import { formatDuration } from '@flexshift/rules/format';
 import type { ReactNode } from 'react';
 import { IconLine, Text, type IconName } from '@/components/ui';
 
 type Fact = [icon: IconName, name: string, text: string | undefined];
 
-const joined = (...parts: string[]): string => parts.filter(Boolean).join(', ');
+interface Site {
+  providerName: string;
+  address: string;
+  postcode?: string;
+  contactName: string;
+  contactPhone: string;
+  breakMinutes: number;
+  qualifications?: string[];
+  kit: string;
+  safetyNotes: string;
+  trip: { pickupPoint: string; returnPoint: string; accommodation: string } | null;
+}
 
-/** What a seeker needs to know on the day. */
-export function SiteFacts({ work }: { work: WorkDetail }): ReactNode {
-  const { trip, breakMinutes } = work;
+const joined = (...parts: (string | undefined)[]): string => parts.filter(Boolean).join(', ');
+
+/** What a worker needs to know on the day, before booking and after. */
+export function SiteFacts({ work }: { work: Site }): ReactNode {
+  const { trip, breakMinutes, qualifications = [] } = work;
   const facts: Fact[] = [
     ['truck', 'Pickup', trip?.pickupPoint],
     ['corner-down-left', 'Return', trip?.returnPoint],
@@ -18,7 +30,7 @@ export function SiteFacts({ work }: { work: WorkDetail }): ReactNode {
     ['map', 'Address', joined(work.address, work.postcode)],
     ['phone', 'Contact', joined(work.contactName, work.contactPhone)],
     ['coffee', 'Breaks', breakMinutes > 0 ? `${formatDuration(breakMinutes)} unpaid` : 'Paid'],
-    ['award', 'Qualifications', joined(...work.qualifications)],
+    ['award', 'Qualifications', joined(...qualifications)],
     ['package', 'Kit', work.kit],
     ['shield', 'Safety', work.safetyNotes],
   ];

@@ -1,6 +1,6 @@
 import { attendanceRoutes } from '@flexshift/contract/attendance';
 import type { ReplyOf } from '@flexshift/contract/core/route';
-import { formatDay, formatDuration, formatHours, formatPence } from '@flexshift/rules/format';
+import { formatDay, formatHours, formatPence } from '@flexshift/rules/format';
 import { weekStartOf } from '@flexshift/rules/time/dates';
 import { ukDateOf, ukTimeOf } from '@flexshift/rules/time/instants';
 import { paydayOf } from '@flexshift/rules/time/payday';
@@ -10,17 +10,8 @@ import { Cancelling, MissedCheckInButton } from '@/components/attendance/Booking
 import { BookingCard } from '@/components/attendance/BookingCard';
 import { CaseNotes } from '@/components/attendance/CaseNotes';
 import { isLate, wasMissed } from '@/components/attendance/wording';
-import {
-  Button,
-  Callout,
-  Card,
-  IconLine,
-  KeyValue,
-  QueryView,
-  Screen,
-  Section,
-  type IconName,
-} from '@/components/ui';
+import { SiteFacts } from '@/components/search/SiteFacts';
+import { Button, Callout, Card, KeyValue, QueryView, Screen, Section } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useNow } from '@/hooks/useNow';
 import { useNav } from '@/navigation/useNav';
@@ -99,32 +90,11 @@ function Pay({ booking }: { booking: Booking }): ReactNode {
 }
 
 function OnTheDay({ booking }: { booking: Booking }): ReactNode {
-  const { companyName, address, contactName, contactPhone, breakMinutes, kit, safetyNotes, trip } =
-    booking;
-  const facts: [IconName, string | undefined][] = [
-    ['map-pin', `${companyName}, ${address}`],
-    ['phone', [contactName, contactPhone].filter(Boolean).join(', ')],
-    [
-      'coffee',
-      breakMinutes > 0 ? `${formatDuration(breakMinutes)} unpaid break` : 'No unpaid break',
-    ],
-    ['tool', kit],
-    ['shield', safetyNotes],
-    ['truck', trip ? `Pickup: ${trip.pickupPoint}` : ''],
-    ['corner-down-left', trip ? `Return: ${trip.returnPoint}` : ''],
-    ['home', trip?.accommodation],
-  ];
+  const { companyName, contactPhone } = booking;
   return (
     <Section title="On the day">
       <Card>
-        {facts.map(
-          ([icon, text]) =>
-            !!text && (
-              <IconLine key={icon} icon={icon}>
-                {text}
-              </IconLine>
-            ),
-        )}
+        <SiteFacts work={{ ...booking, providerName: companyName }} />
         {!!contactPhone && (
           <Button
             label="Call the site"

@@ -38,6 +38,7 @@ async function ownBookings(
   const order = latest ? 'desc' : 'asc';
   const rows = await namedBookings(ctx)
     .leftJoin('timesheet as t', 't.bookingId', 'b.id')
+    .leftJoin('trip', 'trip.id', 'b.requestId')
     .select([
       'b.id',
       'b.shiftId',
@@ -49,6 +50,7 @@ async function ownBookings(
       'b.excuse',
       's.kind',
       'site.locality',
+      'trip.pickupPoint',
     ])
     .select([
       'b.roleId',
