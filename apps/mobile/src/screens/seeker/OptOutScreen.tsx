@@ -4,14 +4,16 @@ import type { ReactNode } from 'react';
 import { OPT_OUT_AGREEMENT, SignOptOutButton } from '@/components/placements/SignOptOutButton';
 import { ActionButton, Card, QueryView, Screen, Text } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { useMe } from '@/hooks/useMe';
 
 export default function OptOutScreen(): ReactNode {
   const query = useApiQuery(bookingRoutes.optOut);
+  const isSeeker = useMe().role === 'seeker';
   return (
     <Screen title="48-hour week">
       <Text>
         The law limits work to 48 hours a week, averaged over 17 weeks. Adults can choose to work
-        more, and nobody may make you. A 7-day Hub trip usually needs it.
+        more, and nobody may make you.{isSeeker && ' A 7-day Hub trip usually needs it.'}
       </Text>
       <QueryView query={query}>
         {({ signedAt }) =>
@@ -26,8 +28,9 @@ export default function OptOutScreen(): ReactNode {
                 variant="dangerTinted"
                 confirm={{
                   title: 'Withdraw the opt-out?',
-                  message:
-                    'The limit applies to what you book from now on. Shifts that you already have stay booked, and you can cancel them as usual.',
+                  message: isSeeker
+                    ? 'The limit applies to what you book from now on. Shifts that you already have stay booked, and you can cancel them as usual.'
+                    : 'The limit applies to new shifts. Those already on your rota stay.',
                   label: 'Withdraw',
                 }}
                 success="Opt-out withdrawn"
@@ -36,7 +39,10 @@ export default function OptOutScreen(): ReactNode {
           ) : (
             <Card stripe="success">
               <Text variant="title">The limit applies to you</Text>
-              <Text>You can't book work that would take your average above 48 hours a week.</Text>
+              <Text>
+                {isSeeker ? "You can't book work" : "You can't be given shifts"} that would take
+                your average above 48 hours a week.
+              </Text>
               <SignOptOutButton />
             </Card>
           )

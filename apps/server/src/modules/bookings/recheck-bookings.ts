@@ -1,6 +1,6 @@
 import { checkOldEnough, checkStanding } from '@flexshift/rules/eligibility/check';
 import { countOf, formatDay } from '@flexshift/rules/format';
-import type { Context } from '#platform/context';
+import { AGENCY_ID, type Context } from '#platform/context';
 import { inTransaction } from '#platform/database/transaction';
 import { notify } from '#modules/notices/notify';
 import { loadShiftFacts, loadWorkerFacts } from './facts';
@@ -32,7 +32,7 @@ export function recheckBookings(ctx: Context, workerId: string): Promise<void> {
     await notify(tx, [workerId], {
       kind: 'shift',
       title: `${countOf(lost.length, 'shift')} released, from ${formatDay(lost[0].startsAt)}`,
-      body: `${barred[0]?.reason}. Contact your coordinator to put this right.`,
+      body: `${barred[0]?.reason}. Contact your ${tx.tenantId === AGENCY_ID ? 'coordinator' : 'manager'} to put this right.`,
       link: '/schedule',
     });
   });
