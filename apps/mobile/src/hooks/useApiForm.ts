@@ -2,6 +2,7 @@ import type { InputOf, Route } from '@flexshift/contract/core/route';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import {
+  get,
   useForm,
   type DefaultValues,
   type FieldErrors,
@@ -14,6 +15,7 @@ import type { ApiError } from '@/services/api/errors';
 import { useApiMutation, type MutationOptions } from './useApiMutation';
 
 const CHECK_FIELDS = 'Check the fields marked in red';
+const MAX_FIELDS_NAMED = 3;
 
 export interface FormOptions<R extends Route, Values> extends MutationOptions<R> {
   /** Starting values, with those that have no field, such as the id in the path. */
@@ -27,8 +29,8 @@ export interface ApiForm<Values extends FieldValues> extends UseFormReturn<Value
   submit: () => Promise<void>;
   /** Why the last attempt failed, when no field on screen says so. */
   problem: string | null;
-  /** The names of the fields that are on screen. */
-  shownFields: Set<string>;
+  /** The label of each field that is on screen, by its name. */
+  shownFields: Map<string, string>;
 }
 
 /** A form that is checked by the route's own schema and sent to the route. */
@@ -38,7 +40,7 @@ export function useApiForm<R extends Route, Values extends FieldValues = InputOf
 ): ApiForm<Values> {
   const rules = (schema ?? route.input ?? object()) as AnyObjectSchema;
   const [problem, setProblem] = useState<string | null>(null);
-  const [shownFields] = useState(() => new Set<string>());
+  const [shownFields] = useState(() => new Map<string, string>());
   const form = useForm<Values>({
     defaultValues: defaults,
     resolver: (values, ...rest) => yupResolver(rules)(fillBlanks(values, rules), ...rest),
@@ -76,8 +78,19 @@ export function useApiForm<R extends Route, Values extends FieldValues = InputOf
     },
     (errors) => setProblem(firstUnshown(errors, shownFields) ?? CHECK_FIELDS),
   );
-  const isPutRight = problem === CHECK_FIELDS && Object.keys(form.formState.errors).length === 0;
-  return { ...form, submit: () => submit(), problem: isPutRight ? null : problem, shownFields };
+  return {
+    ...form,
+    submit: () => submit(),
+    problem: problem === CHECK_FIELDS ? fieldsToCheck(form.formState.errors, shownFields) : problem,
+    shownFields,
+  };
+}
+
+/** Names them, since a small screen may have scrolled them out of sight. Null once all are right. */
+function fieldsToCheck(errors: FieldErrors, shown: Map<string, string>): string | null {
+  const labels = [...shown].filter(([name]) => get(errors, name)).map(([, label]) => label);
+  if (labels.length === 0) return null;
+  return labels.length > MAX_FIELDS_NAMED ? CHECK_FIELDS : `${CHECK_FIELDS}: ${labels.join(', ')}`;
 }
 
 /** Turns each empty field into whatever its rule takes for "nothing". */
@@ -98,7 +111,11 @@ function blankFor({ spec, type }: Schema, value: unknown): unknown {
   return { string: '', boolean: false, array: [] }[type];
 }
 
-function firstUnshown(errors: FieldErrors, shown: Set<string>, prefix = ''): string | undefined {
+function firstUnshown(
+  errors: FieldErrors,
+  shown: Map<string, string>,
+  prefix = '',
+): string | undefined {
   return Object.entries(errors)
     .filter(([name, error]) => error && !shown.has(prefix + name))
     .map(([name, error]) =>

@@ -11,7 +11,7 @@ import { Stack, Text } from '../ui';
 
 export interface FieldProps<Values extends FieldValues> {
   /** From `useApiForm`, or from react-hook-form's own `useForm`. */
-  form: { control: Control<Values>; shownFields?: Set<string> };
+  form: { control: Control<Values>; shownFields?: Map<string, string> };
   name: Path<Values>;
   label: string;
   hint?: string;
@@ -54,9 +54,9 @@ export function Field<Values extends FieldValues>(props: BoundFieldProps<Values>
   const { field, fieldState } = useController({ control: form.control, name });
   const { shownFields } = form;
   useEffect(() => {
-    shownFields?.add(name);
+    shownFields?.set(name, label);
     return () => void shownFields?.delete(name);
-  }, [shownFields, name]);
+  }, [shownFields, name, label]);
 
   const error = fieldState.error && wordingOf(fieldState.error, field.value, props);
   return (

@@ -130,5 +130,5 @@ const useStyles = makeStyles(({ colours, tones }) => ({
   off: { backgroundColor: colours.inset, borderWidth: 0 },
   icon: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.chip },
   faded: { opacity: 0.35 },
-  count: { top: 3, right: 2 },
+  count: { top: 2, left: 24 },
 }));

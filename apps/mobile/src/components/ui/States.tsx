@@ -97,7 +97,7 @@ export function QueryView<Data>({ query, loading, children }: QueryViewProps<Dat
       tone="danger"
       title="We could not load this"
       hint={error.message}
-      action={retry}
+      action={error.isTemporary && retry}
     />
   );
 }

@@ -12,6 +12,7 @@ import {
   saveSession,
   type Session,
 } from '../session';
+import { toast } from '../toast';
 import { ApiError, failures } from './errors';
 import { send } from './http';
 
@@ -72,7 +73,10 @@ async function refreshTokens(session: Session): Promise<void> {
     session.tokens = await send(authRoutes.refresh, { refreshToken });
   } catch (error) {
     const wasRefused = error instanceof ApiError && !error.isTemporary;
-    if (wasRefused && currentSession.get() === session) await endSession();
+    if (wasRefused && currentSession.get() === session) {
+      await endSession();
+      toast('You have been signed out. Please sign in again.', { kind: 'notice' });
+    }
     throw error;
   }
   requireCurrent(session);
