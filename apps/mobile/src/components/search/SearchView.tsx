@@ -91,6 +91,8 @@ export function SearchView({
       )}
       empty={{
         ...empty,
+        hint:
+          criteria.role && 'Looking for a town? Type its postcode, or the first part, like LS1.',
         action: <Suggestions criteria={search} onChoose={followSuggestion} />,
       }}
     >
