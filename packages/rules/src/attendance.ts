@@ -60,10 +60,15 @@ export interface WorkedTime extends CountedTime {
   capped: boolean;
 }
 
+export function countedStart(
+  { startsAt }: Pick<Scheduled, 'startsAt'>,
+  { checkInAt, startedEarly }: Pick<Clocked, 'checkInAt' | 'startedEarly'>,
+): Instant {
+  return startedEarly ? checkInAt : latest(checkInAt, startsAt);
+}
+
 export function workedTime(shift: Scheduled, clocked: Clocked): WorkedTime {
-  const countedFrom = clocked.startedEarly
-    ? clocked.checkInAt
-    : latest(clocked.checkInAt, shift.startsAt);
+  const countedFrom = countedStart(shift, clocked);
   const finish = latest(countedFrom, clocked.finishedAt ?? clocked.checkOutAt);
   const countedTo = earliest(finish, addMinutes(shift.endsAt, CHECK_OUT_CAP_MINUTES));
   const elapsed = minutesBetween(countedFrom, countedTo);

@@ -1,32 +1,34 @@
 import type { attendanceRoutes } from '@flexshift/contract/attendance';
 import type { Booking } from '@flexshift/contract/bookings';
 import type { InputOf } from '@flexshift/contract/core/route';
-import { CHECK_OUT_CAP_MINUTES, isNothingWorked, workedTime } from '@flexshift/rules/attendance';
 import {
-  addMinutes,
-  dropSeconds,
-  earliest,
-  latest,
-  type Instant,
-} from '@flexshift/rules/time/instants';
+  CHECK_OUT_CAP_MINUTES,
+  countedStart,
+  isNothingWorked,
+  workedTime,
+} from '@flexshift/rules/attendance';
+import { addMinutes, dropSeconds, earliest, type Instant } from '@flexshift/rules/time/instants';
 import { bookingReply, lockOwnBooking, type BookingRow } from '#modules/bookings/own-booking';
 import { clockingsOf, createTimesheets } from '#modules/timesheets/create-timesheets';
 import type { SignedIn } from '#platform/context';
 import { inTransaction } from '#platform/database/transaction';
 import { conflict, invalid } from '#platform/refusal';
 
-/** When the worker's next shift began to count, if they have already checked in to it. */
+/** When the worker's next shift began to count, if they have checked in to it or it has hours. */
 async function nextShiftBegan(ctx: SignedIn, booking: BookingRow): Promise<Instant | undefined> {
   const next = await ctx.db
     .selectFrom('booking')
-    .select(['startsAt', 'checkInAt', 'startedEarly'])
-    .where('workerId', '=', booking.workerId)
+    .leftJoin('timesheet', 'timesheet.bookingId', 'booking.id')
+    .select(['startsAt', 'checkInAt', 'startedEarly', 'countedFrom'])
+    .where('booking.workerId', '=', booking.workerId)
     .where('startsAt', '>', booking.startsAt)
-    .where('checkInAt', 'is not', null)
+    .where('booking.state', 'in', ['checkedIn', 'completed'])
     .orderBy('startsAt')
     .executeTakeFirst();
-  if (!next?.checkInAt) return undefined;
-  return next.startedEarly ? next.checkInAt : latest(next.checkInAt, next.startsAt);
+  if (!next) return undefined;
+  return (
+    next.countedFrom ?? countedStart(next, { ...next, checkInAt: next.checkInAt ?? next.startsAt })
+  );
 }
 
 /** The worker can check in again, and is a no-show if they do not. */

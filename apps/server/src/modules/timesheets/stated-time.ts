@@ -1,4 +1,4 @@
-import { statedTime, type CountedTime } from '@flexshift/rules/attendance';
+import { countedStart, statedTime, type CountedTime } from '@flexshift/rules/attendance';
 import { formatDay } from '@flexshift/rules/format';
 import { addDays } from '@flexshift/rules/time/dates';
 import {
@@ -12,6 +12,7 @@ import {
 import type { BookingRow } from '#modules/bookings/own-booking';
 import type { Context } from '#platform/context';
 import { invalid, type Refusal } from '#platform/refusal';
+import { clockingsOf } from './create-timesheets';
 
 // Far enough for any overrun, and near enough to catch a wrong date.
 const REACH_MINUTES = 12 * HOUR;
@@ -24,6 +25,43 @@ interface Changes {
 
 const badTimes = (field: keyof Changes, message: string): Refusal =>
   invalid('bad_times', message, field);
+
+/** No minute is paid on two shifts. */
+async function refuseOverlap(
+  ctx: Context,
+  booking: BookingRow,
+  from: Instant,
+  to: Instant,
+): Promise<void> {
+  const clash = await ctx.db
+    .selectFrom('timesheet')
+    .select('workDate')
+    .where('workerId', '=', booking.workerId)
+    .where('workDate', '>=', addDays(ukDateOf(booking.startsAt), -2))
+    .where('bookingId', '<>', booking.id)
+    .where('countedFrom', '<', to)
+    .where('countedTo', '>', from)
+    .executeTakeFirst();
+  if (clash)
+    throw badTimes(
+      'finishedAt',
+      `That overlaps another timesheet, for ${formatDay(clash.workDate)}`,
+    );
+
+  const unclosed = await ctx.db
+    .selectFrom('booking')
+    .selectAll()
+    .where('workerId', '=', booking.workerId)
+    .where('state', '=', 'checkedIn')
+    .where('endsAt', '>', from)
+    .execute();
+  const begun = unclosed.find((other) => countedStart(other, clockingsOf(other)) < to);
+  if (begun)
+    throw badTimes(
+      'finishedAt',
+      `That overlaps a shift with no check-out yet, on ${formatDay(begun.startsAt)}`,
+    );
+}
 
 /** Applies what somebody says was worked on a booking to the time in hand, and refuses the impossible. */
 export async function readStatedTime(
@@ -49,21 +87,7 @@ export async function readStatedTime(
   if (breakMinutes > elapsed)
     throw badTimes('breakMinutes', 'The break is longer than the time worked');
 
-  const workDate = ukDateOf(booking.startsAt);
-  const clash = await ctx.db
-    .selectFrom('timesheet')
-    .select('workDate')
-    .where('workerId', '=', booking.workerId)
-    .where('workDate', '>=', addDays(workDate, -2))
-    .where('bookingId', '<>', booking.id)
-    .where('countedFrom', '<', finishedAt)
-    .where('countedTo', '>', startedAt)
-    .executeTakeFirst();
-  if (clash)
-    throw badTimes(
-      'finishedAt',
-      `That overlaps another timesheet, for ${formatDay(clash.workDate)}`,
-    );
+  await refuseOverlap(ctx, booking, startedAt, finishedAt);
   // Agreeing to times as they stand keeps their real minutes, which may run past the cap.
   const isUnchanged =
     startedAt === current.countedFrom &&
