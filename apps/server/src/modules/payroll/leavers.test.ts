@@ -1,3 +1,5 @@
+import { attendanceRoutes } from '@flexshift/contract/attendance';
+import { bookingRoutes } from '@flexshift/contract/bookings';
 import { payslipRoutes } from '@flexshift/contract/earnings';
 import { holidayAdminRoutes } from '@flexshift/contract/holiday-admin';
 import { payDetailRoutes } from '@flexshift/contract/pay-details';
@@ -102,5 +104,24 @@ test("a leaver's holiday pay does not enrol them in the pension", async () => {
   await world.coordinator.call(holidayAdminRoutes.recordLeaver, { workerId: seeker.id });
   expect((await runPayroll(world, '2027-01-04')).lines).toMatchObject([
     { grossPence: 416_00, pensionPence: 0, employerPensionPence: 0 },
+  ]);
+});
+
+test('a leaver who is on shift when the run is approved leaves with the pay for that shift', async () => {
+  const world = await startWorld();
+  const seeker = await payableSeeker(world);
+  await workDays(world, seeker, '2027-01-12');
+  const { id } = await seeker.call(bookingRoutes.claim, {
+    id: await world.shift('2027-01-18T09:00', '2027-01-18T17:00'),
+  });
+  world.setTime('2027-01-18T09:00');
+  await seeker.call(attendanceRoutes.checkIn, { id });
+  await world.coordinator.call(holidayAdminRoutes.recordLeaver, { workerId: seeker.id });
+  expect((await runPayroll(world, '2027-01-11')).lines).toMatchObject([{ leftOn: null }]);
+
+  world.setTime('2027-01-18T17:00');
+  await seeker.call(attendanceRoutes.checkOut, { id });
+  expect((await runPayroll(world, '2027-01-18')).lines).toMatchObject([
+    { leftOn: '2027-01-18', taxCode: '1257L', taxPence: 0 },
   ]);
 });

@@ -64,6 +64,7 @@ export async function loadPayees(
       isPaidAfterLeaving: sql`(w.status = 'left' and l.left_on = w.left_on) is true`,
       leftOn: sql`case when w.status = 'left' and w.left_on <= ${payDate} then (
         select w.left_on where not exists (select from timesheet where worker_id = w.id and week_start > ${weekStart})
+          and not exists (select from booking where worker_id = w.id and state = 'checkedIn')
       ) end`,
       paidIn: sql`case when d.pension_choice = 'out' and l.pension_status = 'member' then (
         select json_build_object('pensionPence', sum(pension_pence), 'employerPensionPence', sum(employer_pension_pence))
