@@ -59,6 +59,21 @@ export function refundDeadline(enrolledOn: PlainDate): PlainDate {
   return addMonths(enrolledOn, 1);
 }
 
+/** Whether a member leaves on the next payday. A choice from before re-enrolment has lapsed. */
+export function isOptingOut({
+  pensionStatus,
+  pensionDate,
+  pensionChoice,
+  pensionChosenOn,
+}: Saver): boolean {
+  return (
+    pensionStatus === 'member' &&
+    pensionChoice === 'out' &&
+    pensionChosenOn !== null &&
+    addMonths(pensionChosenOn, RE_ENROLMENT_MONTHS) > (pensionDate ?? '')
+  );
+}
+
 function standingOn(
   { payDate, table, postponedUntil }: Assessment,
   saver: Saver,
@@ -69,14 +84,8 @@ function standingOn(
   const enrolled = { pensionStatus: 'member', pensionDate: payDate } as const;
   const age = ageOn(dob, payDate);
   if (age > OLDEST_MEMBER) return { pensionStatus: 'none', pensionDate: null };
-  if (pensionStatus === 'member') {
-    // A choice from before re-enrolment has lapsed.
-    const isLeaving =
-      pensionChoice === 'out' &&
-      pensionChosenOn !== null &&
-      addMonths(pensionChosenOn, RE_ENROLMENT_MONTHS) > (pensionDate ?? '');
-    return isLeaving ? { pensionStatus: 'optedOut', pensionDate: pensionChosenOn } : unchanged;
-  }
+  if (isOptingOut(saver)) return { pensionStatus: 'optedOut', pensionDate: pensionChosenOn };
+  if (pensionStatus === 'member') return unchanged;
   if (pensionChoice === 'in') return enrolled;
 
   const mustBeEnrolled =

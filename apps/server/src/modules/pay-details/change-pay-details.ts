@@ -1,6 +1,7 @@
 import type { InputOf } from '@flexshift/contract/core/route';
 import type { payDetailRoutes as routes } from '@flexshift/contract/pay-details';
 import { formatDate } from '@flexshift/rules/format';
+import { isOptingOut } from '@flexshift/rules/payroll/pension';
 import type { EarlierPay, Starter } from '@flexshift/rules/payroll/starter';
 import { basisOf, formatTaxCode } from '@flexshift/rules/payroll/tax-code';
 import { taxYearOf } from '@flexshift/rules/payroll/tax-year';
@@ -157,6 +158,8 @@ export async function choosePension(
     throw conflict('not_enrolled', `${who} can opt out only after being enrolled`);
   }
   if (choice === 'in') return save(ctx, id, { pensionChoice: 'in' }, 'Asked to join the pension');
+  // The first date stands, because a refund depends on it.
+  if (isOptingOut(payee)) return { ok: true };
   return isMember
     ? save(
         ctx,
