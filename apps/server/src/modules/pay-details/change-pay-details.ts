@@ -87,8 +87,8 @@ function earlierPayFrom(
   taxPence: number | undefined,
   refuse: (message: string, figure: 'Pay' | 'Tax') => Error,
 ): EarlierPay {
-  if (payPence === undefined) throw refuse('Total pay to date is required', 'Pay');
-  if (taxPence === undefined) throw refuse('Total tax to date is required', 'Tax');
+  if (payPence === undefined) throw refuse('Enter the pay so far this tax year', 'Pay');
+  if (taxPence === undefined) throw refuse('Enter the tax so far, even if it is 0', 'Tax');
   if (taxPence * 2 > payPence)
     throw refuse('Tax is never more than half of pay. Check both figures.', 'Tax');
   return { payPence, taxPence };
