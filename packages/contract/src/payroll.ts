@@ -86,6 +86,7 @@ export type Run = InferType<typeof run>;
 const payLine = object({
   workerId: string,
   workerName: string,
+  payrollNumber: number,
   paidMinutes: number,
   grossPence: number,
   holidayAccruedPence: number,
@@ -95,6 +96,7 @@ const payLine = object({
 });
 export type PayLineSummary = InferType<typeof payLine>;
 
+/** `q` is words of a name, or a payroll number. */
 const search = { q: freeText(100).optional(), ...paging };
 
 export const payrollRoutes = {
@@ -193,9 +195,9 @@ export const paymentRoutes = {
   listUnsent: route({
     method: 'GET',
     path: '/payroll/unsent-payments',
-    summary: 'Payments that bounced or were held, oldest first',
+    summary: 'Payments that bounced or were held, oldest first, or with the sendable ahead',
     access: managers,
-    input: object(paging),
+    input: object({ sort: oneOf(['oldest', 'sendable'] as const).optional(), ...paging }),
     reply: page(unsentPayment),
   }),
   file: route({

@@ -8,6 +8,7 @@ import { concernWording } from './wording';
 export function PayLineCard({ runId, line }: { runId: string; line: PayLineSummary }): ReactNode {
   const nav = useNav();
   const figures = [
+    `No. ${line.payrollNumber}`,
     formatHours(line.paidMinutes),
     `${formatPence(line.grossPence)} gross`,
     `${formatPence(line.holidayAccruedPence)} holiday accrued`,

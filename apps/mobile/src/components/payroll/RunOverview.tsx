@@ -7,13 +7,14 @@ import {
 import { countOf, formatCount, formatHours, formatPence } from '@flexshift/rules/format';
 import type { Concern } from '@flexshift/rules/payroll/concerns';
 import { formatTaxYear } from '@flexshift/rules/payroll/tax-year';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useNav } from '@/navigation/useNav';
 import { formatPayday } from '../earnings/wording';
 import {
   ActionButton,
   Badge,
+  Button,
   Callout,
   Card,
   KeyValue,
@@ -24,6 +25,7 @@ import {
   Stack,
   Text,
 } from '../ui';
+import { SettingsSheet } from './SettingsSheet';
 import { TaxYearWarning } from './TaxYearWarning';
 import { concernWording, runBadge } from './wording';
 
@@ -73,7 +75,11 @@ function Changes({ run: { changes, changeCount, wasApprovalStopped } }: { run: R
         <KeyValue
           key={change.workerId}
           label={change.workerName}
-          hint={`Gross ${formatPence(change.wasGrossPence)} to ${formatPence(change.grossPence)}`}
+          hint={
+            change.wasGrossPence === change.grossPence
+              ? 'Only the deductions changed'
+              : `Gross ${formatPence(change.wasGrossPence)} to ${formatPence(change.grossPence)}`
+          }
           value={`${formatPence(change.wasNetPence)} to ${formatPence(change.netPence)} net`}
         />
       ))}
@@ -130,6 +136,7 @@ function Exceptions({ run, onConcern }: Omit<RunOverviewProps, 'totals'>): React
 
 function Files({ run: { id, heldPence, totals } }: { run: Run }): ReactNode {
   const settings = useApiQuery(payrollSettingRoutes.get).data;
+  const [isInSettings, setInSettings] = useState(false);
   const held = heldPence > 0 ? `. Another ${formatPence(heldPence)} is held` : '';
   const files = [
     [
@@ -143,9 +150,16 @@ function Files({ run: { id, heldPence, totals } }: { run: Run }): ReactNode {
   return (
     <Section title="Files" hint="This app neither moves money nor files with HMRC.">
       {settings && !(settings.payeReference && settings.accountsOfficeReference) && (
-        <Callout tone="warning" title="HMRC needs your PAYE and Accounts Office references">
-          Add both in Payroll settings, on the Payroll screen, before you save the HMRC figures.
+        <Callout
+          tone="warning"
+          title="HMRC needs your PAYE and Accounts Office references"
+          action={<Button small label="Add references" onPress={() => setInSettings(true)} />}
+        >
+          Add both before you save the HMRC figures.
         </Callout>
+      )}
+      {isInSettings && settings && (
+        <SettingsSheet settings={settings} onClose={() => setInSettings(false)} />
       )}
       <Menu>
         {files.map(([kind, title, description]) => (

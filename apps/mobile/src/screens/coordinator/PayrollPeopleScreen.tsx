@@ -14,7 +14,9 @@ export default function PayrollPeopleScreen(): ReactNode {
   return (
     <ListScreen
       title="People on the payroll"
-      toolbar={<SearchBox label="Search by name" value={text} onChange={setText} />}
+      toolbar={
+        <SearchBox label="Search by name or payroll number" value={text} onChange={setText} />
+      }
       list={useApiList(payrollRoutes.people, { q }, { keepPrevious: true })}
       loading="Loading people…"
       empty={{

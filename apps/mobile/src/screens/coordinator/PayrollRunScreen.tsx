@@ -59,6 +59,7 @@ function DraftedRun({ run, totals }: { run: Run; totals: RunTotals }): ReactNode
   if (view === 'overview') {
     const showPeopleWith = (chosen: Concern): void => {
       setConcern(chosen);
+      setText('');
       setView('people');
     };
     return (
@@ -76,10 +77,11 @@ function DraftedRun({ run, totals }: { run: Run; totals: RunTotals }): ReactNode
       empty={{
         icon: 'users',
         title: q || concern ? 'Nobody matches' : 'Nobody has pay due for this week',
+        hint: q && concern ? 'Choose Everyone to search the whole run.' : undefined,
       }}
       header={
         <>
-          <SearchBox label="Search by name" value={text} onChange={setText} />
+          <SearchBox label="Search by name or payroll number" value={text} onChange={setText} />
           {run.concerns.length > 0 && (
             <Chips
               scroll

@@ -25,7 +25,7 @@ export default function UnsentPaymentsScreen(): ReactNode {
   return (
     <ListScreen
       title="Unsent payments"
-      list={useApiList(paymentRoutes.listUnsent)}
+      list={useApiList(paymentRoutes.listUnsent, { sort: 'sendable' })}
       loading="Loading payments…"
       empty={{
         icon: 'check-circle',

@@ -7,6 +7,21 @@ import type { Context } from '#platform/context';
 import { fetchSize, pageOf, readCursor, wholeList, type PageRequest } from '#platform/paging';
 import { findRun } from './runs';
 
+/** Without case or accents, which a bank's reports drop. Most names have none, and skip the work. */
+function plain(text: RawBuilder<unknown>): RawBuilder<string> {
+  return sql`lower(case when octet_length(${text}) = length(${text}) then ${text} else regexp_replace(
+    normalize(translate(${text}, 'ŁłØøĐđı’', 'LlOoDdi'''), nfd), '[\\u0300-\\u036f]', '', 'g') end)`;
+}
+
+/** Each word of a name, in any order, or a payroll number as the HMRC file gives it. */
+function matching(q: string): RawBuilder<unknown>[] {
+  const [, payrollNumber] = /^(\d{1,9})(?:R\d+)?$/i.exec(q.trim()) ?? [];
+  if (payrollNumber) return [sql`worker.payroll_number = ${Number(payrollNumber)}`];
+  return (q.match(/[^\s,]+/g) ?? []).map(
+    (word) => sql`strpos(${plain(sql`worker.name`)}, ${plain(sql`${word}::text`)}) > 0`,
+  );
+}
+
 function namesFrom(
   ctx: Context,
   input: PageRequest & { q?: string | undefined },
@@ -15,7 +30,7 @@ function namesFrom(
   return sql`${sql.join(
     [
       sql`worker.tenant_id = ${ctx.tenantId}`,
-      ...(input.q ? [sql`strpos(lower(worker.name), lower(${input.q})) > 0`] : []),
+      ...matching(input.q ?? ''),
       ...(after ? [sql`(worker.name, worker.id) > (${after[0]}, ${after[1]})`] : []),
     ],
     sql` and `,
@@ -32,7 +47,7 @@ export async function listLines(
     .selectFrom('payLine')
     .innerJoin('worker', 'worker.id', 'payLine.workerId')
     .select(['workerId', 'name as workerName', 'paidMinutes', 'grossPence', 'netPence', 'concerns'])
-    .select(['holidayAccruedPence', 'holidayPaidPence'])
+    .select(['payrollNumber', 'holidayAccruedPence', 'holidayPaidPence'])
     .where('runId', '=', run.id)
     .where(namesFrom(ctx, input));
   if (input.concern)

@@ -1,4 +1,4 @@
-import { id as uuid, type Page } from '@flexshift/contract/core/fields';
+import { flag, id as uuid, type Page } from '@flexshift/contract/core/fields';
 import type { FileReply, InputOf } from '@flexshift/contract/core/route';
 import type { paymentRoutes, UnsentPayment } from '@flexshift/contract/payroll';
 import { formatDate, formatPence } from '@flexshift/rules/format';
@@ -7,7 +7,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { notify } from '#modules/notices/notify';
 import { eraseSpentBankDetails } from '#modules/pay-details/erase-bank-details';
 import type { Context } from '#platform/context';
-import { fetchSize, pageOf, readCursor, type PageRequest } from '#platform/paging';
+import { fetchSize, pageOf, readCursor } from '#platform/paging';
 import { conflict, notFound } from '#platform/refusal';
 import { dayToSend, writeBankFile, type Payment } from './bank-file';
 import { auditRun, findRun, withRunsLocked } from './runs';
@@ -18,7 +18,12 @@ interface Unsent extends Payment, Pick<UnsentPayment, 'id' | 'bounceReason' | 'b
   sentAt: Instant | null;
 }
 
-async function loadUnsent(ctx: Context, wanted: RawBuilder<unknown>, limit = 1): Promise<Unsent[]> {
+async function loadUnsent(
+  ctx: Context,
+  wanted: RawBuilder<unknown>,
+  limit = 1,
+  order: RawBuilder<unknown> = sql`u.id`,
+): Promise<Unsent[]> {
   const { rows } = await sql<Unsent>`
     select u.id, u.run_id, u.worker_id, u.bounce_reason, u.raised_at, u.sent_at, w.name, d.sealed_bank,
       l.week_start, l.net_pence,
@@ -26,7 +31,7 @@ async function loadUnsent(ctx: Context, wanted: RawBuilder<unknown>, limit = 1):
         when u.bounce_reason is null or d.bank_changed_at >= u.raised_at then 'new' else 'unchanged' end as bank
     from unsent_payment u join pay_line l using (run_id, worker_id) join worker w on w.id = u.worker_id
       left join pay_detail d on d.worker_id = u.worker_id
-    where u.tenant_id = ${ctx.tenantId} and ${wanted} order by u.raised_at, u.id limit ${limit}`.execute(
+    where u.tenant_id = ${ctx.tenantId} and ${wanted} order by ${order} limit ${limit}`.execute(
     ctx.db,
   );
   return rows;
@@ -34,13 +39,16 @@ async function loadUnsent(ctx: Context, wanted: RawBuilder<unknown>, limit = 1):
 
 export async function listUnsentPayments(
   ctx: Context,
-  input: PageRequest,
+  input: InputOf<typeof paymentRoutes.listUnsent>,
 ): Promise<Page<UnsentPayment>> {
-  const [after] = readCursor(input, [uuid]) ?? [];
+  const isSendableFirst = input.sort === 'sendable';
+  const order = sql`${isSendableFirst} and d.sealed_bank is null, u.raised_at, u.id`;
+  const after = readCursor(input, [flag, uuid]);
   const later = after
-    ? sql`(u.raised_at, u.id) > (select raised_at, id from unsent_payment where id = ${after})`
+    ? sql`(${order}) > (select ${after[0]}::boolean, raised_at, id from unsent_payment where id = ${after[1]})`
     : sql`true`;
-  const payments = await loadUnsent(ctx, sql`u.sent_at is null and ${later}`, fetchSize(input));
+  const wanted = sql`u.sent_at is null and ${later}`;
+  const payments = await loadUnsent(ctx, wanted, fetchSize(input), order);
   return pageOf(
     payments.map(({ id, workerId, name, weekStart, netPence, bounceReason, bank }) => ({
       id,
@@ -52,7 +60,7 @@ export async function listUnsentPayments(
       bank,
     })),
     input,
-    (payment) => [payment.id],
+    (payment) => [isSendableFirst && payment.bank === 'missing', payment.id],
   );
 }
 
