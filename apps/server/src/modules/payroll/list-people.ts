@@ -4,22 +4,22 @@ import type { payrollRoutes as routes } from '@flexshift/contract/payroll';
 import { concernBits, unpackConcerns } from '@flexshift/rules/payroll/concerns';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '#platform/context';
+import { containing } from '#platform/database/containing';
 import { fetchSize, pageOf, readCursor, wholeList, type PageRequest } from '#platform/paging';
 import { findRun } from './runs';
 
 /** Without case or accents, which a bank's reports drop. Most names have none, and skip the work. */
 function plain(text: RawBuilder<unknown>): RawBuilder<string> {
-  return sql`lower(case when octet_length(${text}) = length(${text}) then ${text} else regexp_replace(
-    normalize(translate(${text}, 'ŁłØøĐđı’', 'LlOoDdi'''), nfd), '[\\u0300-\\u036f]', '', 'g') end)`;
+  const bare = sql`regexp_replace(normalize(translate(${text}, 'ŁłØøĐđı’', 'LlOoDdi'''), nfd), '[\\u0300-\\u036f]', '', 'g')`;
+  return sql`case when octet_length(${text}) = length(${text}) then lower(${text} collate "C") else lower(${bare}) end`;
 }
 
 /** Each word of a name, in any order, or a payroll number as the HMRC file gives it. */
 function matching(q: string): RawBuilder<unknown>[] {
   const [, payrollNumber] = /^(\d{1,9})(?:R\d+)?$/i.exec(q.trim()) ?? [];
   if (payrollNumber) return [sql`worker.payroll_number = ${Number(payrollNumber)}`];
-  return (q.match(/[^\s,]+/g) ?? []).map(
-    (word) => sql`strpos(${plain(sql`worker.name`)}, ${plain(sql`${word}::text`)}) > 0`,
-  );
+  const patterns = q.match(/[^\s,]+/g)?.map((word) => plain(sql`${containing(word)}::text`));
+  return patterns ? [sql`${plain(sql`worker.name`)} like all (array[${sql.join(patterns)}])`] : [];
 }
 
 function namesFrom(
