@@ -58,7 +58,7 @@ async function payWhatIsCertain(ctx: Context, weekStart: PlainDate): Promise<voi
     .selectFrom('timesheet as t')
     .innerJoin('booking as b', 'b.id', 't.bookingId')
     .selectAll('b')
-    .select(['t.paidMinutes', 't.realMinutes', OPEN_CASE.as('openCase')])
+    .select(['t.paidMinutes', 't.realMinutes', 't.changeReason', OPEN_CASE.as('openCase')])
     .where('t.tenantId', '=', ctx.tenantId)
     .where('t.weekStart', '<=', weekStart)
     .forNoKeyUpdate(['b', 't']);
@@ -90,11 +90,15 @@ async function payWhatIsCertain(ctx: Context, weekStart: PlainDate): Promise<voi
     const clocked = timeWithinSchedule(booking, clockingsOf(booking));
     if (clocked.paidMinutes <= booking.paidMinutes && clocked.realMinutes <= booking.realMinutes)
       continue;
+    // Whoever decides still needs the other side's reason.
+    const why = booking.changeReason
+      ? `. The reason for the change was “${booking.changeReason}”`
+      : '';
     await setHours(
       { ...ctx, actor: null },
       booking.id,
       clocked,
-      'Paid as clocked until the dispute is decided',
+      `Paid as clocked until the dispute is decided${why}`,
     );
   }
 }

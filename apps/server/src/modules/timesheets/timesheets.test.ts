@@ -123,6 +123,7 @@ test('a dispute still open at payroll pays the clocked time, which a refusal the
   await settle(world);
   await settle(world);
   expect((await seeker.call(get, { id })).paidMinutes).toBe(480);
+  expect((await openCases(world))[0].changeReason).toMatch(/^Paid as clocked.*“Left at three”$/);
 
   const refusal = await world.coordinator.refusal(exceptionRoutes.decide, {
     ...opened,
