@@ -15,6 +15,16 @@ export function holidayPayFor(minutes: number, hourlyPence: number): number {
   return divideRounded(minutes * hourlyPence * HOLIDAY_BASIS_POINTS, 60 * 10_000);
 }
 
+export function earningsFor(
+  minutes: number,
+  hourlyPence: number,
+): { grossPence: number; holidayPence: number } {
+  return {
+    grossPence: payFor(minutes, hourlyPence),
+    holidayPence: holidayPayFor(minutes, hourlyPence),
+  };
+}
+
 export function sumOf<Item>(items: readonly Item[], amountOf: (item: Item) => number): number {
   return items.reduce((total, item) => total + amountOf(item), 0);
 }

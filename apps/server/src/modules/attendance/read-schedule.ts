@@ -2,7 +2,7 @@ import type { attendanceRoutes, ScheduledBooking } from '@flexshift/contract/att
 import { id as uuid, instant } from '@flexshift/contract/core/fields';
 import type { InputOf, ReplyOf } from '@flexshift/contract/core/route';
 import { cancelDeadline, timeWithinSchedule, type Scheduled } from '@flexshift/rules/attendance';
-import { holidayPayFor, payFor, sumOf } from '@flexshift/rules/money';
+import { earningsFor, sumOf } from '@flexshift/rules/money';
 import { bookedPayFor } from '@flexshift/rules/pay-rate';
 import { ukDateOf, type Instant } from '@flexshift/rules/time/instants';
 import { sql, type RawBuilder } from 'kysely';
@@ -93,8 +93,7 @@ async function ownBookings(
       cancelUntil: ctx.actor.role === 'seeker' ? deadline : null,
       paidMinutes,
       hourlyPence,
-      grossPence: payFor(paidMinutes, hourlyPence),
-      holidayPence: holidayPayFor(paidMinutes, hourlyPence),
+      ...earningsFor(paidMinutes, hourlyPence),
       isApproved: approvedAt !== null,
     };
   });

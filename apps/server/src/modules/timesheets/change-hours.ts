@@ -2,7 +2,7 @@ import type { InputOf } from '@flexshift/contract/core/route';
 import type { timesheetRoutes } from '@flexshift/contract/timesheets';
 import type { CountedTime } from '@flexshift/rules/attendance';
 import { formatDay, formatHours, formatTimes } from '@flexshift/rules/format';
-import { holidayPayFor, payFor } from '@flexshift/rules/money';
+import { earningsFor } from '@flexshift/rules/money';
 import { caseIsOpen, casesOf, openCase } from '#modules/attendance/cases';
 import { recordAudit } from '#modules/audit/record-audit';
 import type { BookingRow } from '#modules/bookings/own-booking';
@@ -42,8 +42,7 @@ export async function setHours(
     .updateTable('timesheet')
     .set({
       ...time,
-      grossPence: payFor(time.paidMinutes, basePayPence),
-      holidayPence: holidayPayFor(time.paidMinutes, basePayPence),
+      ...earningsFor(time.paidMinutes, basePayPence),
       flag: null,
       changeReason: reason,
       state: 'approved',

@@ -1,5 +1,5 @@
 import { workedTime, type Clocked } from '@flexshift/rules/attendance';
-import { holidayPayFor, payFor } from '@flexshift/rules/money';
+import { earningsFor } from '@flexshift/rules/money';
 import { bandOn, bookedPayFor, minimumWageOn } from '@flexshift/rules/pay-rate';
 import { weekStartOf } from '@flexshift/rules/time/dates';
 import { ukDateOf } from '@flexshift/rules/time/instants';
@@ -59,8 +59,7 @@ export async function createTimesheets(ctx: Context, bookingIds: string[]): Prom
           workDate,
         ),
         chargePence: Math.max(booking.chargePence, booking.comparableChargePence ?? 0),
-        grossPence: payFor(time.paidMinutes, basePayPence),
-        holidayPence: holidayPayFor(time.paidMinutes, basePayPence),
+        ...earningsFor(time.paidMinutes, basePayPence),
         flag: booking.checkOutAt ? (capped ? ('capped' as const) : null) : ('noCheckOut' as const),
       };
     }),

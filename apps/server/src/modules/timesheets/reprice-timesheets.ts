@@ -1,5 +1,5 @@
 import { formatDay, formatPence } from '@flexshift/rules/format';
-import { holidayPayFor, payFor } from '@flexshift/rules/money';
+import { earningsFor } from '@flexshift/rules/money';
 import { bandOn, bookedPayFor, minimumWageOn } from '@flexshift/rules/pay-rate';
 import type { PlainDate } from '@flexshift/rules/time/dates';
 import { sql } from 'kysely';
@@ -60,13 +60,9 @@ export function repriceTimesheets(ctx: Context, bookingIds: string[]): Promise<v
       const chargePence = Math.max(sheet.chargePence, sheet.comparableChargePence ?? 0);
       const rates = { basePayPence, minimumWagePence, chargePence };
       if (RATES.every((rate) => rates[rate] === sheet[rate])) continue;
-      const pay = {
-        grossPence: payFor(paidMinutes, basePayPence),
-        holidayPence: holidayPayFor(paidMinutes, basePayPence),
-      };
       await tx.db
         .updateTable('timesheet')
-        .set({ ...rates, ...pay })
+        .set({ ...rates, ...earningsFor(paidMinutes, basePayPence) })
         .where('id', '=', id)
         .execute();
       if (sheet.state === 'approved') await postWorkEntries(tx, [id]);
