@@ -4,7 +4,7 @@ import { formatDate, formatHours } from '@flexshift/rules/format';
 import { ukDateOf } from '@flexshift/rules/time/instants';
 import type { WorkerStatus } from '@flexshift/rules/vocabulary';
 import { recordAudit } from '#modules/audit/record-audit';
-import { rejoinPayroll } from '#modules/payroll/past-jobs';
+import { rejoinPayroll } from '#modules/payroll/rejoin-payroll';
 import type { Context } from '#platform/context';
 import { inTransaction } from '#platform/database/transaction';
 import { conflict, invalid, notFound } from '#platform/refusal';
