@@ -30,7 +30,7 @@ export const concernWording: Record<Concern, BadgeProps & { meaning: string }> =
   earlierJobRefund: {
     label: 'Tax refund to check',
     tone: 'warning',
-    meaning: "It is an earlier job's tax, so ask to see the P45",
+    meaning: "It is an earlier job's tax. Check the P45 or HMRC's notice",
   },
   flagged: { label: 'Flagged hours', tone: 'warning', meaning: 'No check-out, or a very late one' },
   autoApproved: {

@@ -96,7 +96,10 @@ function ThisWeek({ week }: Pick<Earnings, 'week'>): ReactNode {
         <KeyValue label="Holiday pay" value={`+${formatPence(week.leavePence)}`} />
       )}
       {!!week.adjustmentPence && (
-        <KeyValue label="Adjustments" value={formatPence(week.adjustmentPence)} />
+        <KeyValue
+          label="Adjustments"
+          value={`${week.adjustmentPence > 0 ? '+' : ''}${formatPence(week.adjustmentPence)}`}
+        />
       )}
       {week.taxRefundPence > 0 && (
         <KeyValue
