@@ -41,6 +41,12 @@ test('a coordinator adds a bonus, is shown the change, approves, and takes the b
 
   await server.open(page, '/payroll');
   await shown(page, 'To approve').click();
+  await shown(page, /^People$/).click();
+  await page.getByLabel('Search by name').fill('nobody');
+  await shown(page, 'Overview').click();
+  await shown(page, 'Unanswered, so paid as clocked').click();
+  await expect(page.getByLabel('Search by name')).toHaveValue('');
+  await shown(page, 'Overview').click();
   await press(page, 'Approve');
   await press(page, 'Approve run');
   await expect(shown(page, 'Not approved yet: the figures changed')).toBeVisible();
@@ -49,6 +55,12 @@ test('a coordinator adds a bonus, is shown the change, approves, and takes the b
   await press(page, 'Approve run');
 
   await expect(page.getByRole('button', { name: 'Mark as paid on Fri 22 Jan' })).toBeDisabled();
+  await press(page, 'Add references');
+  await page.getByLabel('Employer PAYE reference').fill('123/AB456');
+  await page.getByLabel('Accounts Office reference').fill('123PA00045678');
+  await press(page, 'Save');
+  await expect(shown(page, 'Payroll settings saved')).toBeVisible();
+  expect((await download(page, 'HMRC figures CSV')).toString()).toContain('123/AB456,');
   expect((await download(page, 'Bank payments CSV')).toString()).toContain(`${NAME},000000,`);
 });
 

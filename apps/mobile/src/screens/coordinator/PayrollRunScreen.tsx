@@ -2,15 +2,13 @@ import { payrollRoutes, type Run, type RunTotals } from '@flexshift/contract/pay
 import type { Concern } from '@flexshift/rules/payroll/concerns';
 import { useEffect, useState, type ReactNode } from 'react';
 import { formatPayWeek } from '@/components/earnings/wording';
-import { SearchBox } from '@/components/form';
-import { PayLineCard } from '@/components/payroll/PayLineCard';
 import { RunActions } from '@/components/payroll/RunActions';
 import { RunOverview } from '@/components/payroll/RunOverview';
+import { RunPeople } from '@/components/payroll/RunPeople';
 import { RunProgress } from '@/components/payroll/RunProgress';
-import { concernWording, isAtWork, POLL_MS } from '@/components/payroll/wording';
-import { Card, Chips, ListScreen, QueryView, Screen, Segments, Text } from '@/components/ui';
-import { useApiList, useApiQuery } from '@/hooks/useApiQuery';
-import { useDebounced } from '@/hooks/useDebounced';
+import { isAtWork, POLL_MS } from '@/components/payroll/wording';
+import { Card, QueryView, Screen, Segments, Text } from '@/components/ui';
+import { useApiQuery } from '@/hooks/useApiQuery';
 
 const views = [
   { value: 'overview', label: 'Overview' },
@@ -42,13 +40,6 @@ export default function PayrollRunScreen({ id }: { id: string }): ReactNode {
 function DraftedRun({ run, totals }: { run: Run; totals: RunTotals }): ReactNode {
   const [view, setView] = useState<(typeof views)[number]['value']>('overview');
   const [concern, setConcern] = useState<Concern>();
-  const [text, setText] = useState('');
-  const q = useDebounced(text.trim(), 200);
-  const lines = useApiList(
-    payrollRoutes.lines,
-    { id: run.id, concern, q },
-    { keepPrevious: true, enabled: view === 'people' },
-  );
   const frame = {
     title: 'Pay run',
     subtitle: formatPayWeek(run.weekStart),
@@ -59,7 +50,6 @@ function DraftedRun({ run, totals }: { run: Run; totals: RunTotals }): ReactNode
   if (view === 'overview') {
     const showPeopleWith = (chosen: Concern): void => {
       setConcern(chosen);
-      setText('');
       setView('people');
     };
     return (
@@ -68,38 +58,5 @@ function DraftedRun({ run, totals }: { run: Run; totals: RunTotals }): ReactNode
       </Screen>
     );
   }
-  return (
-    <ListScreen
-      {...frame}
-      list={lines}
-      keyOf={(line) => line.workerId}
-      loading="Loading the lines…"
-      empty={{
-        icon: 'users',
-        title: q || concern ? 'Nobody matches' : 'Nobody has pay due for this week',
-        hint: q && concern ? 'Choose Everyone to search the whole run.' : undefined,
-      }}
-      header={
-        <>
-          <SearchBox label="Search by name or payroll number" value={text} onChange={setText} />
-          {run.concerns.length > 0 && (
-            <Chips
-              scroll
-              label="Exceptions"
-              value={concern}
-              onChange={setConcern}
-              options={[
-                { value: undefined, label: 'Everyone' },
-                ...run.concerns.map(({ concern: value }) => ({
-                  value,
-                  label: concernWording[value].label,
-                })),
-              ]}
-            />
-          )}
-        </>
-      }
-      renderItem={(line) => <PayLineCard runId={run.id} line={line} />}
-    />
-  );
+  return <RunPeople {...frame} run={run} concern={concern} onConcern={setConcern} />;
 }
