@@ -161,10 +161,19 @@ test('a late payment is dated today, and every download of bank details is audit
   expect.soft(payments.map((row) => row['Payment date'])).toEqual(['26/01/2027', '26/01/2027']);
   const downloads = await world.db
     .selectFrom('auditEntry')
-    .select('actorId')
+    .select(['actorId', 'summary'])
     .where('summary', 'like', 'Downloaded%')
+    .orderBy('id')
     .execute();
-  expect(downloads).toEqual([{ actorId: coordinator.id }, { actorId: coordinator.id }]);
+  const [line] = (await coordinator.call(payrollRoutes.lines, { id: run.id, concern: 'noBank' }))
+    .items;
+  expect(downloads).toMatchObject([
+    { actorId: coordinator.id },
+    {
+      actorId: coordinator.id,
+      summary: expect.stringMatching(`payroll number ${line.payrollNumber}$`),
+    },
+  ]);
 });
 
 test('a deleted account is paid as Former user, and then its bank details go', async () => {

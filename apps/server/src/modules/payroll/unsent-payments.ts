@@ -72,11 +72,28 @@ async function findPayable(ctx: Context, id: string): Promise<Unsent> {
   return payment;
 }
 
+/** The trail outlives an account, so it names the worker by payroll number. */
+async function auditPayment(
+  ctx: Context,
+  { runId, workerId }: Pick<Unsent, 'runId' | 'workerId'>,
+  verb: string,
+): Promise<void> {
+  const { payrollNumber } = await ctx.db
+    .selectFrom('worker')
+    .select('payrollNumber')
+    .where('id', '=', workerId)
+    .executeTakeFirstOrThrow();
+  await auditRun(ctx, await findRun(ctx, runId), verb, `, for payroll number ${payrollNumber}`);
+}
+
 export async function unsentPaymentFile(ctx: Context, { id }: { id: string }): Promise<FileReply> {
   const payment = await findPayable(ctx, id);
   if (payment.sentAt) throw conflict('already_sent', 'This payment has already been sent');
-  const run = await findRun(ctx, payment.runId);
-  await auditRun(ctx, run, `Downloaded the bank file for ${formatPence(payment.netPence)} of`);
+  await auditPayment(
+    ctx,
+    payment,
+    `Downloaded the bank file for ${formatPence(payment.netPence)} of`,
+  );
   const fileName = `payment-${payment.weekStart}-${id.slice(0, 8)}.csv`;
   return writeBankFile(ctx, fileName, dayToSend(ctx, payment.weekStart), [[payment]]);
 }
@@ -86,7 +103,7 @@ export function markPaymentSent(ctx: Context, { id }: { id: string }): Promise<{
     const { sentAt, runId, workerId, netPence, weekStart } = await findPayable(tx, id);
     if (sentAt) return { ok: true };
     await tx.db.updateTable('unsentPayment').set({ sentAt: tx.now }).where('id', '=', id).execute();
-    await auditRun(tx, await findRun(tx, runId), `Sent ${formatPence(netPence)} separately from`);
+    await auditPayment(tx, { runId, workerId }, `Sent ${formatPence(netPence)} separately from`);
     await notify(tx, [workerId], {
       kind: 'pay',
       title: 'You have been paid',
@@ -129,7 +146,11 @@ export function recordBounce(
         raisedAt: tx.now,
       })
       .execute();
-    await auditRun(tx, run, `Recorded a bounced payment of ${formatPence(line.netPence)} in`);
+    await auditPayment(
+      tx,
+      { runId: id, workerId },
+      `Recorded a bounced payment of ${formatPence(line.netPence)} in`,
+    );
     await notify(tx, [workerId], {
       kind: 'pay',
       title: 'Your bank returned your pay',
