@@ -5,6 +5,7 @@ import type { ApiList } from '@/hooks/useApiQuery';
 import { space } from '@/theme';
 import { Button } from './Button';
 import { Stack } from './Layout';
+import { ListCell } from './ListCell';
 import {
   columnOf,
   ScreenFrame,
@@ -75,6 +76,7 @@ export function ListScreen<Item>({
         {...usePullToRefresh()}
         tabIndex={0}
         {...(earlierRows.data === items ? earlierRows : rows)}
+        CellRendererComponent={ListCell}
         keyExtractor={keyOf}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
