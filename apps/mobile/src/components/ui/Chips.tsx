@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, type ReactNode, type Ref } from 'react';
+import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { makeStyles, radius, space, useIsDesktop, useIsTextLarge } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
@@ -25,6 +25,7 @@ interface ChipProps {
   role?: 'button' | 'radio' | 'checkbox';
   /** Says what a press does, where the label does not: `Remove Weekends`. */
   accessibilityLabel?: string;
+  onLayout?: (event: LayoutChangeEvent) => void;
 }
 
 export function Chip({
@@ -34,6 +35,7 @@ export function Chip({
   icon,
   role = 'button',
   accessibilityLabel,
+  onLayout,
 }: ChipProps): ReactNode {
   const styles = useStyles();
   const ink = selected ? 'onFill' : 'body';
@@ -43,6 +45,7 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : !!selected}
       onPress={onPress}
+      onLayout={onLayout}
       style={styles.target}
     >
       <View style={[styles.chip, selected && styles.selected]}>
@@ -56,7 +59,13 @@ export function Chip({
 }
 
 /** Chips on one line that scrolls sideways, out to the screen's edges. A mouse cannot, so on a desktop they wrap. */
-export function ChipScroller({ children }: { children: ReactNode }): ReactNode {
+export function ChipScroller({
+  children,
+  ref,
+}: {
+  children: ReactNode;
+  ref?: Ref<ScrollView>;
+}): ReactNode {
   const styles = useStyles();
   if (useIsDesktop())
     return (
@@ -66,6 +75,7 @@ export function ChipScroller({ children }: { children: ReactNode }): ReactNode {
     );
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -93,6 +103,12 @@ export function Chips<Value>({
   scroll,
 }: ChoiceProps<Value> & { scroll?: boolean }): ReactNode {
   const scrolls = !useIsDesktop() && scroll;
+  const scroller = useRef<ScrollView>(null);
+  const { width } = useWindowDimensions();
+  function bringIntoView({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const x = layout.x + layout.width + 2 * space.gutter - width;
+    if (x > 0) scroller.current?.scrollTo({ x, animated: false });
+  }
   const chips = (
     <Row role="radiogroup" aria-label={label} wrap={!scrolls} style={{ rowGap: 0 }}>
       {options.map((option) => (
@@ -102,11 +118,12 @@ export function Chips<Value>({
           label={option.label}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={scrolls && option.value === value ? bringIntoView : undefined}
         />
       ))}
     </Row>
   );
-  return scrolls ? <ChipScroller>{chips}</ChipScroller> : chips;
+  return scrolls ? <ChipScroller ref={scroller}>{chips}</ChipScroller> : chips;
 }
 
 interface MultiChipsProps<Value> extends Pick<ChoiceProps<Value>, 'label' | 'options'> {
