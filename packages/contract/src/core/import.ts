@@ -25,5 +25,7 @@ export const importReply = object({
   imported: number,
   /** Errors first. Only the first few hundred of each state are listed. */
   rows: list(importRow),
+  /** The headings of columns that hold something and are not read. */
+  unread: list(string).optional(),
 });
 export type ImportReply = InferType<typeof importReply>;

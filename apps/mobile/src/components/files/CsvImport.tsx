@@ -85,7 +85,7 @@ export function CsvImport({
 
   return (
     <Stack gap="lg">
-      {!reply && (
+      {(!reply || (reply.imported === 0 && !!reply.unread?.length)) && (
         <Card>
           <Text variant="title">Save your spreadsheet as CSV, with these headings</Text>
           {columns.map(({ name, example, hint }) => (
@@ -125,6 +125,7 @@ export function CsvImport({
               ]}
             />
           )}
+          {reply.imported === 0 && <UnreadColumns headings={reply.unread} />}
           {reply.errors > 0 && (
             <Callout tone="warning">
               {allOrNothing
@@ -145,6 +146,16 @@ export function CsvImport({
         </Section>
       )}
     </Stack>
+  );
+}
+
+function UnreadColumns({ headings = [] }: { headings?: string[] }): ReactNode {
+  if (headings.length === 0) return null;
+  const named = headings.map((heading) => `“${heading}”`).join(', ');
+  return (
+    <Callout tone="warning">
+      {`${named} ${headings.length > 1 ? 'are' : 'is'} not read. To bring a column in, give it one of the headings above.`}
+    </Callout>
   );
 }
 

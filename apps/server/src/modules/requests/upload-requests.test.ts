@@ -109,3 +109,23 @@ test('the template uploads as it is', async () => {
     imported: 1,
   });
 });
+
+test.each(['Break mins', 'Unpaid break minutes', 'Break length', 'Breaks'])(
+  'a break headed "%s" is read, and shown in the preview',
+  async (heading) => {
+    const world = await startWorld();
+    const file = csv(`${HEADER},${heading}`, `${night('04/02/2027')},30`);
+    expect((await world.provider.call(upload, file)).rows).toMatchObject([
+      { summary: expect.stringContaining('next day, 30 min unpaid break. 2 people, £448.50') },
+    ]);
+  },
+);
+
+test('the preview names each column that holds something and is not read', async () => {
+  const world = await startWorld();
+  const file = csv(`${HEADER},Lunch,Spare,Notes`, `${night('04/02/2027')},30,,Hoist trained`);
+  expect(await world.provider.call(upload, { ...file, commit: false })).toMatchObject({
+    ready: 1,
+    unread: ['Lunch', 'Notes'],
+  });
+});

@@ -50,7 +50,16 @@ const columns = {
   endTime: { names: ['End', 'End time', 'Finish', 'Finish time', 'To'], read: cells.time },
   headcount: { names: ['Headcount', 'People', 'Staff', 'Places', 'Quantity'], read: cells.count },
   breakMinutes: {
-    names: ['Break minutes', 'Unpaid break', 'Break'],
+    names: [
+      'Break minutes',
+      'Break mins',
+      'Unpaid break',
+      'Unpaid break minutes',
+      'Unpaid break mins',
+      'Break length',
+      'Break',
+      'Breaks',
+    ],
     read: breakCell,
     optional: true,
   },
@@ -82,7 +91,7 @@ function planRows(sheet: Sheet<typeof columns>, names: Names): Planned[] {
     const unpaid = values.breakMinutes ? breakMinutes.validateSync(values.breakMinutes) : 0;
     return {
       place,
-      title: `${role.name} at ${site.name}. ${dayNames.get(date)}, ${startTime}–${endTime}${endTime < startTime ? ' next day' : ''}`,
+      title: `${role.name} at ${site.name}. ${dayNames.get(date)}, ${startTime}–${endTime}${endTime < startTime ? ' next day' : ''}${unpaid ? `, ${unpaid} min unpaid break` : ''}`,
       request: {
         siteId: site.id,
         roleId: role.id,
@@ -160,7 +169,7 @@ export async function uploadRequests(
         tx,
         (await createRequests(tx, fresh)).map(({ id }) => id),
       );
-    return importReplyOf(outcomes, sheet.errors, posts);
+    return { ...importReplyOf(outcomes, sheet.errors, posts), unread: sheet.unread };
   });
 }
 

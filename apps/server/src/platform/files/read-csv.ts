@@ -6,6 +6,7 @@ import type { CellReader } from './cells';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const ROWS_SEARCHED_FOR_HEADER = 20;
+const COLUMNS_SEARCHED_FOR_UNREAD = 100;
 const ROWS_LISTED_PER_STATE = 200;
 
 export interface Column<Value = unknown> {
@@ -29,6 +30,8 @@ type Place = Pick<ImportRow, 'row' | 'line'>;
 export interface Sheet<Wanted extends Columns> {
   rows: (Place & { values: ValuesOf<Wanted> })[];
   errors: (Place & { message: string })[];
+  /** The headings of other columns that hold something. */
+  unread: string[];
 }
 
 function unreadable(message: string): Refusal {
@@ -155,8 +158,19 @@ export function readCsv<const Wanted extends Columns>(
     index: placesOf(column, header.record)[0] ?? -1,
   }));
 
-  const sheet: Sheet<Wanted> = { rows: [], errors: [] };
-  for (const [before, { line, record }] of bodyOf(text, header, maxRows).entries()) {
+  const body = bodyOf(text, header, maxRows);
+  const unread = header.record
+    .slice(0, COLUMNS_SEARCHED_FOR_UNREAD)
+    .filter(
+      (heading, index) =>
+        tidy(heading) &&
+        !placed.some((column) => column.index === index) &&
+        body.some(({ record }) => record[index]),
+    )
+    .map((heading) => tidy(heading).slice(0, 40));
+
+  const sheet: Sheet<Wanted> = { rows: [], errors: [], unread };
+  for (const [before, { line, record }] of body.entries()) {
     const values: Record<string, unknown> = {};
     const faults: string[] = [];
     if (record.slice(width).some(Boolean)) {
