@@ -121,7 +121,7 @@ export const rotaRoutes = {
   home: route({
     method: 'GET',
     path: '/workspace/home',
-    summary: "What is waiting for an admin, and today's shifts",
+    summary: "What is waiting for an admin, and today's shifts, with last night's while they run",
     access,
     reply: object({
       employees: number,

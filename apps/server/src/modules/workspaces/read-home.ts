@@ -26,11 +26,16 @@ export async function readHome(ctx: Context): Promise<Home> {
   const { toApprove, toPay } = await countRunsToDo(ctx);
   const { drafts, overdue } = await summariseInvoices(ctx);
   const today = ukDateOf(ctx.now);
+  const midnight = ukInstant(today);
+  const shifts = await loadPublished(ctx, {
+    from: ukInstant(addDays(today, -1)),
+    to: ukInstant(addDays(today, 1)),
+  });
   return {
     ...(rows[0] as Counts),
     candidates: applied + interview + offer,
     payRuns: toApprove + toPay,
     invoices: drafts + overdue,
-    today: await loadPublished(ctx, { from: ukInstant(today), to: ukInstant(addDays(today, 1)) }),
+    today: shifts.filter(({ startsAt, endsAt }) => startsAt >= midnight || endsAt > ctx.now),
   };
 }

@@ -193,3 +193,16 @@ test("work that was never on the rota can be added afterwards, and is paid at th
     { state: 'approved', grossPence: 12_000, holidayPence: 1448, chargePence: 2000 },
   ]);
 });
+
+test('Home lists last night’s shift for as long as it runs', async () => {
+  const { world, admin, fay, add, publish } = await startRota();
+  await add('2027-01-12', { startTime: '20:00', endTime: '08:00' });
+  await add('2027-01-13', { employeeId: fay.id });
+  await publish();
+  const namesAt = async (time: string) => {
+    world.setTime(time);
+    return (await admin.call(rotaRoutes.home)).today.map((shift) => shift.employeeName);
+  };
+  expect(await namesAt('2027-01-13T07:00')).toEqual(['Eli', 'Fay']);
+  expect(await namesAt('2027-01-13T08:00')).toEqual(['Fay']);
+});
