@@ -134,6 +134,14 @@ export const invoiceRoutes = {
     input: byId,
     reply: 'file',
   }),
+  hours: route({
+    method: 'GET',
+    path: '/invoices/:id/hours',
+    summary: 'The shifts that an invoice bills or a credit note credits, as CSV',
+    access: readers,
+    input: byId,
+    reply: 'file',
+  }),
   draft: route({
     method: 'POST',
     path: '/invoices/draft',

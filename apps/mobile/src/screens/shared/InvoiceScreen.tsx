@@ -133,6 +133,16 @@ export default function InvoiceScreen({ id }: { id: string }): ReactNode {
                 icon="download"
                 variant="secondary"
               />
+              {!invoice.typed && (
+                <ActionButton
+                  route={invoiceRoutes.hours}
+                  input={{ id }}
+                  label="Save the hours as CSV"
+                  busyLabel="Preparing…"
+                  icon="list"
+                  variant="secondary"
+                />
+              )}
               {invoice.related.map((other) => (
                 <Button
                   key={other.id}

@@ -330,3 +330,32 @@ test.each([
   for (const item of await list(world))
     expect(item).toMatchObject({ state: 'credited', duePence: 0 });
 });
+
+test('the hours behind an invoice, and behind its credit note, are listed shift by shift', async () => {
+  const world = await startWorld();
+  const { timesheet, invoice } = await sentWeek(world);
+  await world.coordinator.call(timesheetRoutes.changeHours, {
+    id: timesheet.id,
+    ...until('15:30'),
+    reason: 'Left early',
+  });
+  await world.coordinator.call(invoiceRoutes.draft);
+  const [note] = await list(world);
+  const linesOf = async (who, { id }) =>
+    Buffer.from((await who.call(invoiceRoutes.hours, { id })).bytes)
+      .toString()
+      .trim()
+      .split('\r\n');
+
+  expect(await linesOf(world.provider, invoice)).toEqual([
+    'Date,Name,Site,Role,Hours,Hourly rate',
+    expect.stringMatching(/^2027-01-12,[^,]+,Test Depot,Warehouse operative,8,19\.50$/),
+  ]);
+  expect((await linesOf(world.coordinator, note)).slice(1)).toEqual([
+    expect.stringMatching(/^2027-01-12,.*,-1\.5,19\.50$/),
+  ]);
+  expect((await world.provider.refusal(invoiceRoutes.hours, note)).status).toBe(404);
+  expect((await (await world.newProvider()).refusal(invoiceRoutes.hours, invoice)).status).toBe(
+    404,
+  );
+});

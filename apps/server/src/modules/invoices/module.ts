@@ -2,6 +2,7 @@ import { invoiceRoutes } from '@flexshift/contract/invoices';
 import { handle, type Module } from '#platform/module';
 import { createInvoice, creditInvoice, deleteInvoice, listCustomers } from './create-invoice';
 import { draftDueInvoices, draftInvoices } from './draft-invoices';
+import { invoiceHours } from './invoice-hours';
 import { invoicePdf } from './invoice-pdf';
 import { payInvoice, reconcilePayments, recordPayment } from './pay-invoice';
 import { getInvoice, listInvoices } from './read-invoices';
@@ -15,6 +16,7 @@ export const invoices: Module = {
     handle(invoiceRoutes.customers, listCustomers),
     handle(invoiceRoutes.get, getInvoice),
     handle(invoiceRoutes.pdf, invoicePdf),
+    handle(invoiceRoutes.hours, invoiceHours),
     handle(invoiceRoutes.draft, async (ctx) => {
       await draftInvoices(ctx);
       return { drafts: (await summariseInvoices(ctx)).drafts };
