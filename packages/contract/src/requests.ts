@@ -199,7 +199,11 @@ export const requestRoutes = {
     path: '/requests',
     summary: "A provider's requests, or every provider's for a coordinator",
     access: hirers,
-    input: object({ view: oneOf(['upcoming', 'longTerm', 'past']).optional(), ...paging }),
+    input: object({
+      view: oneOf(['upcoming', 'longTerm', 'past']).optional(),
+      providerId: id.optional(),
+      ...paging,
+    }),
     reply: page(requestSummary),
   }),
   get: route({

@@ -1,15 +1,10 @@
 import type { ReactNode } from 'react';
+import { HistoryRow } from '@/components/home/HistoryRow';
 import { Menu, MenuRow } from '@/components/ui';
 import { useNav } from '@/navigation/useNav';
 
-/** Leads a manager to a seeker's or an employee's records. Its children are further rows. */
-export function RecordsMenu({
-  workerId,
-  children,
-}: {
-  workerId: string;
-  children?: ReactNode;
-}): ReactNode {
+/** Leads a manager to a seeker's or an employee's records. */
+export function RecordsMenu({ workerId }: { workerId: string }): ReactNode {
   const nav = useNav();
   return (
     <Menu title="Records">
@@ -25,7 +20,7 @@ export function RecordsMenu({
         description="Balance, leave and absences"
         onPress={() => nav.go('WorkerHoliday', { id: workerId })}
       />
-      {children}
+      <HistoryRow subjectId={workerId} />
     </Menu>
   );
 }

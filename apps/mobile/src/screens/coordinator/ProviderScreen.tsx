@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ResetLinkButton } from '@/components/accounts/ResetLinkButton';
 import { FormButton } from '@/components/form';
 import { Columns } from '@/components/home/Columns';
+import { HistoryRow } from '@/components/home/HistoryRow';
 import { Approval } from '@/components/providers/Approval';
 import { BusinessFields } from '@/components/providers/BusinessFields';
 import { ChargeRates } from '@/components/providers/ChargeRates';
@@ -26,7 +27,6 @@ import { useNav } from '@/navigation/useNav';
 
 /** A coordinator's provider, a workspace's client or, with no id, a provider's own business. */
 export default function ProviderScreen({ id }: { id?: string }): ReactNode {
-  const nav = useNav();
   const { orgId, workspaceId } = useMe();
   const query = useApiQuery(providerRoutes.get, { id: id ?? orgId ?? '' });
   return (
@@ -40,21 +40,35 @@ export default function ProviderScreen({ id }: { id?: string }): ReactNode {
             </Stack>
             <Stack>
               {!provider.deletedAt && <Sites providerId={provider.id} />}
-              {!orgId && (
-                <Menu title="Records">
-                  <MenuRow
-                    icon="list"
-                    title="History"
-                    description="Who changed what, and when"
-                    onPress={() => nav.openLink(`/audit?subjectId=${provider.id}`)}
-                  />
-                </Menu>
-              )}
+              {!orgId && <Records providerId={provider.id} />}
             </Stack>
           </Columns>
         )}
       </QueryView>
     </Screen>
+  );
+}
+
+function Records({ providerId }: { providerId: string }): ReactNode {
+  const nav = useNav();
+  return (
+    <Menu title="Records">
+      {useMe().role === 'coordinator' && (
+        <MenuRow
+          icon="clipboard"
+          title="Requests"
+          description="What they have posted, and its cover"
+          onPress={() => nav.go('Requests', { providerId })}
+        />
+      )}
+      <MenuRow
+        icon="file-text"
+        title="Invoices"
+        description="Drafts, unpaid and paid"
+        onPress={() => nav.go('Invoices', { providerId })}
+      />
+      <HistoryRow subjectId={providerId} />
+    </Menu>
   );
 }
 

@@ -12,19 +12,8 @@ import { Checklist, StandingButton } from '@/components/seekers/Review';
 import { RightToWorkButton, RightToWorkFacts } from '@/components/seekers/RightToWork';
 import { isApplicant } from '@/components/seekers/Steps';
 import { modeNames, statusBadges } from '@/components/seekers/wording';
-import {
-  Callout,
-  Card,
-  IconLine,
-  MenuRow,
-  QueryView,
-  Row,
-  Screen,
-  Section,
-  Stack,
-} from '@/components/ui';
+import { Callout, Card, IconLine, QueryView, Row, Screen, Section, Stack } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { useNav } from '@/navigation/useNav';
 
 export default function SeekerScreen({ id }: { id: string }): ReactNode {
   const query = useApiQuery(seekerRoutes.get, { id });
@@ -81,7 +70,6 @@ function Contact({ seeker }: { seeker: Seeker }): ReactNode {
 }
 
 function Records({ seeker }: { seeker: Seeker }): ReactNode {
-  const nav = useNav();
   const { id } = seeker;
   return (
     <Stack>
@@ -92,14 +80,7 @@ function Records({ seeker }: { seeker: Seeker }): ReactNode {
         )}
       </Card>
       <QualificationsPanel workerId={id} />
-      <RecordsMenu workerId={id}>
-        <MenuRow
-          icon="list"
-          title="History"
-          description="Who changed what, and when"
-          onPress={() => nav.openLink(`/audit?subjectId=${id}`)}
-        />
-      </RecordsMenu>
+      <RecordsMenu workerId={id} />
       <Row equal>
         {!!seeker.email && <ResetLinkButton email={seeker.email} />}
         <StandingButton seeker={seeker} />

@@ -1,5 +1,6 @@
 import { requestRoutes } from '@flexshift/contract/requests';
 import { useState, type ReactNode } from 'react';
+import { ProviderFilter } from '@/components/providers/ProviderFilter';
 import { RequestCard } from '@/components/requests/RequestCard';
 import { Button, ListScreen, optionsOf, Segments } from '@/components/ui';
 import { useApiList } from '@/hooks/useApiQuery';
@@ -8,11 +9,11 @@ import { useNav } from '@/navigation/useNav';
 
 const views = { upcoming: 'Upcoming', longTerm: 'Long-term', past: 'Past' };
 
-export default function RequestsScreen(): ReactNode {
+export default function RequestsScreen({ providerId }: { providerId?: string }): ReactNode {
   const nav = useNav();
   const canPost = useMe().role === 'provider';
   const [view, setView] = useState<keyof typeof views>('upcoming');
-  const list = useApiList(requestRoutes.list, { view });
+  const list = useApiList(requestRoutes.list, { view, providerId });
   const post = (): void => nav.go('PostRequest');
   return (
     <ListScreen
@@ -36,6 +37,7 @@ export default function RequestsScreen(): ReactNode {
           onChange={setView}
         />
       }
+      header={!!providerId && <ProviderFilter id={providerId} />}
       list={list}
       loading="Loading requests…"
       renderItem={(request) => <RequestCard request={request} />}

@@ -72,7 +72,7 @@ export async function summariseRequest(ctx: Context, requestId: string): Promise
 /** Soonest to finish first, or for the past the latest. */
 export async function listRequests(
   ctx: Context,
-  { view = 'upcoming', ...paging }: InputOf<typeof requestRoutes.list>,
+  { view = 'upcoming', providerId, ...paging }: InputOf<typeof requestRoutes.list>,
 ): Promise<Page<RequestSummary>> {
   const [order, beyond] = view === 'past' ? [sql`desc`, sql`<`] : [sql`asc`, sql`>`];
   const after = readCursor(paging, [instant, id]);
@@ -81,6 +81,7 @@ export async function listRequests(
     view === 'past' ? sql`ends_at <= ${ctx.now}` : sql`ends_at > ${ctx.now}`,
     view === 'longTerm' && sql`kind = 'longTerm'`,
     ctx.actor?.orgId && sql`provider_id = ${ctx.actor.orgId}`,
+    providerId && sql`provider_id = ${providerId}`,
     after && sql`(ends_at, id) ${beyond} (${after[0]}, ${after[1]})`,
   ].filter(Boolean);
   const rows = await summarise(

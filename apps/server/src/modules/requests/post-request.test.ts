@@ -2,7 +2,7 @@ import { requestRoutes } from '@flexshift/contract/requests';
 import { ukTimeOf } from '@flexshift/rules/time/instants';
 import { expect, test } from 'vitest';
 import { dayOf, inboxOf, liveShifts, longTerm, postLongTerm } from '#test/requests';
-import { startWorld } from '#test/world';
+import { ROLE, startWorld } from '#test/world';
 
 const { post, estimate, list, get, cancel } = requestRoutes;
 const everyDay = [1, 2, 3, 4, 5, 6, 7];
@@ -151,4 +151,15 @@ test("the list pages through a provider's own requests, and a coordinator's thro
   expect(
     (await world.provider.call(list, { view: 'past' })).items.map((item) => item.state),
   ).toEqual(['completed', 'cancelled']);
+});
+
+test("a coordinator lists one provider's requests, and a provider still sees only its own", async () => {
+  const world = await startWorld();
+  const other = await world.newProvider();
+  const shift = { role: ROLE, start: '2027-02-01T09:00', end: '2027-02-01T17:00', headcount: 1 };
+  await world.provider.call(post, { ...shift, siteId: world.provider.siteId });
+  const { id } = await other.call(post, { ...shift, siteId: other.siteId });
+  const { providerId } = other;
+  expect((await world.coordinator.call(list, { providerId })).items).toMatchObject([{ id }]);
+  expect((await world.provider.call(list, { providerId })).items).toEqual([]);
 });
