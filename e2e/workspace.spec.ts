@@ -1,18 +1,8 @@
 import { employeeRoutes } from '@flexshift/contract/staff';
-import type { Page } from '@playwright/test';
 import { expect, openTab, press, shown, test, useServer } from './support';
+import { choose, fill } from './support/joining';
 
 const server = useServer();
-
-async function fill(page: Page, fields: Record<string, string>) {
-  for (const [label, text] of Object.entries(fields))
-    await page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text);
-}
-
-async function choose(page: Page, field: string, option: string) {
-  await press(page, new RegExp(`^${field}`));
-  await page.getByRole('dialog').last().getByRole('radio', { name: option }).first().click();
-}
 
 test("Acceptance check 11: workspace A's Employees shows nobody from workspace B", async ({
   page,
@@ -153,8 +143,8 @@ test('a candidate applies, and is interviewed, hired, rostered, paid and invoice
     await shown(admin, /18 Jan/).click();
     await expect(shown(admin, /Cleaner/)).toBeVisible();
     await expect(shown(admin, '£192.00')).toBeVisible();
-    await press(admin, 'Send');
-    await press(admin, 'Send');
+    await press(admin, 'Issue');
+    await press(admin, 'Issue');
     await expect(shown(admin, /INV-0+\d$/)).toBeVisible();
   });
   await zoe.context().close();

@@ -2,25 +2,43 @@ import { invoiceRoutes, type Invoice } from '@flexshift/contract/invoices';
 import { formatPence } from '@flexshift/rules/format';
 import type { ReactNode } from 'react';
 import { FormButton, MoneyField, TextField } from '@/components/form';
-import { ActionButton, Text } from '@/components/ui';
+import { ActionButton, Button, Callout, Text } from '@/components/ui';
 import { useNav } from '@/navigation/useNav';
+import { useSending } from './useSending';
 
-function DraftActions({ invoice: { id, typed, customerName } }: { invoice: Invoice }): ReactNode {
+function DraftActions({ invoice }: { invoice: Invoice }): ReactNode {
+  const { id, kind, typed, customerName, paymentMethod, paymentInstructions } = invoice;
   const nav = useNav();
+  const { verb, busy, done, note } = useSending();
   return (
     <>
+      {kind === 'invoice' && paymentMethod === 'transfer' && !paymentInstructions && (
+        <Callout
+          tone="warning"
+          action={
+            <Button
+              label="Add bank details"
+              variant="secondary"
+              small
+              onPress={() => nav.go('Settings')}
+            />
+          }
+        >
+          This invoice does not say how to pay you.
+        </Callout>
+      )}
       <ActionButton
         route={invoiceRoutes.send}
         input={{ id }}
-        label="Send"
+        label={verb}
         icon="send"
-        busyLabel="Sending…"
+        busyLabel={busy}
         confirm={{
-          title: `Send this to ${customerName}?`,
-          message: 'It gets its number, and can no longer be changed.',
+          title: `${verb} this to ${customerName}?`,
+          message: `It gets its number, and can no longer be changed.${note}`,
         }}
         success={({ number, totalPence, vatPence }) =>
-          `${number} sent for ${formatPence(totalPence + vatPence)}`
+          `${number} ${done} for ${formatPence(totalPence + vatPence)}`
         }
       />
       {typed && (
@@ -40,6 +58,7 @@ function DraftActions({ invoice: { id, typed, customerName } }: { invoice: Invoi
 /** What a coordinator or a workspace's admin can do next. */
 export function ManageInvoice({ invoice }: { invoice: Invoice }): ReactNode {
   const nav = useNav();
+  const { verb, done, note } = useSending();
   const { id, kind, state, duePence } = invoice;
   if (state === 'draft') return <DraftActions invoice={invoice} />;
   const settle = kind === 'invoice' ? 'Record payment' : 'Record refund';
@@ -71,14 +90,14 @@ export function ManageInvoice({ invoice }: { invoice: Invoice }): ReactNode {
           route={invoiceRoutes.credit}
           defaults={{ id }}
           title="Credit note"
-          submitLabel="Send credit note"
-          success={({ number }) => `${number} sent`}
-          onSuccess={(note) => nav.go('Invoice', { id: note.id })}
+          submitLabel={`${verb} credit note`}
+          success={({ number }) => `${number} ${done}`}
+          onSuccess={(credit) => nav.go('Invoice', { id: credit.id })}
         >
           {(form) => (
             <>
               <Text>
-                For wrong hours, change the timesheet instead: its credit note drafts itself.
+                For wrong hours, change the timesheet instead: its credit note drafts itself.{note}
               </Text>
               <MoneyField form={form} name="amountPence" label="Amount before VAT" />
               <TextField form={form} name="reason" label="Reason" />

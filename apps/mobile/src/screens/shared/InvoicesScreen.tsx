@@ -2,6 +2,8 @@ import { invoiceRoutes, invoiceViews } from '@flexshift/contract/invoices';
 import { countOf, formatPence } from '@flexshift/rules/format';
 import type { ReactNode } from 'react';
 import { InvoiceCard } from '@/components/invoices/InvoiceCard';
+import { useSending } from '@/components/invoices/useSending';
+import { ProviderFilter } from '@/components/providers/ProviderFilter';
 import {
   ActionButton,
   Chips,
@@ -25,6 +27,7 @@ const views = optionsOf({
 });
 
 function DraftButtons({ drafts }: { drafts: number }): ReactNode {
+  const { verb, busy, done, note } = useSending();
   return (
     <Row equal>
       <ActionButton
@@ -36,7 +39,7 @@ function DraftButtons({ drafts }: { drafts: number }): ReactNode {
         small
         success={(reply) =>
           reply.drafts
-            ? `${countOf(reply.drafts, 'draft')} to send`
+            ? `${countOf(reply.drafts, 'draft')} to ${verb.toLowerCase()}`
             : 'No approved hours from past weeks are unbilled'
         }
       />
@@ -44,14 +47,14 @@ function DraftButtons({ drafts }: { drafts: number }): ReactNode {
         <ActionButton
           route={invoiceRoutes.sendAll}
           input={{}}
-          label={`Send ${countOf(drafts, 'draft')}`}
-          busyLabel="Sending…"
+          label={`${verb} ${countOf(drafts, 'draft')}`}
+          busyLabel={busy}
           small
           confirm={{
-            title: 'Send every draft?',
-            message: 'Each gets its number, and can no longer be changed.',
+            title: `${verb} every draft?`,
+            message: `Each gets its number, and can no longer be changed.${note}`,
           }}
-          success={({ sent }) => `${sent} sent`}
+          success={({ sent }) => `${sent} ${done}`}
         />
       )}
     </Row>
@@ -92,24 +95,27 @@ export default function InvoicesScreen({
         />
       }
       header={
-        summary &&
-        !providerId && (
-          <Stack>
-            <Figures
-              items={[
-                {
-                  label: isManager ? 'Owed to you' : 'To pay',
-                  value: formatPence(summary.duePence),
-                },
-                {
-                  label: 'Overdue',
-                  value: formatPence(summary.overduePence),
-                  tone: summary.overdue ? 'danger' : undefined,
-                },
-              ]}
-            />
-            {isManager && <DraftButtons drafts={summary.drafts} />}
-          </Stack>
+        providerId ? (
+          <ProviderFilter id={providerId} />
+        ) : (
+          summary && (
+            <Stack>
+              <Figures
+                items={[
+                  {
+                    label: isManager ? 'Owed to you' : 'To pay',
+                    value: formatPence(summary.duePence),
+                  },
+                  {
+                    label: 'Overdue',
+                    value: formatPence(summary.overduePence),
+                    tone: summary.overdue ? 'danger' : undefined,
+                  },
+                ]}
+              />
+              {isManager && <DraftButtons drafts={summary.drafts} />}
+            </Stack>
+          )
         )
       }
       list={list}

@@ -35,7 +35,7 @@ const queues: Queue[] = [
   ['timesheets', 'Timesheets', 'To approve', 'clock', '/timesheets'],
   ['exceptions', 'Exceptions', 'To decide', 'alert-triangle', '/exceptions'],
   ['payRuns', 'Payroll', 'Runs to approve or pay', 'credit-card', '/payroll'],
-  ['invoices', 'Invoices', 'To send or chase', 'file-text', '/invoices'],
+  ['invoices', 'Invoices', 'To issue or chase', 'file-text', '/invoices'],
 ];
 
 function FirstSteps({ home: { sites, employees } }: { home: Home }): ReactNode {
