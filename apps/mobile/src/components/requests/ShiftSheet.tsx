@@ -8,6 +8,7 @@ import {
   ActionButton,
   Avatar,
   Badge,
+  Button,
   IconLine,
   QueryView,
   Row,
@@ -16,7 +17,9 @@ import {
   type BadgeProps,
 } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
+import { useNav } from '@/navigation/useNav';
 import { TimesFields } from './ChangeMenu';
 
 const attendance: Partial<Record<BookingState, BadgeProps>> = {
@@ -35,6 +38,9 @@ export function ShiftSheet({ shift, kind, onClose }: ShiftSheetProps): ReactNode
   const { id, startsAt, endsAt, filled, headcount, movedPlaces, breakMinutes, cancelled } = shift;
   const query = useApiQuery(requestRoutes.shiftPeople, { id });
   const now = useNow();
+  const nav = useNav();
+  const isCoordinator = useMe().role === 'coordinator';
+  const hasGap = !cancelled && kind !== 'hub' && filled < headcount && endsAt > now;
   const actions = !cancelled && kind !== 'hub' && startsAt > now && (
     <Row equal gap="md">
       <FormButton
@@ -103,6 +109,16 @@ export function ShiftSheet({ shift, kind, onClose }: ShiftSheetProps): ReactNode
           </>
         )}
       </QueryView>
+      {isCoordinator && hasGap && (
+        <Button
+          label="Find somebody"
+          icon="user-plus"
+          onPress={() => {
+            onClose();
+            nav.go('FillShift', { id });
+          }}
+        />
+      )}
     </Sheet>
   );
 }
