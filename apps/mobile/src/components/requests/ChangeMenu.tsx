@@ -103,7 +103,7 @@ export function ChangeMenu({ request }: { request: RequestDetail }): ReactNode {
         <FormSheet
           {...sheet}
           route={requestRoutes.change}
-          title={`Change ${change}`}
+          title={change === 'times' ? 'Change times' : 'Change people needed'}
           defaults={{ id, from: hasDates ? from : undefined, ...values[change] }}
         >
           {(form) => (

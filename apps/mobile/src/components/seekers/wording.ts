@@ -17,3 +17,8 @@ export const modeNames: Record<WorkMode, string> = {
   hub: 'Hub trips',
   both: 'Flex and Hub',
 };
+
+export const standingBadges = {
+  favourite: { label: 'Favourite', tone: 'success', icon: 'star' },
+  blocked: { label: 'Blocked', tone: 'danger' },
+} as const;

@@ -4,17 +4,9 @@ import { countOf, formatDay, formatTimes } from '@flexshift/rules/format';
 import { WIDER_MILES } from '@flexshift/rules/ladder';
 import { useState, type ReactNode } from 'react';
 import { SearchBox } from '@/components/form';
-import {
-  ActionButton,
-  Avatar,
-  Badge,
-  Card,
-  IconLine,
-  ListScreen,
-  Row,
-  Stack,
-  Text,
-} from '@/components/ui';
+import { PersonLine } from '@/components/seekers/PersonLine';
+import { standingBadges } from '@/components/seekers/wording';
+import { ActionButton, Card, IconLine, ListScreen, Row, Text } from '@/components/ui';
 import { useApiList } from '@/hooks/useApiQuery';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useNow } from '@/hooks/useNow';
@@ -35,18 +27,13 @@ function Candidate({
   const hasStarted = useNow() >= shift.startsAt;
   return (
     <Card>
-      <Row gap="md">
-        <Avatar name={name} />
-        <Stack grow gap="none">
-          <Text variant="title">{name}</Text>
-          <Text tone="secondary" selectable>
-            {[miles !== null && countOf(Math.round(miles), 'mile'), phone]
-              .filter(Boolean)
-              .join(' · ')}
-          </Text>
-        </Stack>
-        {favourite && <Badge label="Favourite" tone="primary" icon="star" />}
-      </Row>
+      <PersonLine
+        name={name}
+        detail={[miles !== null && countOf(Math.round(miles), 'mile'), phone]
+          .filter(Boolean)
+          .join(' · ')}
+        badge={favourite ? standingBadges.favourite : undefined}
+      />
       {reason ? (
         <IconLine icon="slash">{reason}</IconLine>
       ) : (

@@ -32,7 +32,7 @@ export default function ProvidersScreen({ view = 'all' }: { view?: string }): Re
       action={isWorkspace && <AddClient />}
       toolbar={
         <>
-          <SearchBox label="Search by name or company number" value={text} onChange={setText} />
+          <SearchBox label="Search name or number" value={text} onChange={setText} />
           {!isWorkspace && (
             <Segments
               label="Show"

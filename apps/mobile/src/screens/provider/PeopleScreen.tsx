@@ -2,18 +2,9 @@ import { placementRoutes } from '@flexshift/contract/placements';
 import { countOf, formatDate } from '@flexshift/rules/format';
 import { useState, type ReactNode } from 'react';
 import { SearchBox } from '@/components/form';
-import {
-  ActionButton,
-  Avatar,
-  Badge,
-  Card,
-  ListScreen,
-  optionsOf,
-  Row,
-  Segments,
-  Stack,
-  Text,
-} from '@/components/ui';
+import { PersonLine } from '@/components/seekers/PersonLine';
+import { standingBadges } from '@/components/seekers/wording';
+import { ActionButton, Card, ListScreen, optionsOf, Row, Segments, Stack } from '@/components/ui';
 import { useApiList } from '@/hooks/useApiQuery';
 import { useDebounced } from '@/hooks/useDebounced';
 
@@ -50,19 +41,15 @@ export default function PeopleScreen(): ReactNode {
       }}
       renderItem={({ id, name, standing, workedCount, lastWorkedOn }) => (
         <Card>
-          <Row gap="md">
-            <Avatar name={name} />
-            <Stack grow gap="none">
-              <Text variant="title">{name}</Text>
-              <Text variant="caption">
-                {lastWorkedOn
-                  ? `${countOf(workedCount, 'shift')}, last on ${formatDate(lastWorkedOn)}`
-                  : 'No shifts worked yet'}
-              </Text>
-            </Stack>
-            {standing === 'favourite' && <Badge label="Favourite" tone="success" icon="star" />}
-            {standing === 'blocked' && <Badge label="Blocked" tone="danger" />}
-          </Row>
+          <PersonLine
+            name={name}
+            detail={
+              lastWorkedOn
+                ? `${countOf(workedCount, 'shift')}, last on ${formatDate(lastWorkedOn)}`
+                : 'No shifts worked yet'
+            }
+            badge={standing ? standingBadges[standing] : undefined}
+          />
           {standing ? (
             <ActionButton
               route={route}
