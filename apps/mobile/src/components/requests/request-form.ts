@@ -53,6 +53,13 @@ export const requestForm = newRequest
   });
 export type RequestForm = InferType<typeof requestForm>;
 
+/** Where the form shows a refusal of each field that `toRequest` makes. */
+export const formFields: Record<string, keyof RequestForm> = {
+  start: 'startTime',
+  end: 'endTime',
+  'pattern.until': 'until',
+};
+
 export function toRequest(values: RequestForm): RequestInput {
   const { date, startTime, endTime, repeat, weekdays, on, off, ongoing, until, skip, ...rest } =
     values;

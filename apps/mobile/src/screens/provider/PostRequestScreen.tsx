@@ -1,4 +1,3 @@
-import { siteRoutes } from '@flexshift/contract/providers';
 import { requestRoutes, type RequestInput } from '@flexshift/contract/requests';
 import { countOf, formatHours, formatPence } from '@flexshift/rules/format';
 import { EVERY_DAY } from '@flexshift/rules/pattern';
@@ -9,6 +8,7 @@ import { SitePicker } from '@/components/providers/SitePicker';
 import { OptionFields } from '@/components/requests/OptionFields';
 import {
   draftOf,
+  formFields,
   requestForm,
   toRequest,
   type RequestForm,
@@ -45,13 +45,25 @@ export default function PostRequestScreen(): ReactNode {
     success: 'Request posted',
     haptic: true,
     onSuccess: ({ id }) => nav.replace('Request', { id }),
+    onError({ fields, message }): boolean {
+      const name = formFields[Object.keys(fields)[0] ?? ''];
+      if (name) form.setError(name, { type: 'server', message }, { shouldFocus: true });
+      return !!name;
+    },
   });
-  const sites = useApiQuery(siteRoutes.list, { limit: 2 }).data?.items;
-  const onlySiteId = sites?.length === 1 ? sites[0]?.id : undefined;
-  const { setValue } = form;
+  const { clearErrors, control } = form;
+  const [date, startTime, endTime, until] = useWatch({
+    control,
+    name: ['date', 'startTime', 'endTime', 'until'],
+  });
+  // These are refused as a set, so a change to any of them may have put another right.
   useEffect(() => {
-    if (onlySiteId) setValue('siteId', onlySiteId);
-  }, [onlySiteId, setValue]);
+    clearErrors(
+      Object.values(formFields).filter(
+        (name) => control.getFieldState(name).error?.type === 'server',
+      ),
+    );
+  }, [date, startTime, endTime, until, clearErrors, control]);
 
   const draft = useDebounced(draftOf(useWatch({ control: form.control })));
   const query = useApiQuery(requestRoutes.estimate, (draft ?? {}) as RequestInput, {
