@@ -16,7 +16,7 @@ interface PublishSlotsButtonProps {
   day: PlainDate;
   kind?: AppointmentKind;
   place?: string;
-  onPublished: (day: PlainDate, kind: AppointmentKind) => void;
+  onPublished?: (day: PlainDate, kind: AppointmentKind) => void;
 }
 
 export function PublishSlotsButton({
@@ -35,7 +35,7 @@ export function PublishSlotsButton({
       title="Publish slots"
       submitLabel="Publish"
       success={({ items }) => `${countOf(items.length, 'slot')} published`}
-      onSuccess={(_slots, input) => onPublished(ukDateOf(input.start), input.kind)}
+      onSuccess={(_slots, input) => onPublished?.(ukDateOf(input.start), input.kind)}
     >
       {(form) => (
         <>

@@ -8,6 +8,7 @@ import {
 import { MAX_PAGE_SIZE } from '@flexshift/contract/core/fields';
 import { formatDay, formatDayTime } from '@flexshift/rules/format';
 import { groupBy } from '@flexshift/rules/group';
+import { addDays } from '@flexshift/rules/time/dates';
 import { ukDateOf, ukTimeOf } from '@flexshift/rules/time/instants';
 import { useState, type ReactNode } from 'react';
 import {
@@ -25,6 +26,8 @@ import {
 } from '@/components/ui';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useApiList } from '@/hooks/useApiQuery';
+import { useToday } from '@/hooks/useNow';
+import { PublishSlotsButton } from './PublishSlotsButton';
 
 interface SlotSheetProps {
   kind: AppointmentKind;
@@ -38,6 +41,7 @@ export function SlotSheet({ kind, workerId, onClose }: SlotSheetProps): ReactNod
   const [slotId, setSlotId] = useState<string>();
   const chosen = list.data?.items.find((slot) => slot.id === slotId);
   const name = appointmentKindNames[kind];
+  const today = useToday();
   const booking = useApiMutation(appointmentRoutes.book, {
     success: ({ startsAt }) => `${name} booked for ${formatDayTime(startsAt)}`,
     onSuccess: onClose,
@@ -75,6 +79,7 @@ export function SlotSheet({ kind, workerId, onClose }: SlotSheetProps): ReactNod
               hint={
                 workerId ? 'Publish some slots first.' : 'More are added often, so look again soon.'
               }
+              action={!!workerId && <PublishSlotsButton kind={kind} day={addDays(today, 1)} />}
             />
           )
         }

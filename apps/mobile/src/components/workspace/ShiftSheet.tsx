@@ -94,10 +94,11 @@ interface NewShiftSheetProps {
   date: PlainDate;
   /** A shift to take the site and times from. */
   like?: RotaShift;
+  onSaved: (date: PlainDate) => void;
   onClose: () => void;
 }
 
-export function NewShiftSheet({ date, like, onClose }: NewShiftSheetProps): ReactNode {
+export function NewShiftSheet({ date, like, onSaved, onClose }: NewShiftSheetProps): ReactNode {
   const usual = like ? valuesOf(like) : { startTime: '09:00', endTime: '17:00' };
   return (
     <FormSheet
@@ -105,6 +106,7 @@ export function NewShiftSheet({ date, like, onClose }: NewShiftSheetProps): Reac
       title="Add a shift"
       submitLabel="Save shift"
       defaults={{ ...usual, date, employeeId: undefined }}
+      onSuccess={(_shift, saved) => onSaved(saved.date)}
       onClose={onClose}
     >
       {(form) => <ShiftFields form={form} />}
@@ -114,9 +116,11 @@ export function NewShiftSheet({ date, like, onClose }: NewShiftSheetProps): Reac
 
 export function EditShiftSheet({
   shift,
+  onSaved,
   onClose,
 }: {
   shift: RotaShift;
+  onSaved?: (date: PlainDate) => void;
   onClose: () => void;
 }): ReactNode {
   const { id, state } = shift;
@@ -129,6 +133,7 @@ export function EditShiftSheet({
       title={state === 'draft' ? 'Change this draft' : 'Change this shift'}
       submitLabel={state === 'draft' ? 'Save shift' : 'Save and publish'}
       defaults={valuesOf(shift)}
+      onSuccess={(_shift, saved) => onSaved?.(saved.date)}
       onClose={onClose}
     >
       {(form) => (

@@ -1,5 +1,6 @@
 import type { RotaShift } from '@flexshift/contract/rota';
 import { formatDay, formatTimes } from '@flexshift/rules/format';
+import type { PlainDate } from '@flexshift/rules/time/dates';
 import { useState, type ReactNode } from 'react';
 import { RecordHoursButton } from '@/components/attendance/RecordHoursButton';
 import { Button, IconLine, Sheet, Text } from '@/components/ui';
@@ -44,7 +45,10 @@ function BegunShiftSheet({ shift, onClose }: { shift: RotaShift; onClose: () => 
 }
 
 /** One of these shifts opens for changing until it begins, and at its hours after that. */
-export function useShiftOpener(shifts: RotaShift[] = []): {
+export function useShiftOpener(
+  shifts: RotaShift[] = [],
+  onSaved?: (date: PlainDate) => void,
+): {
   open: (shift: RotaShift) => void;
   sheet: ReactNode;
 } {
@@ -54,9 +58,15 @@ export function useShiftOpener(shifts: RotaShift[] = []): {
   const canChange =
     shift &&
     (shift.state === 'draft' || (['booked', 'open'].includes(shift.state) && shift.startsAt > now));
-  const Opened = canChange ? EditShiftSheet : BegunShiftSheet;
+  const onClose = (): void => setOpenId(undefined);
   return {
     open: ({ id }) => setOpenId(id),
-    sheet: shift && <Opened shift={shift} onClose={() => setOpenId(undefined)} />,
+    sheet:
+      shift &&
+      (canChange ? (
+        <EditShiftSheet {...{ shift, onSaved, onClose }} />
+      ) : (
+        <BegunShiftSheet {...{ shift, onClose }} />
+      )),
   };
 }

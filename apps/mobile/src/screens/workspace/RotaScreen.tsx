@@ -87,7 +87,8 @@ export default function RotaScreen({ week = '' }: { week?: string }): ReactNode 
   const dates = datesThrough(weekStart, addDays(weekStart, 6));
   const rota = useApiQuery(rotaRoutes.week, { weekStart });
   const shifts = rota.data?.shifts ?? [];
-  const { open, sheet } = useShiftOpener(shifts);
+  const showWeekOf = (date: string): void => nav.setParams({ week: weekStartOf(date) });
+  const { open, sheet } = useShiftOpener(shifts, showWeekOf);
   const [isAdding, setAdding] = useState(false);
   const canPublish = shifts.some(({ state, problem }) => state === 'draft' && !problem);
 
@@ -96,9 +97,7 @@ export default function RotaScreen({ week = '' }: { week?: string }): ReactNode 
       title="Shifts"
       wide={isDesktop}
       action={<Button label="Add shift" icon="plus" small onPress={() => setAdding(true)} />}
-      toolbar={
-        <WeekStepper weekStart={weekStart} onChange={(next) => nav.setParams({ week: next })} />
-      }
+      toolbar={<WeekStepper weekStart={weekStart} onChange={showWeekOf} />}
       footer={canPublish && <PublishButton weekStart={weekStart} shifts={shifts} />}
     >
       <QueryView query={rota} loading="Loading the rota…">
@@ -147,6 +146,7 @@ export default function RotaScreen({ week = '' }: { week?: string }): ReactNode 
         <NewShiftSheet
           date={dates.find((date) => date > today) ?? addDays(weekStart, 6)}
           like={shifts.at(-1)}
+          onSaved={showWeekOf}
           onClose={() => setAdding(false)}
         />
       )}
