@@ -37,7 +37,7 @@ test('a rural care home posts three months of nights once, and a team of four co
       await press(page, '3 months');
 
       // 91 nights, one of them an hour short when the clocks go forward.
-      await expect(shown(page, '£21.50 × 1091 h × 2 people · 91 shifts')).toBeVisible();
+      await expect(shown(page, '£21.50 × 1,091 h × 2 people · 91 shifts')).toBeVisible();
       await expect(shown(page, '£46,913.00')).toBeVisible();
       await expect(shown(page, 'No one person can work all of this')).toBeVisible();
       await expect(shown(page, /^Hard to staff$/)).toBeVisible();
