@@ -121,6 +121,21 @@ test('a gap raises a warning 14, 7 and 2 days ahead, once each', async () => {
   );
 });
 
+test('a warning counts the gaps that it does not name', async () => {
+  const world = await startWorld('2027-01-10T09:00');
+  await postLongTerm(world, {
+    start: '2027-01-13T09:00',
+    end: '2027-01-13T17:00',
+    headcount: 2,
+    pattern: { weekdays: everyDay, until: '2027-01-15' },
+  });
+  world.setTime('2027-01-11T09:00');
+  await world.sweep();
+  expect(await inboxOf(world, world.provider, 'Gap in')).toEqual([
+    'Gap in 2 days at Test Depot. 2 places still to fill: Wed 13 Jan (2). The next 14 days have 4 more.',
+  ]);
+});
+
 test("the list pages through a provider's own requests, and a coordinator's through everybody's", async () => {
   const world = await startWorld();
   const other = await world.newProvider();

@@ -1,4 +1,4 @@
-import { countOf, formatDay } from '@flexshift/rules/format';
+import { countOf, formatCount, formatDay } from '@flexshift/rules/format';
 import { groupBy } from '@flexshift/rules/group';
 import { sumOf } from '@flexshift/rules/money';
 import { addDays, daysBetween, type PlainDate } from '@flexshift/rules/time/dates';
@@ -36,25 +36,26 @@ export function warnOfGaps(ctx: Context): Promise<void> {
       order by s.starts_at`.execute(tx.db);
 
     const daysTo = (from: PlainDate, gap: Gap): number => daysBetween(from, ukDateOf(gap.startsAt));
-    const fresh = rows.filter((gap) =>
-      DAYS_AHEAD.some((days) => daysTo(today, gap) <= days && daysTo(gap.checkedOn, gap) > days),
-    );
-    for (const [requestId, gaps] of groupBy(fresh, (gap) => gap.requestId)) {
-      const [{ providerId, siteName }] = gaps;
+    const isFresh = (gap: Gap): boolean =>
+      DAYS_AHEAD.some((days) => daysTo(today, gap) <= days && daysTo(gap.checkedOn, gap) > days);
+    for (const [requestId, all] of groupBy(rows, (gap) => gap.requestId)) {
+      const gaps = all.filter(isFresh);
+      const [first] = gaps;
+      if (!first) continue;
+      const { providerId, siteName } = first;
+      const places = sumOf(gaps, (gap) => gap.places);
+      const others = sumOf(all, (gap) => gap.places) - places;
       const named = gaps.map((gap) => `${formatDay(gap.startsAt)} (${gap.places})`).join(', ');
       await notify(
         tx,
         { providerId },
         {
-          kind: daysTo(today, gaps[0]) <= 2 ? 'urgent' : 'shift',
-          title: `Gap in ${countOf(daysTo(today, gaps[0]), 'day')} at ${siteName}`.replace(
+          kind: daysTo(today, first) <= 2 ? 'urgent' : 'shift',
+          title: `Gap in ${countOf(daysTo(today, first), 'day')} at ${siteName}`.replace(
             'in 0 days',
             'today',
           ),
-          body: `${countOf(
-            sumOf(gaps, (gap) => gap.places),
-            'place',
-          )} still to fill: ${named}.`,
+          body: `${countOf(places, 'place')} still to fill: ${named}.${others > 0 ? ` The next 14 days have ${formatCount(others)} more.` : ''}`,
           link: `/requests/${requestId}`,
         },
       );
