@@ -85,7 +85,7 @@ export function CsvImport({
 
   return (
     <Stack gap="lg">
-      {(!reply || (reply.imported === 0 && !!reply.unread?.length)) && (
+      {!reply && (
         <Card>
           <Text variant="title">Save your spreadsheet as CSV, with these headings</Text>
           {columns.map(({ name, example, hint }) => (
@@ -154,7 +154,7 @@ function UnreadColumns({ headings = [] }: { headings?: string[] }): ReactNode {
   const named = headings.map((heading) => `“${heading}”`).join(', ');
   return (
     <Callout tone="warning">
-      {`${named} ${headings.length > 1 ? 'are' : 'is'} not read. To bring a column in, give it one of the headings above.`}
+      {`${named} ${headings.length > 1 ? 'are' : 'is'} not read. To bring a column in, give it a heading from the template.`}
     </Callout>
   );
 }
