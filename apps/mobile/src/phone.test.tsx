@@ -78,6 +78,26 @@ test('a link that arrives while signed out is followed after signing in', async 
   await heading('Inbox');
 });
 
+test('a link still opens when the saved account turns out to be out of date', async () => {
+  const api = await freshDevice(account({ workerStatus: 'trained' }));
+  await launch('/more');
+  await waitFor(async () =>
+    expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).toContain(
+      'trained',
+    ),
+  );
+  screen.unmount();
+
+  let answer;
+  api.on(authRoutes.me, () => new Promise((resolve) => (answer = resolve)));
+  await launch('/schedule');
+  await screen.findByText('Locked until you are Active');
+  await waitFor(() => expect(answer).toBeDefined());
+  await act(async () => answer(account()));
+  await waitFor(() => expect(screen.queryByText('Locked until you are Active')).toBeNull());
+  await screen.findByRole('tab', { name: 'Schedule', selected: true });
+});
+
 test("Android's back button leaves a screen, then a tab", async () => {
   const send = eventsOf(BackHandler);
   await freshDevice();

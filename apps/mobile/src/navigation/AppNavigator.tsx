@@ -11,7 +11,7 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTheme } from '@/theme';
 import { AppMapContext, mapFor, TABS, type AppMap } from './app-map';
 import { coverable, coveringOptions } from './covering';
-import { keepArrivingLinks, takeLaunchPath } from './launch-link';
+import { forgetLaunchLink, keepArrivingLinks, takeLaunchPath } from './launch-link';
 import { LazyScreen, loadScreen } from './LazyScreen';
 import { screens } from './registry';
 import type { ScreenDefinition } from './screen';
@@ -43,6 +43,7 @@ export function AppNavigator({ me }: AppNavigatorProps): ReactNode {
         theme={useNavigationTheme()}
         linking={linking}
         initialState={initialState}
+        onStateChange={me ? forgetLaunchLink : undefined}
         documentTitle={{
           formatter: (options) => [options?.title, 'Flexshift'].filter(Boolean).join(' · '),
         }}

@@ -14,6 +14,7 @@ import { signOut } from '@/services/sign-in';
 import { useStore } from '@/services/store';
 import { currentToast } from '@/services/toast';
 import { AppNavigator } from './AppNavigator';
+import { forgetLaunchLink } from './launch-link';
 import { tabsFor } from './tabs';
 
 const ACCOUNT_REFRESH_MS = 60_000;
@@ -43,6 +44,7 @@ function SignedIn(): ReactNode {
   const isRestoring = useIsRestoring();
   const account = useApiQuery(authRoutes.me, {}, { refetchInterval: ACCOUNT_REFRESH_MS });
   const me = account.data;
+  useEffect(() => forgetLaunchLink, []);
   if (isRestoring) return null;
   if (!me) {
     return (

@@ -22,9 +22,16 @@ export function keepArrivingLinks(links: AppMap['links']): () => void {
   return () => listener.remove();
 }
 
-/** The link that opened the app waits through sign-in, and is followed once. */
+/**
+ * The link that opened the app waits through sign-in. It then holds until the user moves on, since
+ * the saved account may be out of date, and the true one starts a new navigator.
+ */
 export function takeLaunchPath(links: AppMap['links'], isSignedIn: boolean): string | null {
   const path = launchPath;
-  if (isSignedIn || (path && getStateFromPath(path, links))) launchPath = null;
+  if (!isSignedIn && path && getStateFromPath(path, links)) forgetLaunchLink();
   return path;
+}
+
+export function forgetLaunchLink(): void {
+  launchPath = null;
 }

@@ -108,7 +108,9 @@ export function StandingButton({ seeker }: { seeker: Seeker }): ReactNode {
     const message =
       status === 'rejected'
         ? 'Their application carries on from the last check that they passed.'
-        : 'Their count of no-shows starts again from zero.';
+        : status === 'left'
+          ? 'If a payslip has carried their leaving date, they start a new job and are asked for their tax details again.'
+          : 'Their count of no-shows starts again from zero.';
     return (
       <ActionButton
         route={seekerRoutes.reinstate}
