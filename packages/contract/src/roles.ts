@@ -1,7 +1,7 @@
 import { qualifications } from '@flexshift/rules/vocabulary';
 import type { InferType } from 'yup';
 import { flag, freeText, list, object, oneOf, page, slug, string, text } from './core/fields';
-import { accountRoles, route } from './core/route';
+import { accountRoles, managers, route } from './core/route';
 
 const roleFields = {
   name: text(60).label('Name'),
@@ -30,7 +30,7 @@ export const roleRoutes = {
     method: 'POST',
     path: '/roles',
     summary: 'Add a role to the catalogue',
-    access: ['coordinator'],
+    access: managers,
     input: object(roleFields),
     reply: role,
     refusals: ['role_exists'],
@@ -39,7 +39,7 @@ export const roleRoutes = {
     method: 'PUT',
     path: '/roles/:id',
     summary: 'Change a role in the catalogue',
-    access: ['coordinator'],
+    access: managers,
     input: object({ id: slug, ...roleFields }),
     reply: role,
     refusals: ['role_exists'],

@@ -1,3 +1,4 @@
+import { managers } from '@flexshift/contract/core/route';
 import { screen } from '../screen';
 
 const access = ['seeker'] as const;
@@ -47,7 +48,7 @@ export const searchScreens = {
   }),
   Roles: screen({
     path: 'roles',
-    access: ['coordinator'],
+    access: managers,
     load: () => import('@/screens/coordinator/RolesScreen'),
     more: {
       group: 'Manage',

@@ -37,6 +37,18 @@ test("a coordinator adds and renames a role, in the agency's catalogue alone", a
   expect((await provider.refusal(roleRoutes.create, fields)).status).toBe(403);
 });
 
+test("a workspace's admin adds a role to its own catalogue alone", async () => {
+  const { coordinator, workspace } = await startWorld();
+  const { admin, employee } = await workspace();
+  const idsSeenBy = async (person) =>
+    (await person.call(roleRoutes.list)).items.map((role) => role.id);
+  await idsSeenBy(admin);
+  const { id } = await admin.call(roleRoutes.create, fields);
+  expect(await idsSeenBy(admin)).toContain(id);
+  expect(await idsSeenBy(coordinator)).not.toContain(id);
+  expect((await (await employee()).refusal(roleRoutes.create, fields)).status).toBe(403);
+});
+
 test('an agency set up with the first catalogue gains the later names, and keeps its own edits', async () => {
   const { coordinator, db } = await startWorld();
   const edits = {
