@@ -1,6 +1,6 @@
 import type { InputOf, Route } from '@flexshift/contract/core/route';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import {
   get,
   useForm,
@@ -45,6 +45,15 @@ export function useApiForm<R extends Route, Values extends FieldValues = InputOf
     defaultValues: defaults,
     resolver: (values, ...rest) => yupResolver(rules)(fillBlanks(values, rules), ...rest),
   });
+
+  // A refusal is of what was sent, so an edit ends it.
+  useEffect(
+    () =>
+      form.watch((_, { type }) => {
+        if (type === 'change') setProblem((shown) => (shown === CHECK_FIELDS ? shown : null));
+      }).unsubscribe,
+    [form],
+  );
 
   function showRefusal({ fields, message }: ApiError): void {
     const faults = Object.entries(fields).map(([path, text]) => ({

@@ -47,6 +47,7 @@ export function Input({
       {!!prefix && <Text style={styles.affix}>{prefix}</Text>}
       <Field
         aria-label={label}
+        aria-invalid={invalid}
         placeholderTextColor={colours.secondary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         {...props}

@@ -96,7 +96,9 @@ export function IconLine({ icon, children, tone }: IconLineProps): ReactNode {
       <View style={{ height, justifyContent: 'center' }}>
         <Icon name={icon} size={16} tone={tone} />
       </View>
-      <Text tone={tone}>{children}</Text>
+      <Text tone={tone} style={{ minWidth: 0 }}>
+        {children}
+      </Text>
     </Row>
   );
 }

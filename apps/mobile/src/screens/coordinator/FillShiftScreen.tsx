@@ -85,9 +85,7 @@ export default function FillShiftScreen({ id }: { id: string }): ReactNode {
   return (
     <ListScreen
       title="Fill a shift"
-      toolbar={
-        <SearchBox label="Search every seeker by name" value={search} onChange={setSearch} />
-      }
+      toolbar={<SearchBox label="Search all seekers" value={search} onChange={setSearch} />}
       header={
         shift && (
           <Card
