@@ -12,6 +12,7 @@ test.runIf(onPostgres())('search reads a streaming replica', async () => {
   const primaryUrl = world.database.url!;
   const standby = await startPostgres(['max_connections=300'], primaryUrl);
   const settings = testSettings({
+    DATABASE_URL: primaryUrl,
     DATABASE_REPLICA_URL: standby.urlOf(new URL(primaryUrl).pathname.slice(1)),
   });
   const { replica, close } = await openPostgres(primaryUrl, settings, world.services.log);

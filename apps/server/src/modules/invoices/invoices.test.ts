@@ -340,7 +340,7 @@ test('the hours behind an invoice, and behind its credit note, are listed shift 
     reason: 'Left early',
   });
   await world.coordinator.call(invoiceRoutes.draft);
-  const [note] = await list(world);
+  const note = (await list(world)).find(({ id }) => id !== invoice.id);
   const linesOf = async (who, { id }) =>
     Buffer.from((await who.call(invoiceRoutes.hours, { id })).bytes)
       .toString()
