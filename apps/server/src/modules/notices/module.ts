@@ -1,7 +1,6 @@
 import { noticeRoutes } from '@flexshift/contract/notices';
 import { handle, type Module } from '#platform/module';
 import { listNotices, markRead, readFeed } from './inbox';
-import { notifyCrowd } from './notify-crowd';
 
 export const notices: Module = {
   handlers: [
@@ -9,5 +8,4 @@ export const notices: Module = {
     handle(noticeRoutes.feed, readFeed),
     handle(noticeRoutes.markRead, markRead),
   ],
-  tasks: [notifyCrowd],
 };

@@ -1,14 +1,12 @@
 import { countOf } from '@flexshift/rules/format';
 import { nextStep, WIDER_MILES, type Ladder, type LadderStep } from '@flexshift/rules/ladder';
-import { sql, type RawBuilder } from 'kysely';
 import { notify } from '#modules/notices/notify';
-import { notifyCrowd } from '#modules/notices/notify-crowd';
 import { inviteWorkers } from '#modules/placements/invite';
 import type { Context } from '#platform/context';
-import { queueTask } from '#platform/jobs';
-import { describeGaps, describePlaces, onceADay, seekerLink } from './announce';
-import { isFavourite, matches, seekersWhere, wouldCommute } from './matching';
+import { describeGaps, describePlaces, onceADay } from './announce';
+import { isFavourite, seekersWhere } from './matching';
 import { raisePay } from './raise-pay';
+import { tellSeekers, type Area } from './tell-seekers';
 import { recordEvent, type Vacancy } from './vacancy';
 
 /** A step that reaches nobody has nothing to wait for. */
@@ -32,26 +30,12 @@ async function inviteFavourites(
     : { summary: 'No favourites were free to invite', reachedNobody: true };
 }
 
-async function tellSeekers(
-  tx: Context,
-  vacancy: Vacancy,
-  area: RawBuilder<boolean>,
-  where: string,
-): Promise<Outcome> {
-  const { title, gaps } = vacancy;
-  const seekers = await seekersWhere(tx, area, matches(tx, vacancy, gaps, 'any'));
-  if (seekers.length === 0) return { summary: `No matching seekers ${where}`, reachedNobody: true };
-  await queueTask(tx, notifyCrowd, {
-    accountIds: seekers,
-    notice: {
-      kind: 'shift',
-      title: `Staff needed: ${title}`,
-      body: `${describeGaps(gaps)}. It matches your skills and availability.`,
-      link: seekerLink(vacancy, gaps),
-      ...onceADay(tx, vacancy, 'needed'),
-    },
-  });
-  return { summary: `Told ${countOf(seekers.length, 'matching seeker')} ${where}` };
+async function widenTo(tx: Context, vacancy: Vacancy, area: Area): Promise<Outcome> {
+  const told = await tellSeekers(tx, vacancy, area);
+  const where = area === 'nearby' ? 'nearby' : `further off, within ${WIDER_MILES} miles`;
+  return told > 0
+    ? { summary: `Told ${countOf(told, 'matching seeker')} ${where}` }
+    : { summary: `No matching seekers ${where}`, reachedNobody: true };
 }
 
 async function handToCoordinator(tx: Context, vacancy: Vacancy): Promise<Outcome> {
@@ -67,19 +51,12 @@ async function handToCoordinator(tx: Context, vacancy: Vacancy): Promise<Outcome
 }
 
 async function takeStep(tx: Context, vacancy: Vacancy, step: LadderStep): Promise<Outcome> {
-  const nearby = wouldCommute(vacancy.site);
   switch (step) {
     case 'favourites':
       return inviteFavourites(tx, vacancy);
     case 'nearby':
-      return tellSeekers(tx, vacancy, nearby, 'nearby');
     case 'wider':
-      return tellSeekers(
-        tx,
-        vacancy,
-        sql`${wouldCommute(vacancy.site, WIDER_MILES)} and not (${nearby})`,
-        `further off, within ${WIDER_MILES} miles`,
-      );
+      return widenTo(tx, vacancy, step);
     case 'coordinator':
       return handToCoordinator(tx, vacancy);
     default:

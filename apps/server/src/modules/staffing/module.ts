@@ -8,6 +8,7 @@ import { proposeTeam } from './propose-team';
 import { readStaffing } from './read-staffing';
 import { reviewStaffing } from './review-staffing';
 import { climbNow, setStaffingTerms } from './steer-staffing';
+import { announceGaps } from './tell-seekers';
 
 export const staffing: Module = {
   handlers: [
@@ -22,7 +23,7 @@ export const staffing: Module = {
     handle(staffingRoutes.invite, inviteTeam),
     handle(staffingRoutes.fillReport, reportFill),
   ],
-  tasks: [reviewStaffing],
+  tasks: [reviewStaffing, announceGaps],
   sweeps: [
     { name: reviewStaffing.name, agencyOnly: true, run: (ctx) => reviewStaffing.run(ctx, {}) },
     { name: 'tally fill rates', agencyOnly: true, run: tallyEndedDays },
