@@ -3,10 +3,10 @@ import { nextStep, WIDER_MILES, type Ladder, type LadderStep } from '@flexshift/
 import { notify } from '#modules/notices/notify';
 import { inviteWorkers } from '#modules/placements/invite';
 import type { Context } from '#platform/context';
-import { describeGaps, describePlaces, onceADay } from './announce';
+import { describeGaps, describePlaces, onceADay, seekerLink } from './announce';
 import { isFavourite, seekersWhere } from './matching';
 import { raisePay } from './raise-pay';
-import { tellSeekers, type Area } from './tell-seekers';
+import { tellSeekers } from './tell-seekers';
 import { recordEvent, type Vacancy } from './vacancy';
 
 /** A step that reaches nobody has nothing to wait for. */
@@ -30,8 +30,15 @@ async function inviteFavourites(
     : { summary: 'No favourites were free to invite', reachedNobody: true };
 }
 
-async function widenTo(tx: Context, vacancy: Vacancy, area: Area): Promise<Outcome> {
-  const told = await tellSeekers(tx, vacancy, area);
+async function widenTo(tx: Context, vacancy: Vacancy, area: 'nearby' | 'wider'): Promise<Outcome> {
+  const { title, gaps } = vacancy;
+  const told = await tellSeekers(tx, vacancy, gaps, area, {
+    kind: 'shift',
+    title: `Staff needed: ${title}`,
+    body: `${describeGaps(gaps)}. It matches your skills and availability.`,
+    link: seekerLink(vacancy, gaps),
+    ...onceADay(tx, vacancy, 'needed'),
+  });
   const where = area === 'nearby' ? 'nearby' : `further off, within ${WIDER_MILES} miles`;
   return told > 0
     ? { summary: `Told ${countOf(told, 'matching seeker')} ${where}` }

@@ -1,6 +1,6 @@
 import { scheduledMinutes } from '@flexshift/rules/attendance';
 import { countOf, formatPence } from '@flexshift/rules/format';
-import { upliftFor, WIDER_MILES, type Ladder } from '@flexshift/rules/ladder';
+import { upliftFor, type Ladder } from '@flexshift/rules/ladder';
 import { sumOf } from '@flexshift/rules/money';
 import { weekStartOf } from '@flexshift/rules/time/dates';
 import { ukDateOf } from '@flexshift/rules/time/instants';
@@ -10,7 +10,7 @@ import { recordAudit } from '#modules/audit/record-audit';
 import { notify } from '#modules/notices/notify';
 import type { Context } from '#platform/context';
 import { describeGaps, onceADay, seekerLink } from './announce';
-import { matches, seekersWhere, wouldCommute } from './matching';
+import { tellSeekers } from './tell-seekers';
 import { recordEvent, type OpenShift, type Vacancy } from './vacancy';
 
 /** Gives those that still had a gap once locked. An uplift never falls. */
@@ -63,12 +63,7 @@ export async function raisePay(tx: Context, vacancy: Vacancy, ladder: Ladder): P
       link: '/schedule',
     },
   );
-  const seekers = await seekersWhere(
-    tx,
-    wouldCommute(vacancy.site, WIDER_MILES),
-    matches(tx, vacancy, raised, 'any'),
-  );
-  await notify(tx, seekers, {
+  await tellSeekers(tx, vacancy, raised, 'circle', {
     kind: 'shift',
     title: `${extra}: ${vacancy.title}`,
     body: `${describeGaps(raised)}.`,
