@@ -170,12 +170,12 @@ test('a coordinator adds a role and an everyday name, and search finds them', as
   await page.getByLabel('Sector').fill('Farm');
   await page.getByLabel('Occupation code').fill('5119');
   await press(page, 'Save');
-  await page.getByLabel('Search as a seeker would').fill('ghillie');
+  await page.getByLabel('Search roles by any name').fill('ghillie');
   await shown(page, 'No everyday names').click();
   await page.getByLabel('Everyday names').fill('gamekeeper, deer stalker');
   await press(page, 'Save');
   await expect(page.getByRole('dialog')).toHaveCount(0);
-  await page.getByLabel('Search as a seeker would').fill('stalkers');
+  await page.getByLabel('Search roles by any name').fill('stalkers');
   await expect(shown(page, 'gamekeeper, deer stalker')).toBeVisible();
 });
 

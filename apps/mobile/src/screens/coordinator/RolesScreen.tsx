@@ -102,7 +102,7 @@ export default function RolesScreen(): ReactNode {
       action={<IconButton icon="plus" label="Add a role" onPress={() => setEditing(newRole)} />}
       toolbar={
         <SearchBox
-          label="Search as a seeker would"
+          label="Search roles by any name"
           maxLength={100}
           value={text}
           onChange={setText}
