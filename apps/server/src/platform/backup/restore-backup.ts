@@ -113,7 +113,7 @@ export function restoreBackup(
     for await (const line of lines) {
       if ('table' in line) loaded += await loadBatch(db, line);
       else end = line as EndMark;
-      progress(`Restored ${countOf(loaded, 'row')}`);
+      progress(`Restored ${countOf(loaded, 'row')} so far`);
     }
     if (end?.totalRows !== loaded)
       throw new SetupError(`${file} is incomplete, so nothing was restored`);

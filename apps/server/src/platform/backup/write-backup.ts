@@ -45,7 +45,7 @@ async function* linesOf(db: Db, progress: Progress): AsyncGenerator<string> {
       const { rows } = await sql<{ json: string }>`fetch 2000 from backup`.execute(db);
       if (rows.length === 0) break;
       totalRows += rows.length;
-      progress(`Backed up ${countOf(totalRows, 'row')}`);
+      progress(`Backed up ${countOf(totalRows, 'row')} so far`);
       yield lineOf({ table, rows: `[${rows.map((row) => row.json).join()}]` });
     }
     await sql`close backup`.execute(db);
