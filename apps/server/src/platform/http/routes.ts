@@ -10,7 +10,7 @@ import { asWorkspace } from '../database/isolation';
 import type { Handler } from '../module';
 import { forbidden, unauthenticated } from '../refusal';
 import { once } from './deduplicate';
-import { readInput } from './input';
+import { inputReaderFor } from './input';
 import type { LimitRate } from './rate-limit';
 
 const MAX_UPLOAD_BYTES = 5 * 1024 * 1024;
@@ -31,8 +31,8 @@ function run(
   { route, run: operation, crossesTenants }: Handler,
   ctx: Context,
   request: FastifyRequest,
+  input: object,
 ): unknown {
-  const input = readInput(route, request);
   const caller = { address: request.ip };
   const key = route.deduplicated && ctx.actor ? request.headers[IDEMPOTENCY_HEADER] : undefined;
   const perform = async (inner: Context): Promise<unknown> =>
@@ -49,6 +49,7 @@ export function mountHandler(
   handler: Handler,
 ): void {
   const { route } = handler;
+  const readInput = inputReaderFor(route);
   app.route({
     method: route.method,
     url: route.path,
@@ -74,7 +75,7 @@ export function mountHandler(
         actor,
         services,
       };
-      const result = await run(handler, ctx, request);
+      const result = await run(handler, ctx, request, readInput(request));
       if (route.reply !== 'file') return result;
       const { fileName, contentType, bytes } = result as FileReply;
       return reply
