@@ -1,7 +1,6 @@
 import { BUSINESS_TIME_HEADER } from '@flexshift/contract/core/route';
 import cors from '@fastify/cors';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import helmet from 'helmet';
 import { sql } from 'kysely';
 import type { Services } from '../context';
 import type { Module } from '../module';
@@ -11,6 +10,7 @@ import { replyWithError } from './errors';
 import { describeApi } from './openapi';
 import { createRateLimit } from './rate-limit';
 import { mountHandler, type Authenticate } from './routes';
+import { securityHeaders } from './security-headers';
 import { serveWebApp } from './web-app';
 
 const MAX_BODY_BYTES = 256 * 1024;
@@ -35,11 +35,11 @@ export async function buildApp(
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => Promise.reject(notFound('route')));
 
-  // Fastify's plugin would build this afresh for every request.
-  const secure = helmet({
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  const headers = securityHeaders();
+  app.addHook('onRequest', (_request, reply, done) => {
+    void reply.headers(headers);
+    done();
   });
-  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
   if (settings.FLEXSHIFT_CORS_ORIGINS) {
     await app.register(cors, {
       origin: settings.FLEXSHIFT_CORS_ORIGINS.split(',').map((origin) => origin.trim()),
