@@ -1,5 +1,6 @@
 import type { Role } from '@flexshift/contract/roles';
 import type { PayTables } from '@flexshift/rules/pay-rate';
+import { remembered } from '@flexshift/rules/remembered';
 import { LRUCache } from 'lru-cache';
 import { loadPayTables } from '#modules/rates/pay-tables';
 import type { Context } from '#platform/context';
@@ -11,6 +12,8 @@ export interface Catalogue {
   roles: Map<string, Role>;
   match: RoleMatcher<Role>;
   payTables: PayTables;
+  /** The same with one role's rates alone, which are much quicker to look through. */
+  payTablesOf(roleId: string): PayTables;
 }
 
 export const ROLE_COLUMNS = [
@@ -43,10 +46,15 @@ export async function loadCatalogue(ctx: Context, knownEdition?: string): Promis
     .where('tenantId', '=', ctx.tenantId)
     .orderBy('name')
     .execute();
+  const payTables = await loadPayTables(ctx);
   const catalogue = {
     roles: new Map(roles.map((role) => [role.id, role])),
     match: createRoleMatcher(roles),
-    payTables: await loadPayTables(ctx),
+    payTables,
+    payTablesOf: remembered((roleId: string) => ({
+      ...payTables,
+      rates: payTables.rates.filter((rate) => rate.roleId === roleId),
+    })),
   };
   byEdition.set(edition, catalogue);
   return catalogue;

@@ -38,8 +38,9 @@ export interface PaidShift {
 
 /** What the work would pay, shift by shift as its timesheets will, or for a long-term role's week. */
 export function paidShiftsOf({ worker, catalogue }: Searcher, row: WorkRow): PaidShift[] {
+  const { roleId } = row.shifts[0];
   const baseOn = (startsAt: Instant): number =>
-    basePayFor(catalogue.payTables, worker, row.shifts[0].roleId, ukDateOf(startsAt));
+    basePayFor(catalogue.payTablesOf(roleId), worker, roleId, ukDateOf(startsAt));
   if (isLongTerm(row)) {
     return [
       {
