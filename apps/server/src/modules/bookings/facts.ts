@@ -40,7 +40,7 @@ export function workerFactsSql(from: string, to: string, weeks = String(AVERAGIN
     'standings', (select coalesce(json_object_agg(provider_id, standing), '{}') from provider_worker where worker_id = w.id),
     'leaveDates', array(select date from leave_day where worker_id = w.id and date >= ${from}::date - 1),
     'bookings', array(select json_build_object('shiftId', b.shift_id, ${workFields('b')}, 'tripDays', b.trip_days,
-        'compensatoryRest', b.role_id in (select id from role where tenant_id = $1 and compensatory_rest))
+        'compensatoryRest', b.role_id in (select id from role where tenant_id = w.tenant_id and compensatory_rest))
       from booking b where b.worker_id = w.id and b.state in ${LIVE_STATES}
         and b.starts_at between ${from} - ${margin} and ${to} + ${margin} order by b.starts_at))`;
 }

@@ -1,13 +1,13 @@
 import type { Work } from '@flexshift/contract/search';
 import { canBook, MAX_COUNT, type Tally } from '@flexshift/rules/search';
 import type { Instant } from '@flexshift/rules/time/instants';
-import { CompiledQuery } from 'kysely';
 import type { Context } from '#platform/context';
-import { queryPrepared } from '#platform/database/prepared';
-import type { SortKey } from './listing-arm';
 import type { Searcher } from './load-searcher';
 import { cannotMatch, type Pass, type SearchPlan } from './plan-search';
-import { searchStatement, type Batch } from './search-statement';
+import { runSearch } from './run-search';
+import type { Batch } from './search-shape';
+import { searchStatement } from './search-statement';
+import type { SortKey } from './search-values';
 import { workOf, type WorkRow } from './work-row';
 
 export type Position = [pass: number, ...SortKey];
@@ -25,10 +25,6 @@ type FoundRow = { listings: ListingRow[] };
 const MAX_EXAMINED = 1000;
 const FULL_BATCH = MAX_COUNT + 1;
 
-// Filters combine into thousands of statements, which must not crowd out the other prepared ones.
-const MAX_PREPARED_SHAPES = 150;
-const preparedShapes = new Set<string>();
-
 async function readBatch(
   ctx: Context,
   searcher: Searcher,
@@ -36,12 +32,7 @@ async function readBatch(
   batch: Batch,
 ): Promise<ListingRow[]> {
   if (cannotMatch(pass)) return [];
-  const { text, values } = searchStatement(searcher, pass, batch);
-  const db = ctx.db.isTransaction ? ctx.db : (ctx.services.replica ?? ctx.db);
-  if (preparedShapes.size < MAX_PREPARED_SHAPES) preparedShapes.add(text);
-  const [row] = preparedShapes.has(text)
-    ? await queryPrepared<FoundRow>(db, text, values)
-    : (await db.executeQuery<FoundRow>(CompiledQuery.raw(text, values))).rows;
+  const [row] = await runSearch<FoundRow>(ctx, searchStatement(searcher, pass, batch));
   return row?.listings ?? [];
 }
 

@@ -1,20 +1,7 @@
-import type { Instant } from '@flexshift/rules/time/instants';
-import type { Bind, Conditions } from './listing-conditions';
-import type { Pass } from './plan-search';
+import { HOURLY_PENCE, milesTo, value, type Conditions } from './listing-conditions';
+import type { Shape } from './search-shape';
 
-/** A listing's place in a pass. The rank is its miles, its pay negated, or zero. */
-export type SortKey = [rank: number, startsAt: Instant, id: string];
-
-export interface ListingQuery {
-  pass: Pass;
-  where: Conditions;
-  bind: Bind;
-  after: SortKey | null;
-  limit: number;
-}
-
-/** Up to this many roles, an index is read role by role. */
-export const FEW_ROLES = 25;
+const RANKS = { soonest: '0', nearest: milesTo('l.position'), bestPaid: `-${HOURLY_PENCE}` };
 
 /** A limit that it cannot read makes the planner start from the index, and not sort everything. */
 export const UNREAD_LIMIT = 'limit (select null::int)';
@@ -29,20 +16,13 @@ export class ListingArm {
   /** Sorts rows and cuts them to the batch. */
   readonly top: string;
 
-  constructor(protected readonly query: ListingQuery) {
-    const {
-      pass: { order },
-      where,
-      limit,
-    } = query;
-    this.rank =
-      order === 'soonest'
-        ? '0'
-        : order === 'nearest'
-          ? where.milesTo('l.position')
-          : `-${where.hourlyPence()}`;
-    this.sorted = `order by ${order === 'soonest' ? '' : 'rank, '}starts_at, id`;
-    this.top = `${this.sorted} limit ${limit}`;
+  constructor(
+    protected readonly shape: Shape,
+    protected readonly where: Conditions,
+  ) {
+    this.rank = RANKS[shape.order];
+    this.sorted = `order by ${shape.order === 'soonest' ? '' : 'rank, '}starts_at, id`;
+    this.top = `${this.sorted} limit ${shape.limit}`;
   }
 
   protected select(rank = this.rank): string {
@@ -50,12 +30,11 @@ export class ListingArm {
   }
 
   protected isAfter(rank: string): string | false {
-    const { after, bind, pass } = this.query;
-    if (!after) return false;
-    const [start, id] = [bind(after[1], 'timestamptz'), bind(after[2], 'uuid')];
+    if (!this.where.has('afterId')) return false;
+    const [start, id] = [value('afterStart'), value('afterId')];
     // An index would start every window's scan from a row comparison, however much later the window.
-    return pass.order === 'soonest'
+    return this.shape.order === 'soonest'
       ? `l.starts_at >= ${start} and (l.starts_at > ${start} or l.id > ${id})`
-      : `(${rank}, l.starts_at, l.id) > (${bind(after[0], 'float8')}, ${start}, ${id})`;
+      : `(${rank}, l.starts_at, l.id) > (${value('afterRank')}, ${start}, ${id})`;
   }
 }

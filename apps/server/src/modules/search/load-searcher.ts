@@ -1,50 +1,31 @@
 import type { Point } from '@flexshift/rules/distance';
-import { MAX_DAYS_AHEAD } from '@flexshift/rules/pattern';
 import type { Instant } from '@flexshift/rules/time/instants';
-import { workerFactsSql, type KnownWorker } from '#modules/bookings/facts';
 import { requireDistrict } from '#modules/postcodes/resolve-postcode';
 import { loadCatalogue, type Catalogue } from '#modules/roles/load-catalogue';
 import type { Context } from '#platform/context';
-import { queryPrepared } from '#platform/database/prepared';
 import { conflict, invalid } from '#platform/refusal';
+import { readSearcher, type SearcherRow } from './read-searcher';
 
 /** A seeker, the place that they search from, and the moment. */
-export interface Searcher {
+export interface Searcher extends Omit<SearcherRow, 'home' | 'exact'> {
   now: Instant;
-  worker: KnownWorker;
-  skills: string[];
-  travelMiles: number;
-  availability: number | null;
   origin: Point & { postcode: string; isApproximate: boolean };
   catalogue: Catalogue;
-  /** The catalogue's. */
-  edition: string;
 }
-
-interface SearcherRow extends Pick<
-  Searcher,
-  'worker' | 'skills' | 'travelMiles' | 'availability' | 'edition'
-> {
-  home: Point & { postcode: string | null };
-  exact: Point | null;
-}
-
-const READ_SEARCHER = `
-  select ${workerFactsSql('$3::timestamptz', `($3::timestamptz + interval '${MAX_DAYS_AHEAD} days')`)} as worker,
-    to_json(w.skills) as skills, w.travel_miles, w.availability,
-    json_build_object('postcode', w.postcode, 'lat', w.lat, 'lng', w.lng) as home,
-    (select json_build_object('lat', lat, 'lng', lng) from postcode where postcode = coalesce($4, w.postcode)) as exact,
-    (select edition from catalogue_edition where tenant_id = $1) as edition
-  from worker w where w.id = $2 and w.tenant_id = $1`;
 
 export async function loadSearcher(
   ctx: Context,
   workerId: string,
   postcode?: string,
 ): Promise<Searcher> {
+  const { db, tenantId, now } = ctx;
   const elsewhere = postcode === undefined ? undefined : requireDistrict(postcode);
-  const values = [ctx.tenantId, workerId, ctx.now, elsewhere?.postcode ?? null];
-  const [row] = await queryPrepared<SearcherRow>(ctx.db, READ_SEARCHER, values);
+  const row = await readSearcher(db, {
+    tenantId,
+    workerId,
+    now,
+    postcode: elsewhere?.postcode ?? null,
+  });
   if (row?.worker.status !== 'active')
     throw conflict('not_active', 'Only Active seekers can search for work');
 
@@ -58,7 +39,7 @@ export async function loadSearcher(
     travelMiles,
     availability,
     edition,
-    now: ctx.now,
+    now,
     origin: { postcode: place.postcode, lat, lng, isApproximate: !exact },
     catalogue: await loadCatalogue(ctx, edition),
   };

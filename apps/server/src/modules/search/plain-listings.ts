@@ -1,5 +1,5 @@
-import { FEW_ROLES, ListingArm, UNREAD_LIMIT, type ListingQuery } from './listing-arm';
-import { all } from './listing-conditions';
+import { ListingArm, UNREAD_LIMIT } from './listing-arm';
+import { all, milesTo, value } from './listing-conditions';
 
 // Reading every listing of a few sites or a rare role and sorting them is quicker than walking an
 // index past everything else. Past these sizes, matches are common enough that a walk ends soon.
@@ -18,40 +18,21 @@ function firstByStart(condition: string, limit: number, windows?: string): strin
 
 /** One-off shifts on their role's usual pay, which are the great majority. */
 export class PlainListings extends ListingArm {
-  /** The roles that they may have. */
-  private readonly roles: string[] | undefined;
-
-  constructor(query: ListingQuery) {
-    super(query);
-    const { roles, pay, minPayPence } = query.pass;
-    // A plain listing pays its role's rate, so a least pay rules out whole roles.
-    this.roles =
-      pay && minPayPence
-        ? (roles ?? Object.keys(pay.pence)).filter((id) =>
-            pay.pence[id]?.some((pence) => pence >= minPayPence),
-          )
-        : roles;
-  }
-
-  canMatch(): boolean {
-    const { kinds, slots, startSlots = slots } = this.query.pass;
-    return kinds.includes('flex') && this.roles?.length !== 0 && (slots & startSlots) !== 0;
-  }
-
   text(): string {
-    const { pass, where, bind } = this.query;
-    if (pass.listedAfter) {
-      const recent = `select * from listing l where l.listed_at > ${bind(pass.listedAfter, 'timestamptz')}`;
+    const { where } = this;
+    const { order, hasFirstDate, hasFewPlainRoles } = this.shape;
+    if (where.has('listedAfter')) {
+      const recent = `select * from listing l where l.listed_at > ${value('listedAfter')}`;
       return this.gather(`(${recent} offset 0) l`);
     }
-    if (pass.order === 'nearest') {
-      if (!pass.urgent && !pass.from && !pass.before && !this.hasFewRoles())
+    if (order === 'nearest') {
+      if (!where.has('urgentBefore') && !hasFirstDate && !where.has('before') && !hasFewPlainRoles)
         return this.walkByDistance();
       const source = 'few, lateral (select * from listing where id = few.id offset 0) l';
       return this.either(this.candidates(), FEW_LISTINGS, source, this.walkByDistance());
     }
-    const walk = pass.order === 'soonest' ? this.walkByStart() : this.walkByPay();
-    if (pass.miles === undefined) return walk;
+    const walk = order === 'soonest' ? this.walkByStart() : this.walkByPay();
+    if (!where.has('miles')) return walk;
     return this.either(
       `select t.id from site t where ${where.site()}`,
       FEW_SITES,
@@ -62,20 +43,19 @@ export class PlainListings extends ListingArm {
 
   /** The ids of listings that may be wanted, as far as an index alone can tell. */
   private candidates(): string {
-    const { pass, where } = this.query;
+    const { where } = this;
     const indexed = all(
       'l.is_plain',
       where.startsInDates('l'),
-      pass.urgent && where.listingInBox(),
+      where.has('urgentBefore') && where.listingInBox(),
     );
     return `select l.id from ${this.byRole((role) => this.first(all(role, indexed), FEW_LISTINGS + 1))}`;
   }
 
   /** Work is urgent because it was marked so or starts soon, and each has its own index. */
   private first(condition: string, limit: number, windows?: string): string {
-    const { pass, where } = this.query;
-    if (!pass.urgent) return firstByStart(condition, limit, windows);
-    const reads = ['l.urgent', `not l.urgent and l.starts_at < ${where.urgentBefore()}`].map(
+    if (!this.where.has('urgentBefore')) return firstByStart(condition, limit, windows);
+    const reads = ['l.urgent', `not l.urgent and l.starts_at < ${value('urgentBefore')}`].map(
       (urgency) => `select * from ${firstByStart(all(condition, urgency), limit, windows)}`,
     );
     return `(${reads.join(' union all ')}) l`;
@@ -93,62 +73,52 @@ export class PlainListings extends ListingArm {
   }
 
   private walkByStart(): string {
-    const { where, after, limit } = this.query;
+    const { where, shape } = this;
     const wanted = all(this.isWanted(), where.listingInBox());
     const first = (role?: string): string =>
-      this.first(all(role, wanted), limit, where.windows(after?.[1]));
+      this.first(all(role, wanted), shape.limit, where.windows());
     return `${this.select()} from ${this.byRole(first)} ${this.top}`;
   }
 
   private walkByPay(): string {
-    const { pass, where, after, limit } = this.query;
-    const periods = (pass.pay?.periods ?? []).filter(
-      ({ role, pence }) =>
-        (this.roles?.includes(role) ?? true) &&
-        pence >= (pass.minPayPence ?? 0) &&
-        -pence >= (after?.[0] ?? -Infinity),
-    );
+    const { where, shape } = this;
     const inPeriod = 'l.role_id = p.role and l.starts_at >= p.since and l.starts_at < p.until';
     return `${this.select('p.rank')}
-      from (select *, -pence::float8 as rank from json_to_recordset(${this.query.bind(`[${periods.map(({ json }) => json)}]`, 'json')})
+      from (select *, -pence::float8 as rank from json_to_recordset(${value('payPeriods')})
         p (role text, pence integer, since timestamptz, until timestamptz) order by rank offset 0) p,
-      lateral ${this.first(all(inPeriod, this.isWanted('p.rank'), where.listingInBox()), limit, where.windows())}
-      order by rank fetch first ${limit} rows with ties`;
+      lateral ${this.first(all(inPeriod, this.isWanted('p.rank'), where.listingInBox()), shape.limit, where.windows())}
+      order by rank fetch first ${shape.limit} rows with ties`;
   }
 
   private walkByDistance(): string {
-    const { where, after, bind, limit } = this.query;
-    const miles = where.milesTo('position_of(t.lat, t.lng)');
-    const sites = all(where.site(), !!after && `${miles} >= ${bind(after[0], 'float8')}`);
+    const { where, shape } = this;
+    const miles = milesTo('position_of(t.lat, t.lng)');
+    const sites = all(where.site(), where.compare(`${miles} >=`, 'afterRank'));
     return `${this.select('t.rank')}
       from (select t.id, ${miles} as rank from site t where ${sites} order by rank ${UNREAD_LIMIT}) t, ${this.atSite()}
-      where ${this.isWanted('t.rank')} order by rank fetch first ${limit} rows with ties`;
+      where ${this.isWanted('t.rank')} order by rank fetch first ${shape.limit} rows with ties`;
   }
 
   /** Reads each role's listings apart if the roles are few, or else all listings at once. */
   private byRole(read: (role?: string) => string): string {
-    return this.hasFewRoles()
-      ? `unnest(${this.query.bind(this.roles, 'text[]')}) r (id), lateral ${read('l.role_id = r.id')}`
+    return this.shape.hasFewPlainRoles
+      ? `unnest(${value('plainRoles')}) r (id), lateral ${read('l.role_id = r.id')}`
       : `lateral ${read()}`;
   }
 
   private atSite(): string {
-    const inDates = this.query.where.startsInDates('l');
+    const inDates = this.where.startsInDates('l');
     return this.byRole(
       (role) =>
         `(select * from listing l where ${all('l.site_id = t.id', role, inDates)} offset 0) l`,
     );
   }
 
-  private hasFewRoles(): boolean {
-    return (this.roles?.length ?? Infinity) <= FEW_ROLES;
-  }
-
   private isWanted(rank = this.rank): string {
-    const { where } = this.query;
+    const { where } = this;
     return all(
       'l.is_plain',
-      where.roleAmong(this.roles),
+      where.roleAmong('plainRoles'),
       where.flexIsWanted(),
       where.listing(),
       this.isAfter(rank),

@@ -1,26 +1,32 @@
+import { LRUCache } from 'lru-cache';
 import { SHIFT_FACTS } from '#modules/bookings/facts';
-import type { ListingQuery, SortKey } from './listing-arm';
-import { Conditions, type Bind } from './listing-conditions';
+import { Conditions } from './listing-conditions';
 import type { Searcher } from './load-searcher';
 import { OtherListings } from './other-listings';
 import { PlainListings } from './plain-listings';
 import type { Pass } from './plan-search';
+import { shapeOf, type Batch, type Shape } from './search-shape';
+import { searchValues, type ValueName } from './search-values';
 import { WORK_COLUMNS } from './work-row';
 
 /** A long-term role can be taken if any of its first open shifts, this many, can. */
 const SHIFTS_CHECKED = 7;
 
-export interface Batch {
-  after: SortKey | null;
-  limit: number;
-  /** For counting: a row for each listing, with nothing in it. */
-  isForCounting?: boolean;
+export interface Statement {
+  text: string;
+  values: unknown[];
 }
 
-function listingsSql(query: ListingQuery): string {
-  const [plain, others] = [new PlainListings(query), new OtherListings(query)];
-  if (!plain.canMatch()) return `select * from (${others.text()}) arms ${others.top}`;
-  return `with plain as (${plain.text()})
+interface Written {
+  text: string;
+  /** The values for `$1`, `$2` and so on. */
+  names: ValueName[];
+}
+
+function listingsSql(shape: Shape, where: Conditions): string {
+  const others = new OtherListings(shape, where);
+  if (!shape.canMatchPlain) return `select * from (${others.text()}) arms ${others.top}`;
+  return `with plain as (${new PlainListings(shape, where).text()})
     select * from (table plain union all (${others.text('plain')})) arms ${others.top}`;
 }
 
@@ -36,27 +42,29 @@ function withWork(listings: string, where: Conditions): string {
     order by l.rank, l.starts_at, l.id`;
 }
 
-/** The one statement that reads a batch of a pass. */
-export function searchStatement(
-  searcher: Searcher,
-  pass: Pass,
-  { after, limit, isForCounting }: Batch,
-): { text: string; values: unknown[] } {
-  const values: unknown[] = [];
-  const placeholders = new Map<unknown, string>();
-  // A sub-select hides the value from the planner, which would otherwise plan every call afresh.
-  const bind: Bind = (value, type) => {
-    const placeholder = placeholders.get(value) ?? `$${values.push(value)}`;
-    // Numbers are often equal by chance, and sharing them would vary the text.
-    if (typeof value !== 'number') placeholders.set(value, placeholder);
-    return `(select ${placeholder}::${type})::${type}`;
-  };
-  const where = new Conditions(searcher, pass, bind);
-  const listings = listingsSql({ pass, where, bind, after, limit });
+function write(shape: Shape): Written {
+  const where = new Conditions(shape.given);
+  const listings = listingsSql(shape, where);
+  const rows = shape.isForCounting ? `select from (${listings}) l` : withWork(listings, where);
   // One JSON value costs this process much less to read than the same rows would.
-  const rows = isForCounting ? `select from (${listings}) l` : withWork(listings, where);
-  return {
-    text: `select array_to_json(array(select listed from (${rows}) listed)) as listings`,
-    values,
-  };
+  const named = `select array_to_json(array(select listed from (${rows}) listed)) as listings`;
+  const names: ValueName[] = [];
+  const text = named.replaceAll(
+    /\$(\w+)/g,
+    (_, name: ValueName) => `$${names.indexOf(name) + 1 || names.push(name)}`,
+  );
+  return { text, names };
+}
+
+const byShape = new LRUCache<string, Written, Shape>({
+  max: 500,
+  memoMethod: (_key, _stale, { context: shape }) => write(shape),
+});
+
+/** The one statement that reads a batch of a pass. Searches of the same shape share its text. */
+export function searchStatement(searcher: Searcher, pass: Pass, batch: Batch): Statement {
+  const values = searchValues(searcher, pass, batch.after);
+  const shape = shapeOf(pass, batch, values);
+  const { text, names } = byShape.memo(Object.values(shape).join(), { context: shape });
+  return { text, values: names.map((name) => values[name]) };
 }
