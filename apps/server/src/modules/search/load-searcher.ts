@@ -18,14 +18,8 @@ export async function loadSearcher(
   workerId: string,
   postcode?: string,
 ): Promise<Searcher> {
-  const { db, tenantId, now } = ctx;
   const elsewhere = postcode === undefined ? undefined : requireDistrict(postcode);
-  const row = await readSearcher(db, {
-    tenantId,
-    workerId,
-    now,
-    postcode: elsewhere?.postcode ?? null,
-  });
+  const row = await readSearcher(ctx, workerId, elsewhere?.postcode ?? null);
   if (row?.worker.status !== 'active')
     throw conflict('not_active', 'Only Active seekers can search for work');
 
@@ -39,7 +33,7 @@ export async function loadSearcher(
     travelMiles,
     availability,
     edition,
-    now,
+    now: ctx.now,
     origin: { postcode: place.postcode, lat, lng, isApproximate: !exact },
     catalogue: await loadCatalogue(ctx, edition),
   };

@@ -1,10 +1,12 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Point } from '@flexshift/rules/distance';
 import { MAX_DAYS_AHEAD } from '@flexshift/rules/pattern';
 import type { Instant } from '@flexshift/rules/time/instants';
-import DataLoader from 'dataloader';
 import { workerFactsSql, type KnownWorker } from '#modules/bookings/facts';
+import type { Context } from '#platform/context';
 import { queryPrepared } from '#platform/database/prepared';
 import type { Db } from '#platform/database/schema';
+import { inSearchQueue } from './search-queue';
 
 /** Who searches, when, and from which postcode if not their own. */
 interface Asked {
@@ -50,17 +52,33 @@ async function readTogether(db: Db, asked: readonly Asked[]): Promise<(SearcherR
   return rows.map(({ searcher }) => searcher);
 }
 
-const readers = new WeakMap<Db, DataLoader<Asked, SearcherRow | null>>();
+interface Read {
+  asked: Asked[];
+  rows: Promise<(SearcherRow | null)[]>;
+}
 
-/** Searches that arrive together share one round trip. Nothing is kept from one to the next. */
-export function readSearcher(db: Db, asked: Asked): Promise<SearcherRow | null> {
-  const reader =
-    readers.get(db) ??
-    new DataLoader((all: readonly Asked[]) => readTogether(db, all), {
-      cache: false,
-      maxBatchSize: MAX_READ_TOGETHER,
-      batchScheduleFn: setImmediate,
-    });
-  readers.set(db, reader);
-  return reader.load(asked);
+/** A read that has not been sent yet, which other searches can still join. */
+const unsent = new WeakMap<Db, Read>();
+
+function queueRead(ctx: Context): Read {
+  const asked: Asked[] = [];
+  const send = (): Read['rows'] => {
+    if (unsent.get(ctx.db)?.asked === asked) unsent.delete(ctx.db);
+    return readTogether(ctx.db, asked);
+  };
+  const read = { asked, rows: nextTurn().then(() => inSearchQueue(ctx, send)) };
+  unsent.set(ctx.db, read);
+  return read;
+}
+
+/** Searches that arrive while a read waits its turn share its round trip. Nothing is kept after it. */
+export async function readSearcher(
+  ctx: Context,
+  workerId: string,
+  postcode: string | null,
+): Promise<SearcherRow | null> {
+  const waiting = unsent.get(ctx.db);
+  const read = waiting && waiting.asked.length < MAX_READ_TOGETHER ? waiting : queueRead(ctx);
+  const place = read.asked.push({ tenantId: ctx.tenantId, workerId, now: ctx.now, postcode }) - 1;
+  return (await read.rows)[place] ?? null;
 }
