@@ -30,6 +30,7 @@ import frozenWording from './035-frozen-wording';
 import laterRoleNames from './036-later-role-names';
 import earlierPay from './040-earlier-pay';
 import pastJobs from './041-past-jobs';
+import urgentInOrder from './042-urgent-in-order';
 
 /** A released migration never changes: add another at the end. */
 export const migrations: Migrations = {
@@ -64,4 +65,5 @@ export const migrations: Migrations = {
   '036-later-role-names': laterRoleNames,
   '040-earlier-pay': earlierPay,
   '041-past-jobs': pastJobs,
+  '042-urgent-in-order': urgentInOrder,
 };
