@@ -5,9 +5,8 @@ import type { Context } from '#platform/context';
 import type { Searcher } from './load-searcher';
 import { cannotMatch, type Pass, type SearchPlan } from './plan-search';
 import { runSearch } from './run-search';
-import type { Batch } from './search-shape';
 import { searchStatement } from './search-statement';
-import type { SortKey } from './search-values';
+import type { Batch, SortKey } from './search-values';
 import { workOf, type WorkRow } from './work-row';
 
 export type Position = [pass: number, ...SortKey];
@@ -36,9 +35,11 @@ async function readBatch(
   return row?.listings ?? [];
 }
 
-/** Enough rows to find the missing results, with some to spare. It is part of the SQL, so it has few values. */
-function nextLimit(missing: number, shareKept: number): number {
-  return [8, 32, 100].find((limit) => limit * shareKept >= 2 * missing) ?? FULL_BATCH;
+/** Enough rows to find the missing results, with some to spare. */
+function nextLimit(missing: number, read: number, kept: number): number {
+  // One more of each, so that a few refusals in a row do not call for a full batch.
+  const shareKept = (kept + 1) / (read + 1);
+  return Math.min(Math.ceil((2 * missing) / shareKept), FULL_BATCH);
 }
 
 /** Up to `wanted` results that follow a position. */
@@ -54,7 +55,7 @@ export async function findWork(
   for (const [index, pass] of plan.passes.entries()) {
     if (from && index < from[0]) continue;
     let after = from?.[0] === index ? (from.slice(1) as SortKey) : null;
-    for (let limit = wanted + 1; ;) {
+    for (let limit = wanted + 1 - results.length; ;) {
       const foundBefore = results.length;
       const rows = await readBatch(ctx, searcher, pass, { after, limit });
       for (const row of rows) {
@@ -67,7 +68,7 @@ export async function findWork(
       if (rows.length < limit) break;
       examined += rows.length;
       if (after && examined >= MAX_EXAMINED) return { results, next: [index, ...after] };
-      limit = nextLimit(wanted + 1 - results.length, (results.length - foundBefore) / limit);
+      limit = nextLimit(wanted + 1 - results.length, limit, results.length - foundBefore);
     }
   }
   return { results, next: null };

@@ -3,6 +3,9 @@ import type { Shape } from './search-shape';
 
 const RANKS = { soonest: '0', nearest: milesTo('l.position'), bestPaid: `-${HOURLY_PENCE}` };
 
+/** How many listings the batch holds. */
+export const LIMIT = `(${value('limit')})`;
+
 /** A limit that it cannot read makes the planner start from the index, and not sort everything. */
 export const UNREAD_LIMIT = 'limit (select null::int)';
 
@@ -22,7 +25,7 @@ export class ListingArm {
   ) {
     this.rank = RANKS[shape.order];
     this.sorted = `order by ${shape.order === 'soonest' ? '' : 'rank, '}starts_at, id`;
-    this.top = `${this.sorted} limit ${shape.limit}`;
+    this.top = `${this.sorted} limit ${LIMIT}`;
   }
 
   protected select(rank = this.rank): string {

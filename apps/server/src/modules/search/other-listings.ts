@@ -1,4 +1,4 @@
-import { ListingArm, UNREAD_LIMIT } from './listing-arm';
+import { LIMIT, ListingArm, UNREAD_LIMIT } from './listing-arm';
 import { all, value } from './listing-conditions';
 
 /** Long-term roles, trips and shifts with an uplift, of which there are few. */
@@ -6,7 +6,7 @@ export class OtherListings extends ListingArm {
   /** `plain` names the batch's plain listings, where it has any. */
   text(plain?: string): string {
     const { where } = this;
-    const { order, limit, hasFewRoles } = this.shape;
+    const { order, hasFewRoles } = this.shape;
     if (hasFewRoles) {
       const inRoles = `select * from listing l where not l.is_plain and l.role_id = any(${value('roles')})`;
       return this.firstOf(this.listed(`(${inRoles} offset 0) l`));
@@ -16,7 +16,7 @@ export class OtherListings extends ListingArm {
       return `${this.listed('listing l', role, where.listingInBox(), this.hasPlaces())} ${this.top}`;
     if (order === 'nearest') {
       const outwards = `${this.listed('listing l', role, where.inCube('l.position'))} order by rank ${UNREAD_LIMIT}`;
-      return `select * from (${outwards}) l where ${this.hasPlaces()} order by rank fetch first ${limit} rows with ties`;
+      return `select * from (${outwards}) l where ${this.hasPlaces()} order by rank fetch first ${LIMIT} rows with ties`;
     }
     return plain
       ? this.firstOf(this.listed(this.payingAsMuchAs(plain), role))
@@ -25,7 +25,7 @@ export class OtherListings extends ListingArm {
 
   /** Whatever pays less than a whole batch of plain listings cannot be in the batch. */
   private payingAsMuchAs(plain: string): string {
-    const least = `coalesce((select -rank from ${plain} order by rank offset ${this.shape.limit - 1} limit 1), 0)::int`;
+    const least = `coalesce((select -rank from ${plain} order by rank offset ${LIMIT} - 1 limit 1), 0)::int`;
     return `unnest(${value('highestPayRoles')}, ${value('highestPayPence')}) r (role, pence),
       lateral (select * from listing where not is_plain and role_id = r.role and uplift_pence >= ${least} - r.pence offset 0) l`;
   }

@@ -1,4 +1,4 @@
-import { ListingArm, UNREAD_LIMIT } from './listing-arm';
+import { LIMIT, ListingArm, UNREAD_LIMIT } from './listing-arm';
 import { all, milesTo, value } from './listing-conditions';
 
 // Reading every listing of a few sites or a rare role and sorting them is quicker than walking an
@@ -7,10 +7,10 @@ const FEW_SITES = 30;
 const FEW_LISTINGS = 500;
 
 /** The first listings that meet a condition. With windows, it jumps over the times between them. */
-function firstByStart(condition: string, limit: number, windows?: string): string {
+function firstByStart(condition: string, limit: string, windows?: string): string {
   // Given a limit that it can read, the planner may expect fewer rows than that, and sort them all.
   if (!windows)
-    return `(select * from listing l where ${condition} order by l.starts_at, l.id limit (select ${limit})) l`;
+    return `(select * from listing l where ${condition} order by l.starts_at, l.id limit ${limit}) l`;
   const inWindow = all(condition, 'l.starts_at >= lower(w.span) and l.starts_at < upper(w.span)');
   // A lateral join can only take the windows in turn. Sorting would make it read one window more.
   return `(select l.* from ${windows}, lateral ${firstByStart(inWindow, limit)} limit ${limit}) l`;
@@ -49,11 +49,11 @@ export class PlainListings extends ListingArm {
       where.startsInDates('l'),
       where.has('urgentBefore') && where.listingInBox(),
     );
-    return `select l.id from ${this.byRole((role) => this.first(all(role, indexed), FEW_LISTINGS + 1))}`;
+    return `select l.id from ${this.byRole((role) => this.first(all(role, indexed), `(select ${FEW_LISTINGS + 1})`))}`;
   }
 
   /** Work is urgent because it was marked so or starts soon, and each has its own index. */
-  private first(condition: string, limit: number, windows?: string): string {
+  private first(condition: string, limit: string, windows?: string): string {
     if (!this.where.has('urgentBefore')) return firstByStart(condition, limit, windows);
     const reads = ['l.urgent', `not l.urgent and l.starts_at < ${value('urgentBefore')}`].map(
       (urgency) => `select * from ${firstByStart(all(condition, urgency), limit, windows)}`,
@@ -73,30 +73,29 @@ export class PlainListings extends ListingArm {
   }
 
   private walkByStart(): string {
-    const { where, shape } = this;
+    const { where } = this;
     const wanted = all(this.isWanted(), where.listingInBox());
-    const first = (role?: string): string =>
-      this.first(all(role, wanted), shape.limit, where.windows());
+    const first = (role?: string): string => this.first(all(role, wanted), LIMIT, where.windows());
     return `${this.select()} from ${this.byRole(first)} ${this.top}`;
   }
 
   private walkByPay(): string {
-    const { where, shape } = this;
+    const { where } = this;
     const inPeriod = 'l.role_id = p.role and l.starts_at >= p.since and l.starts_at < p.until';
     return `${this.select('p.rank')}
       from (select *, -pence::float8 as rank from json_to_recordset(${value('payPeriods')})
         p (role text, pence integer, since timestamptz, until timestamptz) order by rank offset 0) p,
-      lateral ${this.first(all(inPeriod, this.isWanted('p.rank'), where.listingInBox()), shape.limit, where.windows())}
-      order by rank fetch first ${shape.limit} rows with ties`;
+      lateral ${this.first(all(inPeriod, this.isWanted('p.rank'), where.listingInBox()), LIMIT, where.windows())}
+      order by rank fetch first ${LIMIT} rows with ties`;
   }
 
   private walkByDistance(): string {
-    const { where, shape } = this;
+    const { where } = this;
     const miles = milesTo('position_of(t.lat, t.lng)');
     const sites = all(where.site(), where.compare(`${miles} >=`, 'afterRank'));
     return `${this.select('t.rank')}
       from (select t.id, ${miles} as rank from site t where ${sites} order by rank ${UNREAD_LIMIT}) t, ${this.atSite()}
-      where ${this.isWanted('t.rank')} order by rank fetch first ${shape.limit} rows with ties`;
+      where ${this.isWanted('t.rank')} order by rank fetch first ${LIMIT} rows with ties`;
   }
 
   /** Reads each role's listings apart if the roles are few, or else all listings at once. */

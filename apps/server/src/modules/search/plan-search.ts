@@ -69,7 +69,7 @@ function bestMatchPasses(searcher: Searcher, pass: Pass, isByText: boolean): Pas
     order: 'soonest',
     miles: Math.min(pass.miles ?? Infinity, travelMiles),
   };
-  const suits = { ...near, startSlots: availability ?? undefined };
+  const suits = { ...near, startSlots: availability ?? ALL_SLOTS };
   return [
     { ...suits, roles: roles.filter(isFavoured) },
     { ...suits, roles: roles.filter((id, rank) => !isFavoured(id, rank)) },

@@ -1,22 +1,14 @@
 import type { Pass } from './plan-search';
-import { VALUE_TYPES, type SearchValues, type SortKey, type ValueName } from './search-values';
+import { VALUE_TYPES, type Batch, type SearchValues, type ValueName } from './search-values';
 
 /** Up to this many roles, an index is read role by role. */
 const FEW_ROLES = 25;
 
 const VALUE_NAMES = Object.keys(VALUE_TYPES) as ValueName[];
 
-export interface Batch {
-  after: SortKey | null;
-  limit: number;
-  /** For counting: a row for each listing, with nothing in it. */
-  isForCounting?: boolean;
-}
-
 /** All that a statement's text can depend on. It holds none of a search's values. */
 export interface Shape {
   order: Pass['order'];
-  limit: number;
   isForCounting: boolean;
   /** The values that the search has. */
   given: ValueName[];
@@ -34,7 +26,6 @@ export function shapeOf(pass: Pass, batch: Batch, values: SearchValues): Shape {
   const { kinds, slots, startSlots = slots } = pass;
   return {
     order: pass.order,
-    limit: batch.limit,
     isForCounting: batch.isForCounting ?? false,
     given: VALUE_NAMES.filter((name) => values[name] !== undefined),
     hasFirstDate: pass.from !== undefined,

@@ -5,8 +5,8 @@ import type { Searcher } from './load-searcher';
 import { OtherListings } from './other-listings';
 import { PlainListings } from './plain-listings';
 import type { Pass } from './plan-search';
-import { shapeOf, type Batch, type Shape } from './search-shape';
-import { searchValues, type ValueName } from './search-values';
+import { shapeOf, type Shape } from './search-shape';
+import { searchValues, type Batch, type ValueName } from './search-values';
 import { WORK_COLUMNS } from './work-row';
 
 /** A long-term role can be taken if any of its first open shifts, this many, can. */
@@ -63,7 +63,7 @@ const byShape = new LRUCache<string, Written, Shape>({
 
 /** The one statement that reads a batch of a pass. Searches of the same shape share its text. */
 export function searchStatement(searcher: Searcher, pass: Pass, batch: Batch): Statement {
-  const values = searchValues(searcher, pass, batch.after);
+  const values = searchValues(searcher, pass, batch);
   const shape = shapeOf(pass, batch, values);
   const { text, names } = byShape.memo(Object.values(shape).join(), { context: shape });
   return { text, values: names.map((name) => values[name]) };

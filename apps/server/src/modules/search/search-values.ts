@@ -8,6 +8,13 @@ import type { Pass } from './plan-search';
 /** A listing's place in a pass. The rank is its miles, its pay negated, or zero. */
 export type SortKey = [rank: number, startsAt: Instant, id: string];
 
+export interface Batch {
+  after: SortKey | null;
+  limit: number;
+  /** For counting: a row for each listing, with nothing in it. */
+  isForCounting?: boolean;
+}
+
 /** The SQL type of each value that a search can send. */
 export const VALUE_TYPES = {
   now: 'timestamptz',
@@ -37,6 +44,7 @@ export const VALUE_TYPES = {
   afterRank: 'float8',
   afterStart: 'timestamptz',
   afterId: 'uuid',
+  limit: 'int',
 } as const;
 
 export type ValueName = keyof typeof VALUE_TYPES;
@@ -71,14 +79,10 @@ function windowsOf(pass: Pass, from: Instant): string | undefined {
   return `{${spans}}`;
 }
 
-function unlessAll(slots?: number): number | undefined {
-  return slots === ALL_SLOTS ? undefined : slots;
-}
-
 export function searchValues(
   { now, origin, worker: { standings } }: Searcher,
   pass: Pass,
-  after: SortKey | null,
+  { after, limit }: Batch,
 ): SearchValues {
   const { order, pay } = pass;
   const earliest = latest(pass.from ?? '', instantAt(Date.parse(now) + 1));
@@ -90,8 +94,8 @@ export function searchValues(
     before: pass.before,
     urgentBefore: pass.urgent ? addMinutes(now, DAY) : undefined,
     listedAfter: pass.listedAfter,
-    slots: unlessAll(pass.slots),
-    startSlots: unlessAll(pass.startSlots),
+    slots: pass.slots === ALL_SLOTS ? undefined : pass.slots,
+    startSlots: pass.startSlots,
     windows: order === 'nearest' ? undefined : windowsOf(pass, resumeAt),
     keepClear: pass.keepClear,
     kinds: pass.kinds,
@@ -112,5 +116,6 @@ export function searchValues(
     afterRank: after?.[0],
     afterStart: after?.[1],
     afterId: after?.[2],
+    limit,
   };
 }
