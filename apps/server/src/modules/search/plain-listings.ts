@@ -5,6 +5,8 @@ import { all, milesTo, value } from './listing-conditions';
 // index past everything else. Past these sizes, matches are common enough that a walk ends soon.
 const FEW_SITES = 30;
 const FEW_LISTINGS = 500;
+// Role by role, a walk lengthens with the sites outside the radius and a gathering with those inside.
+const FEW_SITES_BY_ROLE = `(select greatest(${FEW_SITES}, sqrt(abs(reltuples)))::int from pg_class where oid = 'site'::regclass)`;
 
 /** The first listings that meet a condition. With windows, it jumps over the times between them. */
 function firstByStart(condition: string, limit: string, windows?: string): string {
@@ -35,7 +37,7 @@ export class PlainListings extends ListingArm {
     if (!where.has('miles')) return walk;
     return this.either(
       `select t.id from site t where ${where.site()}`,
-      FEW_SITES,
+      hasFewPlainRoles ? FEW_SITES_BY_ROLE : FEW_SITES,
       `few t, ${this.atSite()}`,
       walk,
     );
@@ -62,8 +64,8 @@ export class PlainListings extends ListingArm {
   }
 
   /** Gathers from `source` if `few` really is few, and otherwise walks. */
-  private either(few: string, size: number, source: string, walk: string): string {
-    return `with few as materialized (${few} limit ${size + 1})
+  private either(few: string, size: number | string, source: string, walk: string): string {
+    return `with few as materialized (${few} limit ${size} + 1)
       (${this.gather(source, `(select count(*) from few) <= ${size}`)})
       union all (select * from (${walk}) walk where (select count(*) from few) > ${size})`;
   }
